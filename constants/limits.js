@@ -1,0 +1,17 @@
+/** Longest text of each kind, in characters as `utils/text/length.js` counts them. */
+export const MAX_LENGTH = {
+  name: 60,
+  minimum: 120,
+  reason: 200,
+  note: 500,
+  reflection: 500,
+  message: 1000,
+  memory: 120,
+};
+
+export const BACKFILL_DAYS = 7;
+
+/** Before this hour, Today also offers to count a check-in for yesterday. */
+export const LATE_NIGHT_ENDS_AT_HOUR = 4;
+
+export const MAX_RESTORE_MEGABYTES = 50;

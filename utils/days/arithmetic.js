@@ -1,0 +1,52 @@
+// A day is a "YYYY-MM-DD" string and a month is "YYYY-MM". Both sort as text. They are counted on
+// the UTC calendar, where every day has the same length, so clock changes cannot affect them.
+
+const DAY_MS = 86_400_000;
+
+/** Days since 1970-01-01. */
+export const dayNumber = (day) => Date.parse(day) / DAY_MS;
+
+export const dayFromNumber = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
+
+export function isDay(value) {
+  if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
+  const number = dayNumber(value);
+  return !Number.isNaN(number) && dayFromNumber(number) === value;
+}
+
+export const addDays = (day, count) => dayFromNumber(dayNumber(day) + count);
+
+/** Positive when `to` is later. */
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+
+export const laterDay = (a, b) => (a > b ? a : b);
+
+export const earlierDay = (a, b) => (a < b ? a : b);
+
+/** `length` consecutive days, oldest first. */
+export const daysFrom = (first, length) =>
+  Array.from({ length }, (_, index) => addDays(first, index));
+
+/** Monday is 0 and Sunday is 6. */
+export const weekdayIndex = (day) => (new Date(day).getUTCDay() + 6) % 7;
+
+export const mondayOf = (day) => addDays(day, -weekdayIndex(day));
+
+export const monthOf = (day) => day.slice(0, 7);
+
+export function addMonths(month, count) {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + count);
+  return date.toISOString().slice(0, 7);
+}
+
+/** The month's weeks, Monday first, with null for a place that belongs to another month. */
+export function weeksOfMonth(month) {
+  const first = `${month}-01`;
+  const places = weekdayIndex(first) + daysBetween(first, `${addMonths(month, 1)}-01`);
+  return Array.from({ length: Math.ceil(places / 7) }, (_, week) =>
+    daysFrom(addDays(mondayOf(first), week * 7), 7).map((day) =>
+      monthOf(day) === month ? day : null,
+    ),
+  );
+}

@@ -1,0 +1,45 @@
+// Turns instants (epoch milliseconds) into wall-clock time in an IANA zone.
+
+const MINUTE_MS = 60_000;
+const formatters = new Map();
+
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch {
+    // Hermes rejects some valid zones, such as Europe/Kyiv. Those follow the device.
+    return null;
+  }
+}
+
+/** Minutes by which the zone's clocks are ahead of UTC at `instant`. */
+export function offsetMinutes(instant, zone) {
+  if (!formatters.has(zone)) formatters.set(zone, createFormatter(zone));
+  const formatter = formatters.get(zone);
+  if (!formatter) return 0 - new Date(instant).getTimezoneOffset();
+
+  const [month, day, year, hour, minute] = formatter.format(instant).match(/\d+/g).map(Number);
+  const shown = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return shown / MINUTE_MS - Math.floor(instant / MINUTE_MS);
+}
+
+const wallClock = (instant, zone) => new Date(instant + offsetMinutes(instant, zone) * MINUTE_MS);
+
+export const dayAt = (instant, zone) => wallClock(instant, zone).toISOString().slice(0, 10);
+
+export const hourAt = (instant, zone) => wallClock(instant, zone).getUTCHours();
+
+export function timeOfDayAt(instant, zone) {
+  const hour = hourAt(instant, zone);
+  if (hour < 5 || hour >= 21) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
