@@ -1,0 +1,135 @@
+// The bodies of the three coach requests. Nothing else about the user leaves the device for them.
+import { MAX_LENGTH } from '../../constants/limits.js';
+import { countBefore } from '../checkIns/lookup.js';
+import { addDays } from '../days/arithmetic.js';
+import { todayFor } from '../days/habitDays.js';
+import { checkInsOf, habitById, insightOf, messagesOf, reviewsOf } from '../records/select.js';
+import { clip } from '../text/length.js';
+import { factsFor, factsForWeek } from './facts.js';
+import { hintsFor, hintsThrough } from './hints.js';
+import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
+import { knownTimeOf } from './patternDays.js';
+import { restraintsFor } from './proposals.js';
+import { checkInsOfWeek } from './reviewWeeks.js';
+
+/** The newest messages go whole until they fill this many characters. Older ones go as a start. */
+const WHOLE_MESSAGES_LENGTH = 2400;
+const OLD_MESSAGE_LENGTH = 120;
+
+const clipOrNull = (text, limit) => (text ? clip(text, limit) : null);
+
+const sentCheckIn = (checkIn) => ({
+  localDate: checkIn.localDate,
+  difficulty: checkIn.difficulty ?? null,
+  note: clipOrNull(checkIn.note, MAX_LENGTH.note),
+  timeOfDay: knownTimeOf(checkIn),
+});
+
+function sentMessage({ role, text, proposal, safety }, limit) {
+  const message = { role, text: clip(text, limit) };
+  if (safety) message.safety = safety;
+  if (proposal) {
+    message.proposal = {
+      type: proposal.type,
+      minimumVersion: clipOrNull(proposal.minimumVersion, MAX_LENGTH.minimum),
+      outcome: proposal.outcome ?? null,
+    };
+  }
+  return message;
+}
+
+/**
+ * The conversation that `message` continues. Messages written offline are all stored before their
+ * replies, so each reply is put back after the message that it answers.
+ */
+function conversationBefore(thread, message) {
+  const position = thread.indexOf(message);
+  const earlier = thread
+    .slice(0, position)
+    .filter(({ status }) => status !== 'failed')
+    .slice(-MAX_COUNT.messages);
+  const ids = new Set(earlier.map(({ id }) => id));
+  const replies = thread.filter(({ replyTo }) => ids.has(replyTo));
+  return earlier
+    .filter(({ replyTo }) => !ids.has(replyTo))
+    .flatMap((item) => [item, ...replies.filter(({ replyTo }) => replyTo === item.id)])
+    .slice(-MAX_COUNT.messages);
+}
+
+function sentMessages(messages) {
+  const sent = [];
+  let room = WHOLE_MESSAGES_LENGTH;
+  for (const message of [...messages].reverse()) {
+    const limit = Math.min(MAX_COACH_TEXT.reply, Math.max(room, OLD_MESSAGE_LENGTH));
+    sent.unshift(sentMessage(message, limit));
+    room -= sent[0].text.length;
+  }
+  return sent;
+}
+
+function aboutHabit(records, habitId, now) {
+  const habit = habitById(records, habitId);
+  return {
+    habitId,
+    today: todayFor(habit, now),
+    habit: {
+      name: clip(habit.name, MAX_LENGTH.name),
+      minimumVersion: clip(habit.minimumVersion, MAX_LENGTH.minimum),
+      fullVersion: clipOrNull(habit.fullVersion, MAX_LENGTH.minimum),
+    },
+    memories: (habit.memories ?? [])
+      .slice(-MAX_COUNT.memories)
+      .map((memory) => clip(memory.text, MAX_LENGTH.memory)),
+    ...restraintsFor(records, habitId, now),
+  };
+}
+
+/** `messageId` is the stored user message to be answered. */
+export function chatBody(records, messageId, now) {
+  const message = records.coachMessages.findLast(({ id }) => id === messageId);
+  const { habitId } = message;
+  return {
+    ...aboutHabit(records, habitId, now),
+    text: clip(message.text, MAX_LENGTH.message),
+    messages: sentMessages(conversationBefore(messagesOf(records, habitId), message)),
+    checkIns: checkInsOf(records, habitId).slice(-MAX_COUNT.checkIns).map(sentCheckIn),
+    hints: hintsFor(records, habitId, now),
+    facts: factsFor(records, habitId, now),
+  };
+}
+
+/** `checkIn` is the new one, and `checkIns` are those before it. */
+export function insightBody(records, checkInId, now) {
+  const checkIn = records.checkIns.findLast(({ id }) => id === checkInId);
+  const { habitId } = checkIn;
+  const all = checkInsOf(records, habitId);
+  const earlier = all.slice(0, countBefore(all, checkIn.localDate)).slice(-MAX_COUNT.checkIns);
+  const isReady = ({ id }) => insightOf(records, id)?.status === 'ready';
+  const previous = earlier.findLast(isReady);
+  return {
+    ...aboutHabit(records, habitId, now),
+    checkIn: { ...sentCheckIn(checkIn), didFull: checkIn.didFull ?? false },
+    checkIns: earlier.map(sentCheckIn),
+    previousInsight: previous
+      ? clip(insightOf(records, previous.id).text, MAX_COACH_TEXT.insight)
+      : null,
+    hints: hintsFor(records, habitId, now),
+    facts: factsFor(records, habitId, now),
+  };
+}
+
+/** `checkIns` are the week's, and the hints are as they stood at its end. */
+export function reviewBody(records, habitId, weekStart, now) {
+  const weekBefore = addDays(weekStart, -7);
+  const previous = reviewsOf(records, habitId).find(
+    (review) => review.weekStart === weekBefore && !review.tooFewCheckIns,
+  );
+  return {
+    ...aboutHabit(records, habitId, now),
+    weekStart,
+    checkIns: checkInsOfWeek(records, habitId, weekStart).map(sentCheckIn),
+    previousAdjustment: clipOrNull(previous?.adjustment, MAX_COACH_TEXT.reviewPart),
+    hints: hintsThrough(records, habitId, addDays(weekStart, 6)),
+    facts: factsForWeek(records, habitId, weekStart, now),
+  };
+}

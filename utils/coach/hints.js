@@ -1,0 +1,68 @@
+import { averageDifficulty } from '../checkIns/difficulty.js';
+import { checkInOn, checkInsBetween, countBefore } from '../checkIns/lookup.js';
+import { currentStreak } from '../checkIns/streaks.js';
+import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
+import { todayFor } from '../days/habitDays.js';
+import { checkInsOf, habitById, versionsOf } from '../records/select.js';
+
+const WINDOW = 7;
+const SHRINK_FROM_DIFFICULTY = 4;
+const SHRINK_FROM_MISSED_DAYS = 3;
+const EXPAND_UP_TO_DIFFICULTY = 2;
+const EXPAND_FROM_STREAK = 7;
+
+function figuresOf(checkIns, firstDay, lastDay) {
+  const latest = checkIns.slice(-WINDOW);
+  const windowStart = laterDay(firstDay, addDays(lastDay, 1 - WINDOW));
+  const daysCounted = Math.max(0, daysBetween(windowStart, lastDay) + 1);
+  return {
+    averageDifficulty: averageDifficulty(latest),
+    ratedCheckIns: latest.filter((checkIn) => checkIn.difficulty != null).length,
+    daysCounted,
+    missedDays: daysCounted - checkInsBetween(checkIns, windowStart, lastDay).length,
+    streak: checkInOn(checkIns, lastDay) ? currentStreak(checkIns, lastDay) : 0,
+  };
+}
+
+function favouredBy({ averageDifficulty: average, missedDays, streak }) {
+  if (missedDays >= SHRINK_FROM_MISSED_DAYS) return 'shrink';
+  if (average === null) return 'none';
+  if (average >= SHRINK_FROM_DIFFICULTY) return 'shrink';
+  return average <= EXPAND_UP_TO_DIFFICULTY && streak >= EXPAND_FROM_STREAK ? 'expand' : 'none';
+}
+
+/** The hints as they stood when `lastDay` was over. */
+export function hintsThrough(records, habitId, lastDay) {
+  const all = checkInsOf(records, habitId);
+  const checkIns = all.slice(0, countBefore(all, addDays(lastDay, 1)));
+  const figures = figuresOf(checkIns, habitById(records, habitId).startDate, lastDay);
+
+  // A check-in made on the day of a change, but before it, used up that day for the old minimum.
+  const version = versionsOf(records, habitId).at(-1);
+  const onChangeDay = checkInOn(checkIns, version.localDate);
+  const startsNextDay = onChangeDay && onChangeDay.versionId !== version.id;
+  const firstDay = addDays(version.localDate, startsNextDay ? 1 : 0);
+  const own = figuresOf(checkIns.slice(countBefore(checkIns, firstDay)), firstDay, lastDay);
+
+  // Days spent on an earlier minimum are no reason to change this one.
+  const favours = favouredBy(figures);
+  return {
+    ...figures,
+    daysOnMinimum: Math.max(0, daysBetween(firstDay, lastDay) + 1),
+    favours: favours === favouredBy(own) ? favours : 'none',
+  };
+}
+
+/** Today once it is done, and until then yesterday: an open day counts neither way. */
+export function lastSettledDay(records, habitId, now) {
+  const today = todayFor(habitById(records, habitId), now);
+  return checkInOn(checkInsOf(records, habitId), today) ? today : addDays(today, -1);
+}
+
+/**
+ * The figures behind a suggestion to resize the minimum: the mean difficulty of the last 7
+ * check-ins (null when none is rated), the days missed of the last 7, the streak, how many days the
+ * current minimum has had, and what they favour: "shrink", "expand" or "none".
+ */
+export const hintsFor = (records, habitId, now) =>
+  hintsThrough(records, habitId, lastSettledDay(records, habitId, now));

@@ -1,0 +1,24 @@
+// What one request and one reply may hold. The app builds within these and the backend checks them.
+
+export const MAX_COUNT = {
+  checkIns: 14,
+  messages: 20,
+  memories: 12,
+  facts: 24,
+  evidence: 4,
+  frictionTags: 4,
+  frictionPoints: 3,
+  remember: 2,
+};
+
+/** In code points. The limits on what the user types are in `constants/limits.js`. */
+export const MAX_COACH_TEXT = {
+  id: 128,
+  factLabel: 80,
+  factSentence: 500,
+  reply: 1500,
+  insight: 500,
+  reviewPart: 600,
+  frictionTag: 40,
+  frictionPoint: 240,
+};

@@ -1,0 +1,98 @@
+// Facts about days done and how hard they were.
+import { TIMES_OF_DAY } from '../../constants/checkIn.js';
+import { averageDifficulty } from '../checkIns/difficulty.js';
+import { longestStreak } from '../checkIns/streaks.js';
+import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
+import { formatDay, formatDayRange } from '../days/format.js';
+import { countOf } from '../text/words.js';
+import { atDifficulty, fact, toTenths } from './fact.js';
+import { AT_TIME, knownTimeOf } from './patternDays.js';
+
+const CHECK_INS_FOR_USUAL_TIME = { least: 3, most: 28 };
+
+export function streakFact({ streak }, checkIns, today) {
+  const last = checkIns.at(-1);
+  const doneToday = last?.localDate === today;
+  const daysSinceLast = last ? Math.max(0, daysBetween(last.localDate, today)) : null;
+  const latest = last ? ` The last check-in was on ${formatDay(last.localDate, today)}.` : '';
+  const run = streak > 0 ? `Your current streak is ${countOf(streak, 'day')}.` : '';
+  return fact(
+    'streak',
+    streak > 0 ? `${streak}-day streak` : 'A fresh start',
+    `${run || `A new streak starts with your next check-in.${latest}`} Today is ${doneToday ? 'done' : 'still open'}.`,
+    { days: streak, doneToday, daysSinceLast },
+  );
+}
+
+export function longestStreakFact(checkIns) {
+  const days = longestStreak(checkIns);
+  if (days === 0) return null;
+  const sentence = `Your longest streak is ${countOf(days, 'day')}.`;
+  return fact('longest-streak', `Longest streak ${days}`, sentence, { days });
+}
+
+export function totalFact(habit, checkIns, lastDay, today) {
+  const daysDone = checkIns.length;
+  const days = Math.max(daysDone, daysBetween(habit.startDate, lastDay) + 1);
+  const began = formatDay(habit.startDate, today);
+  const sentence =
+    daysDone === 0
+      ? `You began on ${began}, and the first check-in is still to come.`
+      : `You have checked in on ${daysDone} of ${countOf(days, 'day')} since you began on ${began}.`;
+  return fact('total', `${countOf(daysDone, 'day')} done`, sentence, { daysDone, days });
+}
+
+export function recentDifficultyFact({ averageDifficulty: mean, ratedCheckIns }) {
+  if (mean === null) return null;
+  return fact(
+    'recent-difficulty',
+    `Difficulty ${mean.toFixed(1)} over the last ${ratedCheckIns}`,
+    `Difficulty averaged ${mean.toFixed(1)} out of 5 over your last ${countOf(ratedCheckIns, 'rated check-in')}.`,
+    { average: toTenths(mean), checkIns: ratedCheckIns },
+  );
+}
+
+export function recentDaysFact({ daysCounted: days, missedDays }) {
+  if (days === 0) return null;
+  const daysDone = days - missedDays;
+  const share = `${daysDone} of the last ${countOf(days, 'day')}`;
+  return fact('recent-days', share, `You checked in on ${share}.`, { daysDone, days });
+}
+
+const HINT_WORDS = {
+  shrink: ['A smaller minimum may fit', 'Recent days suggest that a smaller minimum would fit.'],
+  expand: ['Room for a little more', 'Recent days suggest that there is room for a little more.'],
+};
+
+export const hintFact = ({ favours }) =>
+  favours === 'none' ? null : fact('hint', ...HINT_WORDS[favours], { favours });
+
+export function usualTimeFact(checkIns) {
+  const times = checkIns.slice(-CHECK_INS_FOR_USUAL_TIME.most).map(knownTimeOf).filter(Boolean);
+  const countAt = (timeOfDay) => times.filter((time) => time === timeOfDay).length;
+  const timeOfDay = TIMES_OF_DAY.find((time) => countAt(time) > times.length / 2);
+  if (!timeOfDay || times.length < CHECK_INS_FOR_USUAL_TIME.least) return null;
+  const count = countAt(timeOfDay);
+  return fact(
+    'usual-time',
+    `Usually ${AT_TIME[timeOfDay]}`,
+    `${count} of your last ${times.length} check-ins were ${AT_TIME[timeOfDay]}.`,
+    { timeOfDay, count, checkIns: times.length },
+  );
+}
+
+/** One week's days and difficulty, or null when the habit began after it. */
+export function weekFact(id, habit, weekStart, checkIns) {
+  const weekEnd = addDays(weekStart, 6);
+  const days = daysBetween(laterDay(weekStart, habit.startDate), weekEnd) + 1;
+  if (days <= 0) return null;
+  const mean = averageDifficulty(checkIns);
+  const range = formatDayRange(weekStart, weekEnd, weekEnd);
+  const share = `${checkIns.length} of ${countOf(days, 'day')}`;
+  return fact(
+    id,
+    `${share}, ${range}`,
+    `From ${range} you checked in on ${share}${atDifficulty(mean)}.`,
+    { daysDone: checkIns.length, days, averageDifficulty: toTenths(mean) },
+  );
+}
