@@ -43,3 +43,6 @@ export function timeOfDayAt(instant, zone) {
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';
 }
+
+/** True for "HH:mm" on a 24-hour clock. */
+export const isClockTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);

@@ -33,6 +33,8 @@ export const versionsOf = (records, habitId) => ofHabit(records.habitVersions, h
 /** In order of `localDate`, which is how a habit's check-ins are kept. */
 export const checkInsOf = (records, habitId) => ofHabit(records.checkIns, habitId);
 
+export const checkInById = (records, id) => records.checkIns.findLast((c) => c.id === id);
+
 /** Oldest first. */
 export const messagesOf = (records, habitId) => ofHabit(records.coachMessages, habitId);
 
@@ -43,3 +45,12 @@ export const insightOf = (records, checkInId) =>
 
 export const preferenceOf = (records, id) =>
   records.preferences.find((preference) => preference.id === id)?.value;
+
+/** The message, insight or review with this id, and which of those kinds it is. */
+export function replyById(records, id) {
+  for (const kind of ['coachMessages', 'insights', 'weeklyReviews']) {
+    const reply = records[kind].findLast((record) => record.id === id);
+    if (reply) return { kind, reply };
+  }
+  return undefined;
+}

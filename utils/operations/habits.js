@@ -1,0 +1,102 @@
+import { laterDay } from '../days/arithmetic.js';
+import { todayFor } from '../days/habitDays.js';
+import { dayAt, isClockTime } from '../days/zones.js';
+import { isOffered } from '../coach/proposals.js';
+import { withChanges } from '../records/change.js';
+import { activeHabitOf, checkInsOf, replyById, versionsOf } from '../records/select.js';
+import { requireActiveHabit, requireText } from './guards.js';
+import { decideProposal } from './proposals.js';
+import { Refusal } from './refusal.js';
+
+function requireReminderTime(time = null) {
+  if (time !== null && !isClockTime(time)) throw new Refusal('Choose a time for the reminder.');
+  return time;
+}
+
+const requireDetails = (input) => ({
+  name: requireText('name', input.name),
+  minimumVersion: requireText('minimumVersion', input.minimumVersion),
+  fullVersion: requireText('fullVersion', input.fullVersion),
+  reminderTime: requireReminderTime(input.reminderTime),
+});
+
+const changeHabit = (records, habitId, changes) => ({
+  ...records,
+  habits: withChanges(records.habits, habitId, changes),
+});
+
+function addVersion(records, habitId, { source, reason }, { now, newId }) {
+  const habit = requireActiveHabit(records, habitId);
+  const previous = versionsOf(records, habitId).at(-1);
+  // The history keeps its order even if the device's clock is set back.
+  const changedAt = Math.max(now, Date.parse(previous?.changedAt ?? habit.createdAt));
+  const version = {
+    id: newId(),
+    habitId,
+    minimumVersion: habit.minimumVersion,
+    fullVersion: habit.fullVersion,
+    changedAt: new Date(changedAt).toISOString(),
+    localDate: laterDay(todayFor(habit, now), previous?.localDate ?? habit.startDate),
+    source,
+    reason,
+  };
+  return { ...records, habitVersions: [...records.habitVersions, version] };
+}
+
+export function createHabit(records, input, env) {
+  if (activeHabitOf(records)) {
+    throw new Refusal('One habit at a time. Archive or delete the current one first.');
+  }
+  const habit = {
+    id: env.newId(),
+    ...requireDetails(input),
+    status: 'active',
+    createdAt: new Date(env.now).toISOString(),
+    timezone: env.deviceZone,
+    startDate: dayAt(env.now, env.deviceZone),
+  };
+  const withHabit = { ...records, habits: [...records.habits, habit] };
+  return addVersion(withHabit, habit.id, { source: 'user', reason: null }, env);
+}
+
+/**
+ * Changes the fields that are given. A new minimum adds a version, which is the coach's when
+ * `replyId` names the message, insight or review that proposes a change.
+ */
+export function editHabit(records, { habitId, reason, replyId, ...changes }, env) {
+  const habit = requireActiveHabit(records, habitId);
+  const details = requireDetails({ ...habit, ...changes });
+  const edited = changeHabit(records, habitId, details);
+  if (isSameMinimum(details.minimumVersion, habit.minimumVersion)) return edited;
+
+  const proposal = replyById(records, replyId)?.reply.proposal;
+  const proposed = Boolean(proposal) && isOffered(proposal, records, habitId);
+  return addVersion(
+    proposed ? decideProposal(edited, { replyId, outcome: 'applied' }, env) : edited,
+    habitId,
+    { source: proposed ? 'coach_suggestion' : 'user', reason: requireText('reason', reason) },
+    env,
+  );
+}
+
+/** Minimums that differ only in their spaces are the same one. */
+export const isSameMinimum = (a, b) => a.replace(/\s/g, '') === b.replace(/\s/g, '');
+
+export function switchToDeviceZone(records, { habitId }, { now, deviceZone }) {
+  const habit = requireActiveHabit(records, habitId);
+  return changeHabit(records, habitId, {
+    timezone: deviceZone,
+    zoneSwitchDate: todayFor(habit, now),
+  });
+}
+
+export function archiveHabit(records, { habitId, reflection }, { now }) {
+  const habit = requireActiveHabit(records, habitId);
+  const lastRecorded = checkInsOf(records, habitId).at(-1)?.localDate ?? habit.startDate;
+  return changeHabit(records, habitId, {
+    status: 'archived',
+    archivedAt: new Date(now).toISOString(),
+    endDate: laterDay(todayFor(habit, now), lastRecorded),
+    reflection: requireText('reflection', reflection),
+  });
+}

@@ -1,0 +1,10 @@
+import { withChanges } from '../records/change.js';
+import { replyById } from '../records/select.js';
+
+/** Records that a reply's proposal was "applied" or "declined". The first decision stands. */
+export function decideProposal(records, { replyId, outcome }, { now }) {
+  const { kind, reply } = replyById(records, replyId) ?? {};
+  if (!reply?.proposal || reply.proposal.outcome) return records;
+  const proposal = { ...reply.proposal, outcome, decidedAt: new Date(now).toISOString() };
+  return { ...records, [kind]: withChanges(records[kind], replyId, { proposal }) };
+}

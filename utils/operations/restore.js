@@ -1,0 +1,17 @@
+import { NO_RECORDS } from '../records/kinds.js';
+
+const stopWaiting = (list, waiting) =>
+  list.map((record) => (record.status === waiting ? { ...record, status: 'failed' } : record));
+
+/** Replaces the user's records with a file's. A file has no queue, so what waited offers Retry. */
+export function restoreRecords({ accounts, deletions }, restored) {
+  return {
+    ...NO_RECORDS,
+    accounts,
+    deletions,
+    ...restored,
+    insights: stopWaiting(restored.insights, 'pending'),
+    coachMessages: stopWaiting(restored.coachMessages, 'sending'),
+    weeklyReviews: stopWaiting(restored.weeklyReviews, 'pending'),
+  };
+}

@@ -1,0 +1,26 @@
+import { MAX_LENGTH } from '../../constants/limits.js';
+import { fitsWithin } from './length.js';
+import { isBlank, tidyLine } from './words.js';
+
+const FIELDS = {
+  name: { limit: MAX_LENGTH.name, whenBlank: 'Give your habit a name.' },
+  minimumVersion: { limit: MAX_LENGTH.minimum, whenBlank: 'Say what counts even on a bad day.' },
+  fullVersion: { limit: MAX_LENGTH.minimum },
+  reason: { limit: MAX_LENGTH.reason },
+  note: { limit: MAX_LENGTH.note, multiline: true },
+  reflection: { limit: MAX_LENGTH.reflection, multiline: true },
+};
+
+/** Typed text as it is stored: trimmed, and null when blank. */
+export function storedText(field, text) {
+  if (isBlank(text)) return null;
+  return FIELDS[field].multiline ? text.trim() : tidyLine(text);
+}
+
+/** What is wrong with the text typed into a field, or null. */
+export function textProblem(field, text) {
+  const { limit, whenBlank = null } = FIELDS[field];
+  const stored = storedText(field, text);
+  if (stored === null) return whenBlank;
+  return fitsWithin(stored, limit) ? null : `Keep this to ${limit} characters.`;
+}
