@@ -1,0 +1,65 @@
+import { Refusal } from '../operations/refusal.js';
+import { completeRecords } from './complete.js';
+import { contradictionsIn } from './consistency.js';
+import { FILE_FORMAT, FILE_VERSION, RAW_FORMAT } from './exportFile.js';
+import { RECORD_SCHEMAS } from './schema.js';
+
+const refuse = (cause) => new Refusal(`This file can’t be restored: ${cause}.`);
+
+function parseJson(text) {
+  // trim() also drops a byte-order mark.
+  const json = text.trim();
+  if (json === '') throw refuse('it is empty');
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw refuse(
+      json.startsWith('{"') || /^{\s/.test(json)
+        ? 'it is cut off or damaged, so it is not valid JSON'
+        : 'it is not JSON text in UTF-8, as an export is',
+    );
+  }
+}
+
+function requireOurFormat(file) {
+  if (file?.format === RAW_FORMAT) throw refuse('it is a raw copy for repair, not an export');
+  if (file?.format !== FILE_FORMAT) throw refuse('it is not an export from this app');
+  if (!Number.isInteger(file.version) || file.version < 1) throw refuse('it has no format version');
+  if (file.version > FILE_VERSION) {
+    throw refuse('it was made by a newer version of the app, so update the app first');
+  }
+}
+
+function wordIssue({ code, input, expected, values }) {
+  if (input === undefined) return 'is missing';
+  if (code === 'invalid_value') return `is not one of ${values.join(', ')}`;
+  return code === 'invalid_type' ? `is not of type ${expected}` : 'is too long';
+}
+
+// One record at a time, so that a large bad file is refused at its first fault.
+function parseList(kind, list) {
+  if (!Array.isArray(list)) throw refuse(`its list of ${kind} is missing`);
+  return list.map((record, index) => {
+    const { data, error } = RECORD_SCHEMAS[kind].safeParse(record, {
+      error: wordIssue,
+      reportInput: true,
+    });
+    if (data) return data;
+    const [{ path, message, input }] = error.issues;
+    const shown = JSON.stringify(input);
+    const value = shown?.length <= 40 ? ` (${shown})` : '';
+    throw refuse(`in entry ${index + 1} of ${kind}, ${path.join('.') || 'it'}${value} ${message}`);
+  });
+}
+
+/** The records in an export file's text. Throws a Refusal that names what is wrong with it. */
+export function readExport(text) {
+  const file = parseJson(text);
+  requireOurFormat(file);
+  const records = Object.fromEntries(
+    Object.keys(RECORD_SCHEMAS).map((kind) => [kind, parseList(kind, file[kind])]),
+  );
+  const [contradiction] = contradictionsIn(records);
+  if (contradiction) throw refuse(contradiction);
+  return completeRecords(records);
+}
