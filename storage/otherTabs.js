@@ -1,0 +1,5 @@
+// A phone runs one copy of the app, so there is nobody to take turns with or to hear from.
+
+export const withWriteLock = (task) => task();
+
+export const watchKey = () => () => {};

@@ -1,0 +1,123 @@
+// Records are stored as pages that are never rewritten, and an index that lists them. A change
+// writes its pages under new keys and then the index, so it takes effect whole or not at all.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NO_RECORDS, RECORD_KINDS } from '../utils/records/kinds';
+import { damaged, newerFormat } from './errors';
+import { repaginate } from './pages';
+
+const FORMAT = 1;
+const PREFIX = 'records:';
+export const INDEX_KEY = `${PREFIX}index`;
+
+/** A snapshot is what one index describes: its text, the pages of each kind, and their records. */
+export const EMPTY_SNAPSHOT = { index: null, revision: 0, pages: NO_RECORDS, records: NO_RECORDS };
+
+const mapKinds = (valueOf) => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, valueOf(kind)]));
+const pageKey = (kind, page) => `${PREFIX}${kind}:${page.id}`;
+const pageKeys = (pages) =>
+  RECORD_KINDS.flatMap((kind) => pages[kind].map((p) => pageKey(kind, p)));
+const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((k) => k.startsWith(PREFIX));
+
+function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw damaged();
+  }
+}
+
+function parseIndex(text) {
+  const index = parse(text);
+  if (index?.format > FORMAT) throw newerFormat();
+  const listsEveryKind = RECORD_KINDS.every((kind) => Array.isArray(index?.pages?.[kind]));
+  if (!listsEveryKind || index.format !== FORMAT) throw damaged();
+  return index;
+}
+
+const indexText = (revision, pages) =>
+  JSON.stringify({
+    format: FORMAT,
+    revision,
+    pages: mapKinds((kind) => pages[kind].map(({ id, length }) => ({ id, length }))),
+  });
+
+async function readPages(kind, entries, knownPages) {
+  const known = new Map(knownPages.map((page) => [page.id, page]));
+  const keys = entries.filter(({ id }) => !known.has(id)).map((entry) => pageKey(kind, entry));
+  if (keys.length === 0 && entries.length === known.size) return knownPages;
+
+  const texts = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+  return entries.map((entry) => {
+    if (known.has(entry.id)) return known.get(entry.id);
+    const text = texts.get(pageKey(kind, entry));
+    const records = text?.length === entry.length ? parse(text) : null;
+    if (!Array.isArray(records)) throw damaged();
+    return { ...entry, records };
+  });
+}
+
+/** What is stored now. Only pages that `known` lacks are read. */
+export async function readSnapshot(known) {
+  const index = await AsyncStorage.getItem(INDEX_KEY);
+  if (index === null) {
+    if ((await storedKeys()).length > 0) throw damaged();
+    return EMPTY_SNAPSHOT;
+  }
+  if (index === known.index) return known;
+
+  const { revision, pages: entries } = parseIndex(index);
+  const pages = Object.fromEntries(
+    await Promise.all(
+      RECORD_KINDS.map(async (kind) => [
+        kind,
+        await readPages(kind, entries[kind], known.pages[kind]),
+      ]),
+    ),
+  );
+  const records = mapKinds((kind) =>
+    pages[kind] === known.pages[kind]
+      ? known.records[kind]
+      : [].concat(...pages[kind].map((page) => page.records)),
+  );
+  return { index, revision, pages, records };
+}
+
+/** Stores `records` in place of the `current` snapshot's. */
+export async function writeSnapshot(current, records) {
+  // Taking the time keeps new keys apart from those of a store whose index could not be read.
+  const revision = Math.max(current.revision + 1, Date.now());
+  const writes = [];
+  const pages = mapKinds((kind) => {
+    if (records[kind] === current.records[kind]) return current.pages[kind];
+    return repaginate(current.pages[kind], records[kind]).map((page, number) => {
+      if (page.id) return page;
+      const entry = { id: `${revision.toString(36)}.${number}`, length: page.text.length };
+      writes.push([pageKey(kind, entry), page.text]);
+      return { ...entry, records: page.records };
+    });
+  });
+
+  // Pages with no index mean damage, so a new store gets an empty index before its first page.
+  if (current.index === null && (await storedKeys()).length === 0) {
+    await AsyncStorage.setItem(INDEX_KEY, indexText(0, NO_RECORDS));
+  }
+  if (writes.length > 0) await AsyncStorage.multiSet(writes);
+  const index = indexText(revision, pages);
+  await AsyncStorage.setItem(INDEX_KEY, index);
+  return { index, revision, pages, records };
+}
+
+/** Removes the pages that the stored index does not list: replaced ones and unfinished writes. */
+export async function removeUnlistedPages() {
+  const { pages } = parseIndex(await AsyncStorage.getItem(INDEX_KEY));
+  const listed = new Set([INDEX_KEY, ...pageKeys(pages)]);
+  const unlisted = (await storedKeys()).filter((key) => !listed.has(key));
+  if (unlisted.length > 0) await AsyncStorage.multiRemove(unlisted);
+}
+
+/** Every stored value as text, or null for one that cannot be read. */
+export async function readRawValues() {
+  const read = async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)];
+  return Object.fromEntries(await Promise.all((await storedKeys()).map(read)));
+}
