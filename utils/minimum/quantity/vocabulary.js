@@ -1,0 +1,68 @@
+// The words that decide whether a number is an amount of effort. Nouns are in the singular.
+
+const setOf = (words) => new Set(words.trim().split(/\s+/));
+
+/** What people count in a habit. Other nouns are read too, but only where nothing casts doubt. */
+export const COUNTED_THINGS = setOf(`
+  page chapter paragraph sentence line word verse poem article book paper story essay letter psalm
+  lesson card flashcard problem question puzzle exercise kata kanji character phrase verb note
+  lecture video module quiz review pomodoro session task email message call application commit
+  step lap length flight stair floor block loop rep set round circuit workout stretch pose skip
+  pushup pressup pullup chinup situp stepup squat lunge burpee crunch plank dip curl raise jack
+  swing bridge kegel salutation sprint breath prayer affirmation gratitude compliment
+  glass cup bottle sip pint gallon portion serving piece fruit veg vegetable veggie apple
+  song scale chord bar tune sketch drawing doodle photo row stitch
+  thing item dish drawer tooth idea entry person friend
+`);
+
+/** After "a", only these are a count of one. "A walk" and "a book" are not amounts. */
+export const PORTIONS = setOf(`
+  page chapter paragraph sentence line word verse poem lesson flashcard problem pomodoro lap length
+  pushup pressup pullup chinup situp squat lunge burpee glass portion serving
+`);
+
+/** Nouns that a measure describes, as in "1 minute plank", where the unit stays singular. */
+export const SESSIONS = setOf(`
+  walk run jog ride swim hike row cycle stroll sprint plank hold hang stretch workout session class
+  lesson meditation sit tidy break timer sketch shower warmup video routine
+`);
+
+/** Nouns before a number that make it a name: "Psalm 23", "zone 2". */
+export const LABELS = setOf(`
+  psalm chapter ch page pg p verse lesson level zone day week step stage phase part unit module
+  book volume vol episode season track number no grade room route radio channel formula gate
+  exercise question problem section surah juz sonnet hymn symphony type omega size windows
+`);
+
+/** Counts that are not effort: the calendar, loads, readings, doses and diets. */
+export const NOT_EFFORT = setOf(`
+  time day night week weekday weekend month year morning evening am pm o'clock o’clock
+  kg kilo kilogram lb pound stone g gram gramme percent degree bpm rpm wpm mph kph watt inch cm
+  foot ft calorie cal kcal carb macro meal leg arm hand eye side
+  mg milligram mcg microgram iu unit dose drop puff spray shot scoop teaspoon tsp tablespoon tbsp
+`);
+
+export const MEDICINES = setOf(`
+  medicine medication med pill tablet tab capsule caplet gummy lozenge supplement vitamin dose dosage
+  prescription inhaler insulin injection syrup antibiotic antidepressant painkiller probiotic
+  aspirin ibuprofen paracetamol melatonin creatine magnesium iron omega oil laxative patch mg mcg iu
+`);
+
+/** What people count in order to have less of it. */
+export const CUT_DOWNS = setOf(`
+  coffee espresso latte caffeine cigarette cig smoke vape joint beer wine alcohol drink whisky vodka
+  cocktail soda coke cola sugar sweet candy chocolate biscuit cookie snack treat dessert takeaway
+  tv telly television netflix youtube instagram tiktok reddit twitter facebook screen screentime
+  scrolling media gaming phone
+`);
+
+/** Words that end the name of what is counted. */
+export const PHRASE_ENDS = setOf(`
+  a an the my our your his her their this that which who i i'm i’m i've i’ve you we it is are was
+  of in on at to for from with without by per each every before after during while when until
+  and or then but so if as about around into over under through up down out off away outside aloud
+  daily nightly weekly monthly today tonight minimum max maximum no not
+`);
+
+/** "Push-ups", "push ups" and "pushups" are one word. */
+export const plainWord = (word) => word.toLowerCase().replace(/[ -]/g, '');
