@@ -1,0 +1,38 @@
+import { agreementProblem, isSameText, problem } from '../checks/index.js';
+import { insightReply, insightRequest } from '../schemas.js';
+import { draftOf, NOTE_REFERRAL, notesOf, PLAIN_CRISIS_REPLY } from './shared.js';
+
+const MOST_SENTENCES = 2;
+const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
+
+export const insight = {
+  name: 'insight',
+  request: insightRequest,
+  reply: insightReply,
+  draft: draftOf(insightReply),
+
+  task: `The person has just made "checkIn". Write the small card that they see next.
+- "text": one or two sentences of plain text about this check-in, in the light of the earlier ones. Say something other than "previousInsight". Ask nothing.
+- "frictionTags": what made it harder, a word or two each, taken from their notes. Often none.
+- "suggestion": "shrink" or "expand" together with a proposal of that type, or else "none".`,
+
+  newWords: ({ checkIn }) => notesOf([checkIn]),
+
+  fixedReply: (flag) => ({
+    text: flag === 'crisis' ? PLAIN_CRISIS_REPLY : NOTE_REFERRAL,
+    frictionTags: [],
+    suggestion: 'none',
+  }),
+
+  textsOf: ({ text, frictionTags }) => [text, ...frictionTags],
+
+  problemsOf: (reply, { previousInsight }) => [
+    agreementProblem(reply, 'suggestion'),
+    [...sentences.segment(reply.text.trim())].length > MOST_SENTENCES &&
+      problem('length', 'Write one or two sentences.'),
+    isSameText(reply.text, previousInsight ?? '') &&
+      problem('repeat', 'That is the previous insight again. Say something new.'),
+  ],
+
+  finish: (reply) => reply,
+};

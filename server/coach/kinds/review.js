@@ -1,0 +1,55 @@
+import { MAX_COUNT } from '../../../utils/coach/limits.js';
+import { agreementProblem, problem } from '../checks/index.js';
+import { reviewReply, reviewRequest } from '../schemas.js';
+import { draftOf, NOTE_REFERRAL, notesOf, PLAIN_CRISIS_REPLY } from './shared.js';
+
+const LIST_ITEM = /^\s*[-*•] |(?:^|[.;:] )\(?\d[.)] /gm;
+const SECOND_ADJUSTMENT =
+  /(?:^|[.;!] )(?:also|second(?:ly)?|additionally|in addition|alternatively|plus|on top of that)\b|\b(?:and|you (?:could|can|might|should)) also\b|\b(?:two|three|\d) (?:changes|adjustments)\b/i;
+
+function hasSeveralAdjustments(reply) {
+  const extraField = Object.keys(reply).some(
+    (field) => /adjustment/i.test(field) && !(field in reviewReply.shape),
+  );
+  const listItems = reply.adjustment.match(LIST_ITEM) ?? [];
+  return extraField || listItems.length > 1 || SECOND_ADJUSTMENT.test(reply.adjustment);
+}
+
+const CRISIS_REVIEW = {
+  patterns: 'One of your notes from this week sounded very heavy, and that comes first.',
+  frictionPoints: [],
+  adjustment: PLAIN_CRISIS_REPLY,
+  adjustmentType: 'other',
+};
+
+export const review = {
+  name: 'review',
+  request: reviewRequest,
+  reply: reviewReply,
+  // Unknown fields are kept until the checks, which must see a second adjustment under any name.
+  draft: draftOf(reviewReply).loose(),
+
+  task: `Review the week that began on "weekStart", whose check-ins are "checkIns". Use plain text.
+- "patterns": two or three sentences on how the week went, beginning with what went well.
+- "frictionPoints": up to 3 short things that made it harder, taken from the ratings and notes. None if there were none.
+- "adjustment": exactly one change for the coming week, in a sentence or two. Keeping things as they are is a fine answer. Take "previousAdjustment" into account.
+- "adjustmentType": "shrink" or "expand" together with a proposal of that type, "timing" for a change of when, or else "other".`,
+
+  newWords: ({ checkIns }) => notesOf(checkIns),
+
+  // One sore day does not cost the week its review: `finish` adds the referral to it.
+  fixedReply: (flag) => (flag === 'crisis' ? CRISIS_REVIEW : null),
+
+  textsOf: ({ patterns, frictionPoints, adjustment }) => [patterns, ...frictionPoints, adjustment],
+
+  problemsOf: (reply) => [
+    agreementProblem(reply, 'adjustmentType'),
+    hasSeveralAdjustments(reply) && problem('adjustments', 'Give exactly one adjustment.'),
+  ],
+
+  finish(reply) {
+    if (reply.safety !== 'medical') return reply;
+    const frictionPoints = [NOTE_REFERRAL, ...reply.frictionPoints];
+    return { ...reply, frictionPoints: frictionPoints.slice(0, MAX_COUNT.frictionPoints) };
+  },
+};

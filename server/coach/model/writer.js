@@ -1,0 +1,62 @@
+import { problem, replyProblems } from '../checks/index.js';
+import { CoachReplyInvalid } from '../errors.js';
+import { REFUSED } from './client.js';
+import { documentFor, instructionsFor, repairRequest } from './prompt.js';
+
+const MOST_PROBLEMS_TOLD = 8;
+
+/** Servers that ignore `response_format` let a model think aloud first, or fence its JSON. */
+function parseJson(content) {
+  const answer = content.split('</think>').at(-1).trim();
+  try {
+    return JSON.parse(answer.replace(/^```(?:json)?|```$/g, ''));
+  } catch {
+    return undefined;
+  }
+}
+
+/** `{reply}` when the model's text can be used, and `{problems}` when not. */
+function readDraft(kind, content, body) {
+  const json = parseJson(content);
+  if (json === undefined) return { problems: [problem('json', 'It is not one JSON object.')] };
+
+  // A flag that leads to a fixed reply counts even when the rest of the draft is unusable.
+  const flag = kind.draft.shape.safety.safeParse(json?.safety).data;
+  if (flag && kind.fixedReply(flag)) return { reply: { safety: flag } };
+
+  const { data: reply, error } = kind.draft.safeParse(json);
+  const problems = error
+    ? error.issues.map(({ path, message }) => problem('schema', `${path.join('.')}: ${message}`))
+    : replyProblems(kind, reply, { ...body, healthFlag: body.healthFlag || Boolean(flag) });
+  return problems.length > 0 ? { problems: problems.slice(0, MOST_PROBLEMS_TOLD) } : { reply };
+}
+
+/** Returns a function that gets a checked reply from the model in one call, or two with a repair. */
+export function modelWriter(kind, complete) {
+  const instructions = instructionsFor(kind);
+
+  return async function write(body, { signal, spendCall }) {
+    async function attempt(turns) {
+      signal?.throwIfAborted();
+      await spendCall();
+      const content = await complete(instructions, turns, signal);
+      return content === REFUSED
+        ? { reply: REFUSED }
+        : { content, ...readDraft(kind, content, body) };
+    }
+
+    const question = { role: 'user', content: documentFor(kind, body) };
+    const first = await attempt([question]);
+    if (first.reply) return first.reply;
+
+    const second = await attempt([
+      question,
+      { role: 'assistant', content: first.content },
+      { role: 'user', content: repairRequest(first.problems) },
+    ]);
+    if (second.reply) return second.reply;
+
+    const codes = new Set(second.problems.map(({ code }) => code));
+    throw new CoachReplyInvalid(`The reply failed its checks twice (${[...codes].join(', ')}).`);
+  };
+}
