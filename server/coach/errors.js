@@ -1,11 +1,17 @@
-// Neither error's message holds anything that the user or the model wrote, so both can be logged.
+/**
+ * `code` says what went wrong and is safe to log. The message is not: it may quote the model's
+ * server, and that may quote the user.
+ */
+export class CoachFailure extends Error {
+  constructor(code, message = code) {
+    super(message);
+    this.name = new.target.name;
+    this.code = code;
+  }
+}
 
 /** The model could not be reached or would not serve the request. A later try may work. */
-export class CoachUnavailable extends Error {
-  name = 'CoachUnavailable';
-}
+export class CoachUnavailable extends CoachFailure {}
 
 /** The model answered, but with nothing that may be shown. */
-export class CoachReplyInvalid extends Error {
-  name = 'CoachReplyInvalid';
-}
+export class CoachReplyInvalid extends CoachFailure {}

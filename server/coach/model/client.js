@@ -1,4 +1,5 @@
 import OpenAI from 'openai';
+import { isBlank } from '../../../utils/text/words.js';
 import { CoachReplyInvalid, CoachUnavailable } from '../errors.js';
 
 /** Far more than a reply needs, because a reasoning model spends some of it on thinking. */
@@ -23,27 +24,22 @@ function createClient({ url, key }) {
   });
 }
 
-function failureOf(cause) {
-  if (cause instanceof SyntaxError) {
-    return new CoachReplyInvalid('The model’s server did not send JSON.');
-  }
-  const { status } = cause;
-  if (!status) return new CoachUnavailable('The model could not be reached.', { cause });
-  const Failure = REJECTED_STATUSES.includes(status) ? CoachReplyInvalid : CoachUnavailable;
-  // The server's own words may quote the prompt, so they stay out of what a logger would print.
-  const failure = new Failure(`The model’s server answered ${status}.`);
-  return Object.defineProperty(failure, 'answer', { value: { status, message: cause.message } });
+const rootOf = (error) => (error.cause ? rootOf(error.cause) : error);
+
+function failureOf(error) {
+  if (error instanceof SyntaxError) return new CoachReplyInvalid('no-completion');
+  if (!error.status) return new CoachUnavailable('unreachable', rootOf(error).message);
+  const Failure = REJECTED_STATUSES.includes(error.status) ? CoachReplyInvalid : CoachUnavailable;
+  return new Failure(`status-${error.status}`, error.message);
 }
 
 function contentOf(completion) {
   const choice = completion?.choices?.[0];
-  if (!choice?.message) throw new CoachReplyInvalid('The model’s server sent no chat completion.');
+  if (!choice?.message) throw new CoachReplyInvalid('no-completion');
   const { content, refusal } = choice.message;
   if (refusal || choice.finish_reason === 'content_filter') return REFUSED;
-  if (choice.finish_reason === 'length') throw new CoachReplyInvalid('The reply was cut off.');
-  if (typeof content !== 'string' || !content.trim()) {
-    throw new CoachReplyInvalid('The reply was empty.');
-  }
+  if (choice.finish_reason === 'length') throw new CoachReplyInvalid('cut-off');
+  if (typeof content !== 'string' || isBlank(content)) throw new CoachReplyInvalid('empty');
   return content;
 }
 

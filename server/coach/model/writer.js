@@ -57,6 +57,7 @@ export function modelWriter(kind, complete) {
     if (second.reply) return second.reply;
 
     const codes = new Set(second.problems.map(({ code }) => code));
-    throw new CoachReplyInvalid(`The reply failed its checks twice (${[...codes].join(', ')}).`);
+    const advice = second.problems.map((found) => found.advice);
+    throw new CoachReplyInvalid(`checks-${[...codes].join('-')}`, advice.join(' '));
   };
 }
