@@ -2,7 +2,7 @@
 // none, so a text that cannot be read with confidence gives nothing.
 import { MAX_LENGTH } from '../../constants/limits.js';
 import { fitsWithin } from '../text/length.js';
-import { findQuantities } from './quantity/find.js';
+import { findMainQuantities, findQuantities } from './quantity/find.js';
 import { stepsDown, stepsUp } from './quantity/steps.js';
 import { rewrite } from './quantity/write.js';
 
@@ -24,7 +24,10 @@ const largerSizes = (quantity) =>
 
 /** Every part of "10 squats and 10 lunges" moves together. */
 function formsOf(text, sizesOf) {
-  const parts = findQuantities(text).map((quantity) => ({ quantity, sizes: sizesOf(quantity) }));
+  const parts = findMainQuantities(text).map((quantity) => ({
+    quantity,
+    sizes: sizesOf(quantity),
+  }));
   const forms = [0, 1].map((step) =>
     // From the right, so that the earlier parts keep their places.
     parts.reduceRight((form, { quantity, sizes }) => {

@@ -1,6 +1,6 @@
 // Finds the thing that a number counts: "pages" in " new pages of my book".
 import pluralize from 'pluralize';
-import { COUNTED_THINGS, NOT_EFFORT, PHRASE_ENDS, plainWord } from './vocabulary.js';
+import { COUNTED_THINGS, NOT_COUNTED, OTHER_UNITS, PHRASE_ENDS, plainWord } from './vocabulary.js';
 
 const LONGEST_PHRASE = 4;
 const NEXT_WORD = /^\s*((?:push|press|pull|chin|sit|step|warm) ups?\b|[a-zà-ɏ][a-zà-ɏ'’-]*)/i;
@@ -10,6 +10,7 @@ const PLURALS = new Map(
   Object.entries({
     veg: 'veg',
     kanji: 'kanji',
+    xp: 'xp',
     burpee: 'burpees',
     veggie: 'veggies',
     smoothie: 'smoothies',
@@ -19,6 +20,8 @@ const PLURALS = new Map(
     lunge: 'lunges',
     ollie: 'ollies',
     plie: 'plies',
+    haiku: 'haikus',
+    sudoku: 'sudokus',
   }),
 );
 const SINGULARS = new Map([...PLURALS].map(([singular, plural]) => [plural, singular]));
@@ -27,7 +30,8 @@ export function inflect(word, count) {
   const lower = word.toLowerCase();
   const singular = SINGULARS.get(lower) ?? lower;
   if (!PLURALS.has(singular)) return pluralize(word, count);
-  return word[0] + (count === 1 ? singular : PLURALS.get(singular)).slice(1);
+  const form = count === 1 ? singular : PLURALS.get(singular);
+  return word.slice(0, singular.length) + form.slice(singular.length);
 }
 
 /** The form in which the vocabulary lists a noun. */
@@ -61,17 +65,22 @@ function endOfRun(words, passes) {
 function headOf(words, count) {
   if (count > 1) {
     const plurals = words.filter(({ word }) => isPlural(word));
-    return plurals.find(isKnown) ?? plurals.at(-1) ?? endOfRun(words, isKnown);
+    const plural = plurals.find(isKnown) ?? plurals.at(-1);
+    const singular = words.find(isKnown);
+    return plural ?? (singular && { ...singular, isAdjective: singular !== words.at(-1) });
   }
   const last = words.at(-1);
   const couldBeNoun = last && !isPlural(last.word) && !/(ly|ed|ing|more)$/i.test(last.word);
   return endOfRun(words, isKnown) ?? (couldBeNoun ? last : undefined);
 }
 
-/** `{word, key, start, end}` for what `count` counts at the start of `text`, if anything. */
+/**
+ * `{word, key, start, end}` for what `count` counts at the start of `text`, if anything. In
+ * "500 word essay" that is "word", with `isAdjective` set.
+ */
 export function readNoun(text, count) {
   const words = leadingWords(text);
-  if (NOT_EFFORT.has(words[0]?.key) && !words.slice(1).some(isKnown)) return undefined;
   const head = headOf(words, count);
-  return NOT_EFFORT.has(head?.key) ? undefined : head;
+  const isEffort = (key) => !OTHER_UNITS.has(key) && !NOT_COUNTED.has(key);
+  return head && !OTHER_UNITS.has(words[0].key) && isEffort(head.key) ? head : undefined;
 }

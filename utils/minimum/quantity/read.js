@@ -1,8 +1,8 @@
-// Reads the quantity that starts at one place in a text. Whether it may be resized is decided later.
+// Reads the quantity that starts at one place in a text, whether or not it may be resized.
 //
 // A quantity is `{start, end, number, amount, unit}`, with `amount` in the terms of the unit's
-// scale. A measure adds `spelling` and `gap`. A count adds `noun` and the words `between` it and the
-// number. "3 x 10" adds `sets`.
+// scale. A measure adds its `spelling`, the `gap` before it and any `apostrophe` after it. A count
+// adds its `noun` and the words `between` that and the number. "3 x 10" adds `sets`.
 import { nounKey, readNoun } from './nouns.js';
 import { readNumber } from './numbers.js';
 import { countingUnit, unitCalled } from './units.js';
@@ -13,12 +13,12 @@ const ROUGHLY = /^(?:\+|-?ish\b)/i;
 const THOUSANDS = /^ ?k(?= (?:\w+ )?(?:steps|words|skips)\b)/i;
 const UNIT_WORD = /^(\s*|-|\s(?:more|extra|full|whole|quiet|mindful|focused|active)\s)([a-z]+)/i;
 const SETS_JOINT = /^(?: ?[x×*] ?| (?:sets?|rounds?|lots?) (?:of|[x×]) ?)/i;
-const CURRENCY = /[$£€]$/;
+const LARGEST_NUMBER = 100_000;
 
 /** A number with what blurs it. A range counts as its lower end, since that is the minimum. */
 function readAmount(text, start) {
   const number = readNumber(text.slice(start));
-  if (!number) return null;
+  if (!number || number.value > LARGEST_NUMBER) return null;
   let end = start + number.length;
 
   const joint = RANGE_JOINT.exec(text.slice(end))?.[0];
@@ -54,44 +54,61 @@ function asMeasure(text, found) {
   // "A second coffee" is an ordinal.
   if (!unit || (found.number.article && unit.size === 1)) return null;
 
-  const end = found.end + typed.length;
+  let end = found.end + typed.length;
   const remainder = readRemainder(text.slice(end), unit) ?? { amount: 0, length: 0 };
+  end += remainder.length;
+  const [possessive = '', apostrophe] = /^(['’])s?(?= )/.exec(text.slice(end)) ?? [];
   const amount = found.amount * unit.size + remainder.amount;
-  return { ...found, end: end + remainder.length, amount, unit, gap, spelling };
+  // An amount far beyond any day's effort, such as "2.500 km", has been misread.
+  if (amount > 3 * unit.scale.rungs.at(-1)) return null;
+  return { ...found, end: end + possessive.length, amount, unit, gap, spelling, apostrophe };
 }
 
 function asMoney(text, found) {
-  const sign =
-    CURRENCY.exec(text.slice(0, found.start)) ?? /^ ?([$£€])/.exec(text.slice(found.end));
-  return sign && { ...found, unit: countingUnit(sign[0].trim()) };
+  const [sign] =
+    /[$£€]$/.exec(text.slice(0, found.start)) ?? /^ ?[$£€]/.exec(text.slice(found.end)) ?? [];
+  return sign && { ...found, unit: countingUnit(sign.trim()) };
+}
+
+/** "10 of my flashcards", where the noun stays plural. */
+function asPartOfMany(text, found) {
+  const [, things] = /^ of (?:my|the|our) (.*)/i.exec(text.slice(found.end)) ?? [];
+  const noun = things && Number.isInteger(found.amount) && readNoun(things, 2);
+  return noun ? { ...found, unit: countingUnit(noun.key) } : null;
 }
 
 function asCount(text, found) {
   const rest = text.slice(found.end);
-  const joint = /^(?: ?[x×] | of (?:my|the|our) |\s)/i.exec(rest)?.[0];
-  const isPartOfMany = /of/i.test(joint ?? '');
-  const noun = joint && readNoun(rest.slice(joint.length), isPartOfMany ? 2 : found.amount);
-  if (!noun || (found.number.article && found.amount === 1 && !PORTIONS.has(noun.key))) return null;
+  const [joint] = /^(?: ?[x×] |[\s-]|)/i.exec(rest);
+  const isHyphened = joint === '-';
+  const words = isHyphened ? /^[a-z]*/i.exec(rest.slice(1))[0] : rest.slice(joint.length);
+  const noun = readNoun(words, found.amount);
+  if (!noun) return null;
+  // "20pages" and "500-word" are counts, but "3rd" and "5-a-day" are not.
+  if (!/\s/.test(joint) && (noun.start > 0 || !COUNTED_THINGS.has(noun.key))) return null;
+  if (found.number.article && found.amount === 1 && !PORTIONS.has(noun.key)) return null;
 
-  const unit = countingUnit(noun.key);
-  if (isPartOfMany) return Number.isInteger(found.amount) ? { ...found, unit } : null;
-  const between = rest.slice(0, joint.length + noun.start);
-  return { ...found, end: found.end + joint.length + noun.end, unit, noun: noun.word, between };
+  return {
+    ...found,
+    end: found.end + joint.length + noun.end,
+    unit: countingUnit(noun.key),
+    noun: noun.word,
+    between: rest.slice(0, joint.length + noun.start),
+    isAdjective: isHyphened || noun.isAdjective,
+  };
 }
 
-/** A number that ends its phrase: "20", "push-ups: 20", "squats x20", or the 10 of "squats 3x10". */
+const PHRASE_END = /^\s*(?:$|[,;+&)]|\.(?!\d)|(?:and|a day|daily|each)\b)/i;
+const WORD_AND_MARK = /([a-z]+(?:[ -]ups)?)([\s:=×–-]*)$/i;
+
+/** A number after its noun, or with none: "20", "push-ups: 20", "squats x20", "squats 3x10". */
 function asBareCount(text, found, setsStart) {
-  const before = text.slice(0, setsStart ?? found.start);
-  const [, word, mark] = /([a-z-]+(?: ups)?)?([\s:=×–-]*(?:\bx ?)?)$/i.exec(
-    before.replace(/ x ?$/i, '×'),
-  );
-  const endsPhrase = /^\s*(?:$|[,;+&)]|\.(?!\d)|(?:and|a day|daily|each)\b)/i.test(
-    text.slice(found.end),
-  );
-  if (!endsPhrase || found.number.article) return null;
+  if (found.number.article || !PHRASE_END.test(text.slice(found.end))) return null;
+  const before = text.slice(0, setsStart ?? found.start).replace(/ x ?$/i, '×');
   if (before.trim() === '') return { ...found, unit: countingUnit('rep') };
 
-  const key = word && nounKey(word);
+  const [, word = '', mark = ''] = WORD_AND_MARK.exec(before) ?? [];
+  const key = nounKey(word);
   const isTally = setsStart !== undefined || /[:=×]/.test(mark) || /(up|squat|step)s$/i.test(word);
   return isTally && COUNTED_THINGS.has(key) ? { ...found, unit: countingUnit(key) } : null;
 }
@@ -102,6 +119,7 @@ function readSingle(text, start, setsStart) {
   return (
     asMoney(text, found) ??
     asMeasure(text, found) ??
+    asPartOfMany(text, found) ??
     asCount(text, found) ??
     asBareCount(text, found, setsStart)
   );

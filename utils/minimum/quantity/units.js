@@ -21,7 +21,10 @@ const TIME = {
   kind: 'time',
   rungs: [
     ...[5, 10, 15, 20, 30, 45],
-    ...times(60, [1, 2, 3, 4, 5, 7, 10, 12, 15, 20, 25, 30, 40, 45, 60, 75, 90, 120, 150, 180]),
+    ...times(
+      60,
+      [1, 1.5, 2, 3, 4, 5, 7, 10, 12, 15, 20, 25, 30, 40, 45, 60, 75, 90, 120, 150, 180],
+    ),
     ...times(3600, [4, 5, 6]),
   ],
   tiny: [5, 10, 30, 60, 120],
@@ -108,6 +111,7 @@ const BIG_COUNTS = new Map(
     card: 50,
     flashcard: 50,
     page: 15,
+    pg: 15,
     lap: 10,
     problem: 10,
     glass: 6,
@@ -122,7 +126,7 @@ const BIG_COUNTS = new Map(
   }),
 );
 
-const MOST_COUNTS = new Map(Object.entries({ glass: 10, cup: 10, bottle: 4, pint: 5, gallon: 1 }));
+const MOST_COUNTS = new Map(Object.entries({ glass: 10, cup: 10, mug: 8, bottle: 4, gallon: 1 }));
 
 /** The unit for whole things of one `kind`, such as "page". */
 export function countingUnit(kind) {

@@ -10,10 +10,14 @@ export const COUNTED_THINGS = setOf(`
   step lap length flight stair floor block loop rep set round circuit workout stretch pose skip
   pushup pressup pullup chinup situp stepup squat lunge burpee crunch plank dip curl raise jack
   swing bridge kegel salutation sprint breath prayer affirmation gratitude compliment
-  glass cup bottle sip pint gallon portion serving piece fruit veg vegetable veggie apple
+  glass cup mug bottle sip portion serving piece fruit veg vegetable veggie apple
   song scale chord bar tune sketch drawing doodle photo row stitch
-  thing item dish drawer tooth idea entry person friend
+  thing item dish drawer shelf box tooth idea entry person friend job podcast routine headline
+  crossword sudoku outline headstand handstand xp haiku pg
 `);
+
+/** What these hold decides whether more is better. */
+export const CONTAINERS = setOf('glass cup mug bottle sip portion serving piece bar');
 
 /** After "a", only these are a count of one. "A walk" and "a book" are not amounts. */
 export const PORTIONS = setOf(`
@@ -31,29 +35,34 @@ export const SESSIONS = setOf(`
 export const LABELS = setOf(`
   psalm chapter ch page pg p verse lesson level zone day week step stage phase part unit module
   book volume vol episode season track number no grade room route radio channel formula gate
-  exercise question problem section surah juz sonnet hymn symphony type omega size windows
+  exercise question problem section surah juz sonnet hymn symphony type omega size top python
 `);
 
-/** Counts that are not effort: the calendar, loads, readings, doses and diets. */
-export const NOT_EFFORT = setOf(`
-  time day night week weekday weekend month year morning evening am pm o'clock o’clock
-  kg kilo kilogram lb pound stone g gram gramme percent degree bpm rpm wpm mph kph watt inch cm
-  foot ft calorie cal kcal carb macro meal leg arm hand eye side
-  mg milligram mcg microgram iu unit dose drop puff spray shot scoop teaspoon tsp tablespoon tbsp
+/** Units that are not effort: the calendar, loads, readings, doses and diets. */
+export const OTHER_UNITS = setOf(`
+  time day night week weekday weekend month year am pm o'clock o’clock
+  kg kilo kilogram lb pound stone g gram gramme percent degree bpm rpm wpm mph kph watt inch cm ft
+  calorie cal kcal carb macro
+  mg milligram mcg microgram iu unit dose drop puff spray scoop teaspoon tsp tablespoon tbsp
 `);
+
+/** Not counted themselves, though "10 leg raises" and "3 morning pages" are. */
+export const NOT_COUNTED = setOf('leg arm hand foot eye side morning evening meal shot');
 
 export const MEDICINES = setOf(`
   medicine medication med pill tablet tab capsule caplet gummy lozenge supplement vitamin dose dosage
   prescription inhaler insulin injection syrup antibiotic antidepressant painkiller probiotic
   aspirin ibuprofen paracetamol melatonin creatine magnesium iron omega oil laxative patch mg mcg iu
+  multivitamin adderall zyrtec prozac zoloft advil lexapro vyvanse valium lithium zinc cbd
+  nicotine cream ointment
 `);
 
 /** What people count in order to have less of it. */
 export const CUT_DOWNS = setOf(`
-  coffee espresso latte caffeine cigarette cig smoke vape joint beer wine alcohol drink whisky vodka
+  coffee espresso latte caffeine cigarette cig smoke vape joint beer wine alcohol whisky vodka
   cocktail soda coke cola sugar sweet candy chocolate biscuit cookie snack treat dessert takeaway
   tv telly television netflix youtube instagram tiktok reddit twitter facebook screen screentime
-  scrolling media gaming phone
+  scrolling media gaming phone pint episode xbox playstation fortnite snooze pack
 `);
 
 /** Words that end the name of what is counted. */
@@ -61,7 +70,7 @@ export const PHRASE_ENDS = setOf(`
   a an the my our your his her their this that which who i i'm i’m i've i’ve you we it is are was
   of in on at to for from with without by per each every before after during while when until
   and or then but so if as about around into over under through up down out off away outside aloud
-  daily nightly weekly monthly today tonight minimum max maximum no not
+  daily nightly weekly monthly today tonight few little minimum max maximum no not
 `);
 
 /** "Push-ups", "push ups" and "pushups" are one word. */

@@ -1,0 +1,100 @@
+// What the difficulty chart draws. A bar covers more days as the history grows, so the number of
+// bars stays bounded. Places along the chart are fractions from 0 to 1.
+import { averageDifficulty } from '../checkIns/difficulty.js';
+import { checkInOn, checkInsBetween } from '../checkIns/lookup.js';
+import { addDays, daysBetween, earlierDay } from '../days/arithmetic.js';
+import { formatDayRange } from '../days/format.js';
+import { countOf } from '../text/words.js';
+import { formatDifficulty } from './comparison.js';
+
+export const MOST_BARS = 60;
+
+/** A young habit fills the chart from the left, and its bars keep a sensible width. */
+const FEWEST_PLACES = 21;
+
+const PERIODS = [
+  { days: 1, name: 'day' },
+  { days: 2, name: '2 days' },
+  { days: 7, name: 'week' },
+  { days: 14, name: 'fortnight' },
+  { days: 30, name: 'month' },
+  { days: 91, name: 'quarter' },
+];
+
+function periodFor(length) {
+  const years = Math.ceil(length / 365 / MOST_BARS);
+  const longest = { days: 365 * years, name: years === 1 ? 'year' : `${years} years` };
+  return PERIODS.find(({ days }) => length <= days * MOST_BARS) ?? longest;
+}
+
+function describe(stats, bars, period, today) {
+  const rated = bars.filter((bar) => bar.difficulty != null);
+  const range = formatDayRange(bars[0].firstDay, bars.at(-1).lastDay, today);
+  const changes =
+    stats.length === 1
+      ? 'The minimum has not changed.'
+      : `The minimum changed ${countOf(stats.length - 1, 'time')}, as listed below.`;
+  if (rated.length === 0) return `No difficulty was recorded, ${range}. ${changes}`;
+
+  const values = rated.map((bar) => bar.difficulty);
+  const [first, last, least, most] = [
+    values[0],
+    values.at(-1),
+    Math.min(...values),
+    Math.max(...values),
+  ].map(formatDifficulty);
+  const course =
+    least === most
+      ? `It was ${first} throughout.`
+      : `It began at ${first}, ranged from ${least} to ${most} and was last ${last}.`;
+  return `Difficulty by ${period.name}, ${range}, where 1 is easy and 5 is very hard. ${course} ${changes}`;
+}
+
+/** A day that was done before the change belongs to the old version, so the mark goes after it. */
+function firstOwnDay({ version, firstDay }, checkIns) {
+  const checkIn = checkInOn(checkIns, firstDay);
+  return checkIn && checkIn.versionId !== version.id ? addDays(firstDay, 1) : firstDay;
+}
+
+/** One span for each bar in which a version began. Of several in one bar, the last stands. */
+function spansOf(stats, starts, places) {
+  const versionAt = new Map(stats.map(({ version }, index) => [starts[index], version]));
+  const edges = [...versionAt.keys()].sort((a, b) => a - b);
+  return edges.map((edge, index) => ({
+    version: versionAt.get(edge),
+    from: edge / places,
+    to: (edges[index + 1] ?? places) / places,
+  }));
+}
+
+/**
+ * `{period, places, bars, spans, summary}` for the entries of `versionStats`. A bar is
+ * `{firstDay, lastDay, daysDone, difficulty}`, and `summary` says the same in words.
+ */
+export function difficultyChart(stats, checkIns, today) {
+  const { firstDay } = stats[0];
+  const { lastDay } = stats.at(-1);
+  const length = Math.max(daysBetween(firstDay, lastDay), 0) + 1;
+  const period = periodFor(length);
+
+  const bars = Array.from({ length: Math.ceil(length / period.days) }, (_, index) => {
+    const first = addDays(firstDay, index * period.days);
+    const last = earlierDay(addDays(first, period.days - 1), lastDay);
+    const done = checkInsBetween(checkIns, first, last);
+    const difficulty = averageDifficulty(done);
+    return { firstDay: first, lastDay: last, daysDone: done.length, difficulty };
+  });
+
+  const barOf = (day) => Math.max(Math.floor(daysBetween(firstDay, day) / period.days), 0);
+  const starts = stats.map((entry) => barOf(firstOwnDay(entry, checkIns)));
+  // A version whose first own day is tomorrow needs a place beyond the last bar.
+  const places = Math.max(bars.length, FEWEST_PLACES, Math.max(...starts) + 1);
+
+  return {
+    period: period.name,
+    places,
+    bars,
+    spans: spansOf(stats, starts, places),
+    summary: describe(stats, bars, period, today),
+  };
+}
