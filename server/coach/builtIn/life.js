@@ -1,0 +1,117 @@
+// Lasting things that people say about their lives. They are remembered, and change the advice.
+import { MAX_COUNT } from '../../../utils/coach/limits.js';
+import { anyPhrase, gap, plainWording } from '../../../utils/coach/safety/wording.js';
+
+const I =
+  '(?:^|\\b(?:i|im|ive|we|and|as) )(?:\\w+ly |also |now |still |just |often |do |been |got )*';
+
+/** `step` replaces general advice on timing, and `unfit` tactics are never offered. */
+const LIFE = [
+  {
+    memory: 'Works night shifts',
+    phrases: [
+      `${I}(works?|working|on|do|doing|started) (the |permanent )?(nights|night ?shifts?|graveyard|overnights?)`,
+      'my night ?shifts?|im a night (shift )?\\w+(?<!owl|person)',
+    ],
+    since: 'Since you work nights, go by your own day.',
+    step: 'shift-anchor',
+    unfit: ['not-mornings', 'weekend-cue'],
+  },
+  {
+    memory: 'Works changing shifts',
+    phrases: [
+      `${I}(works?|working|on|do) ((rotating|changing|irregular|different|split|\\d+ hour) )?shifts`,
+      `my (shifts|rota|roster|hours)${gap(2)}(chang|var|rotat|different|all over|irregular)\\w*|shift worker`,
+    ],
+    since: 'Since your shifts change, a set hour will not work.',
+    step: 'shift-anchor',
+    unfit: ['weekend-cue'],
+  },
+  {
+    memory: 'Has children at home',
+    phrases: [
+      `${I}(have|has|had|got) (a |two |three |four |\\d )?(new |young |small |little )?(kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)`,
+      '(my|our) (kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)|(single|new|stay at home) (mum|mom|dad|parent)|the kids',
+    ],
+    since: 'With children at home, quiet moments are hard to predict.',
+    step: 'around-children',
+  },
+  {
+    memory: 'Cares for someone',
+    phrases: [
+      `${I}(a (full time )?(carer|caregiver)|(cares?|caring) for (my|someone)|look(ing)? after my (mum|mom|dad|mother|father|wife|husband|partner))`,
+    ],
+    since: 'Since you care for someone, your time is not all your own.',
+    step: 'around-children',
+  },
+  {
+    memory: 'Is not a morning person',
+    phrases: [
+      `${I}((is )?(not|never been) (really )?a morning person|a night (owl|person)|hate mornings)`,
+    ],
+    since: 'You said that mornings are not your time.',
+    step: 'not-mornings',
+    unfit: ['earlier', 'busy-day'],
+  },
+  {
+    memory: 'Travels often',
+    phrases: [
+      `${I}(travels?|fly|on the road|away) (a lot|often|for work|most weeks|every (other )?week|constantly)`,
+    ],
+    since: 'Since you travel often, the cue has to travel too.',
+    step: 'travel',
+  },
+  {
+    memory: 'Commutes by train or bus',
+    phrases: [
+      `${I}(commutes?|take|get|spend)${gap(4)}(train|bus|tube|subway|metro|tram)`,
+      'my (train|bus) (ride|commute|journey)',
+    ],
+    since: 'You mentioned your commute.',
+    step: 'waiting-time',
+  },
+  {
+    memory: 'Works from home',
+    phrases: [`${I}((works?|working) (from home|remotely)|wfh)`],
+    since: 'Since you work from home, closing the laptop makes a good cue.',
+    step: 'anchor',
+    unfit: ['before-sitting'],
+  },
+].map((item) => ({ unfit: [], ...item, named: anyPhrase(item.phrases) }));
+
+const NO_LONGER = /\b(anymore|no longer|used to|stopped|if i|dont work)\b/;
+const GENERAL_TIMING = ['anchor', 'same-slot', 'earlier'];
+
+const sentencesOf = (text) =>
+  plainWording(text)
+    .split(/ \. | but /)
+    .map((words) => words.trim());
+
+function lifeIn(text) {
+  const sentences = sentencesOf(text).filter((sentence) => !NO_LONGER.test(sentence));
+  return LIFE.filter(({ named }) => sentences.some((sentence) => named.test(sentence)));
+}
+
+/** What a message tells about this person that is not remembered yet. */
+export function newMemories({ text, memories }) {
+  const known = memories.flatMap(lifeIn);
+  return lifeIn(text)
+    .filter((item) => !known.includes(item))
+    .map(({ memory }) => memory)
+    .slice(0, MAX_COUNT.remember);
+}
+
+/** What is known from the message being answered, the thread and the memories, in that order. */
+export function lifeOf({ text = '', messages = [], memories }) {
+  const written = messages.filter(({ role }) => role === 'user').map((message) => message.text);
+  return [...new Set([text, ...written, ...memories].flatMap(lifeIn))];
+}
+
+/** Tactic ids as `{id, since}`, fitted to this person. `since` says what a choice rests on. */
+export function fitToLife(ids, life) {
+  const fits = (id) => life.every(({ unfit }) => !unfit.includes(id));
+  const personal = life.map(({ step, since }) => ({ id: step, since }));
+  return ids
+    .flatMap((id) => (GENERAL_TIMING.includes(id) ? [...personal, { id }] : [{ id }]))
+    .filter(({ id }) => fits(id));
+}

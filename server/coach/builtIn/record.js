@@ -1,0 +1,44 @@
+const HARD_FROM = 4;
+const AWAY_FROM_DAYS = 3;
+const SETTLED_FROM_DAYS = 4;
+
+function phaseOf({ hints }, fact) {
+  if (fact('streak')?.data.daysSinceLast >= AWAY_FROM_DAYS) return 'away';
+  if (hints?.favours === 'shrink') return hints.averageDifficulty >= HARD_FROM ? 'hard' : 'patchy';
+  if (hints?.favours === 'expand') return 'easy';
+  return !hints || hints.daysOnMinimum < SETTLED_FROM_DAYS ? 'new' : 'steady';
+}
+
+/**
+ * A request with its facts to hand. `phase` sums up the last days: "new", "away", "hard",
+ * "patchy", "steady" or "easy".
+ */
+export function readRecord(body) {
+  const fact = (id) => body.facts.find((item) => item.id === id);
+  return {
+    body,
+    fact,
+    patterns: body.facts.filter(({ id }) => id.startsWith('pattern-')),
+    phase: phaseOf(body, fact),
+    favours: body.hints?.favours ?? 'none',
+    feelsHard: body.hints?.favours === 'shrink' && body.hints.averageDifficulty >= HARD_FROM,
+    minimum: body.habit?.minimumVersion ?? null,
+  };
+}
+
+/** The fact in other words. Nothing, when the fact is absent. */
+export const reworded = (fact, word) => fact && { ...fact, sentence: word(fact.data) };
+
+/** The days done and their difficulty in one sentence, as far as they are known. */
+export function lately({ fact }) {
+  const [days, difficulty] = [fact('recent-days'), fact('recent-difficulty')];
+  if (!days?.data.daysDone || !difficulty) return fact('total');
+  const average = difficulty.data.average.toFixed(1);
+  return {
+    id: [days.id, difficulty.id],
+    sentence: `${days.sentence.slice(0, -1)}, and recent difficulty averages ${average} out of 5.`,
+  };
+}
+
+export const patternsThat = ({ patterns }, effect) =>
+  patterns.filter(({ data }) => data.effect === effect);
