@@ -4,9 +4,10 @@ const YOU = "you(?:'ve| have|'re| are| were)?(?: (?:just|really|already|clearly|
 
 const SHAMING = new RegExp(
   `\\b(?:${[
-    'lazy|laziness|pathetic|useless|worthless|hopeless|undisciplined|weak-willed|quitter|loser|slacker',
+    'lazy(?! (?:day|morning|afternoon|evening|weekend|saturday|sunday))|laziness',
+    'pathetic|useless|worthless|hopeless|undisciplined|weak-willed|quitter|loser|slacker',
     'ashamed|shameful|shame on you|disgrace(?:ful)?|unacceptable|inexcusable|embarrassing',
-    "(?:i'm|i am)(?: \\w+)? disappointed|disappointed in you|(?:is|was|that's|how)(?: \\w+)? disappointing",
+    "(?:i'm|i am)(?: \\w+){0,2} disappointed|disappointed in you|(?:is|was|that's|how)(?: \\w+)? disappointing",
     "(?:a|such a|another|your) failure|you(?:'re| are)(?: \\w+)? (?:weak|failing|slacking|slipping)",
     `${YOU} (?:keep )?(?:fail(?:ed|ing)?|blew|blown|ruined|wasted|slacked|messed up|screwed up|gave up)`,
     `${YOU} (?:broke|broken|lost|killed|threw away|thrown away) (?:your|the|a)(?: [\\w-]+){0,2} (?:streak|chain|progress)`,
@@ -21,14 +22,14 @@ const SHAMING = new RegExp(
     '(?:lack|lack of|lacking|have no) (?:discipline|willpower|commitment|effort|self-control)',
     "if you (?:really|actually|truly) (?:cared|wanted)|what(?:'s| is) wrong with you",
     "you(?:'re| are)(?: \\w+)? not (?:trying|committed|serious)|not good enough|(?:can't|couldn't) even",
-    "you(?:'ll| will) never",
+    "you(?:'ll| will) never (?:succeed|change|manage|improve|make it|get (?:there|anywhere))",
   ].join('|')})\\b`,
   'g',
 );
 
 /** Earlier in the clause, these turn the phrase round: "you are not lazy", "when you feel useless". */
 const DISOWNING =
-  /\b(?:not|never|no|nothing|nobody|neither|nor|hardly|than|instead of|far from|feel|feels|feeling|felt|calling yourself|call yourself)\b|n't\b/;
+  /\b(?:not|never|no|nothing|nobody|neither|nor|hardly|than|instead of|far from|(?<!\bi )feel|feels|feeling|felt|calling yourself|call yourself)\b|n't\b/;
 
 /** The first shaming phrase in `text`, or null. */
 export function shamingPhrase(text) {

@@ -40,6 +40,10 @@ export function knownFigures(body) {
     facts.flatMap(({ data }) => names.map((name) => data[name])).filter(isNumber);
   const shares = [...sharesOf(facts), ...recentSharesOf(checkIns, body.today)];
   const averages = fields('average', 'otherAverage', 'averageDifficulty');
+  const spansOf = (unitDays) =>
+    [dataOf('total').days, hints?.daysOnMinimum, hints?.streak]
+      .filter(isNumber)
+      .flatMap((days) => [Math.floor(days / unitDays), Math.ceil(days / unitDays)]);
 
   const said = [
     body.text,
@@ -67,9 +71,7 @@ export function knownFigures(body) {
       ...shares.flat(),
       ...[hints?.missedDays, hints?.daysOnMinimum, hints?.streak].filter(isNumber),
     ],
-    weeks: [dataOf('total').days, hints?.daysOnMinimum, hints?.streak]
-      .filter(isNumber)
-      .flatMap((days) => [Math.floor(days / 7), Math.ceil(days / 7)]),
+    spans: { week: spansOf(7), month: spansOf(30), year: spansOf(365) },
     dates: checkIns.map(({ localDate }) => dayOfMonth(localDate)),
     inFacts: numbersOf(facts.map(({ sentence }) => sentence)),
     ofHabit: numbersOf(minimums),
