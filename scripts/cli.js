@@ -10,6 +10,7 @@ const USAGE = `Usage: single-habit-tracker [command]
   grant EMAIL           Give an account premium
   revoke EMAIL          End an account's premium
   reset-password EMAIL  Set and print a new password
+  check-model           Try the configured model and say what is wrong
 
 Settings come from the environment or from .env: PORT, DATA_DIR, MODE, DATABASE_URL,
 MODEL_URL, MODEL_NAME, MODEL_KEY, and the others in docs/backend.md.`;
@@ -21,6 +22,8 @@ await runCommand(async () => {
     await serve(process.env);
   } else if (['help', '--help', '-h'].includes(command)) {
     console.log(USAGE);
+  } else if (command === 'check-model') {
+    await import('./check-model.js');
   } else if (Object.hasOwn(ACCOUNT_COMMANDS, command) && args.length === 1) {
     console.log(await runAccountCommand(command, args[0], process.env));
   } else {

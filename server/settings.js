@@ -18,15 +18,24 @@ const whole = (min, max) => {
 };
 const oneOf = (...values) => z.enum(values, `must be one of: ${values.join(', ')}`);
 const address = (protocol, example) =>
-  z.url({ protocol, error: `must be an address like ${example}` });
+  z.url({ protocol, abort: true, error: `must be an address like ${example}` });
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const variables = z.object({
   MODE: oneOf('personal', 'phone', 'production').default('personal'),
   PORT: whole(0, 65535).default(DEFAULT_PORT),
   DEV_SERVER_PORT: whole(1, 65535).default(8081),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: address(/^https$/, 'https://habits.example.org').optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  PUBLIC_URL: address(/^https$/, 'https://habits.example.org')
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+      'must list addresses or ranges, like 10.0.0.0/8',
+    )
+    .default('loopback'),
   PREMIUM: oneOf('everyone', 'granted').optional(),
   DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
   DATABASE_URL: z
@@ -34,7 +43,9 @@ const variables = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/name')
     .optional(),
   WEB_DIR: z.string().default(DEFAULT_WEB_DIR),
-  MODEL_URL: address(/^https?$/, 'http://127.0.0.1:11434/v1').optional(),
+  MODEL_URL: address(/^https?$/, 'http://127.0.0.1:11434/v1')
+    .refine((url) => !new URL(url).username, 'must hold no sign-in: use MODEL_KEY')
+    .optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_KEY: z.string().optional(),
   DAILY_CALLS_PER_USER: whole(1, 1e9).default(100),

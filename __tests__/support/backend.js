@@ -28,12 +28,9 @@ export async function signUpWith(call, { premium, email = `${randomUUID()}@examp
   return { email, password: PASSWORD, userId, token };
 }
 
-/** Runs the real command with only these settings: none of the developer's, nor their .env. */
-export function spawnCli(args, env) {
-  const child = spawn(process.execPath, [CLI, ...args], {
-    cwd: env.DATA_DIR,
-    env: { PATH: process.env.PATH, ...env },
-  });
+/** Starts a program with only the given settings, and collects what it prints. */
+export function spawnWatched(command, args, { cwd, env }) {
+  const child = spawn(command, args, { cwd, env: { PATH: process.env.PATH, ...env } });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
@@ -41,6 +38,10 @@ export function spawnCli(args, env) {
   const exited = once(child, 'close').then(([code]) => code);
   return { child, exited, output: () => output };
 }
+
+/** Runs the real command from the data folder, out of reach of the developer's .env. */
+export const spawnCli = (args, env) =>
+  spawnWatched(process.execPath, [CLI, ...args], { cwd: env.DATA_DIR, env });
 
 /** Resolves to the address that a starting backend prints. */
 export const printedAddress = ({ child, exited, output }) =>

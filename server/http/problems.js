@@ -1,4 +1,7 @@
+import { NoResultError } from 'kysely';
 import { ApiError } from '../errors.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function invalidField({ instancePath, message }) {
   const field = instancePath.slice(1).replaceAll('/', '.');
@@ -20,6 +23,10 @@ function asApiError(error, request) {
   if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') return new ApiError('not_json');
   if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
     return new ApiError('invalid_request', { message: 'The body is not valid JSON.' });
+  }
+  // The account was deleted while this request was under way.
+  if (error instanceof NoResultError || error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError('signed_out');
   }
   if (error.statusCode >= 400 && error.statusCode < 500) return new ApiError('invalid_request');
   request.log.error({ err: error }, 'request failed');
