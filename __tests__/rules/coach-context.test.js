@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { chatRequest, insightRequest, reviewRequest } from '../../server/coach/schemas.js';
 import { chatBody, insightBody } from '../../utils/coach/context.js';
 import { factsFor } from '../../utils/coach/facts.js';
@@ -99,7 +99,7 @@ describe('request bodies', () => {
     );
   });
 
-  test('with typical notes a chat stays under 12 KB, after three months or ten years', () => {
+  test('with typical notes a chat stays under 12 KB, after three months or ten years', (t) => {
     const sizes = [90, 3650].map((length) => {
       const changes = { [length - 60]: '5 pages', [length - 30]: '8 pages' };
       const memories = Array(8).fill({ text: 'works night shifts twice a week' });
@@ -120,6 +120,7 @@ describe('request bodies', () => {
       );
       return bytesOf(askedAbout(records));
     });
+    t.diagnostic(`${sizes.join(' and ')} bytes`);
     assert.ok(sizes[1] < 12_000, `${sizes[1]} bytes`);
     assert.ok(sizes[1] - sizes[0] < 100, `${sizes} bytes`);
   });
@@ -131,7 +132,7 @@ describe('request bodies', () => {
         fc.string({ unit: 'binary', maxLength: limit - 1 }).map((text) => `a${text}`),
       );
     const histories = fc.record({
-      days: fc.stringMatching(/^[1-5x.]{0,40}[1-5x][1-5x.]{2}$/),
+      days: fc.stringMatching(/^[1-5x.]{0,20}[1-5x][1-5x.]{0,20}$/),
       name: textUpTo(60),
       minimum: textUpTo(120),
       note: textUpTo(500),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { simulatePatterns } from '../../scripts/lib/patternSimulation.js';
 import { chanceOfGap } from '../../utils/coach/patternChance.js';
 import { patternsFor } from '../../utils/coach/patterns.js';

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import * as fc from 'fast-check';
 import { inventedFigures } from '../../server/coach/checks/figures.js';
 import { chatRequest } from '../../server/coach/schemas.js';
 import { shamingPhrase } from '../../utils/coach/tone.js';
-import { askedAbout, HARD_DAYS, history } from '../support/coachRecords.js';
+import { askedAbout, HARD_DAYS, history, lastReviewBody } from '../support/coachRecords.js';
 
 describe('figures', () => {
   // Streak 2, longest 5, 13 of 16 days, 6 of the last 7, difficulty 4.6 lately and 4.1 in all.
@@ -72,6 +73,26 @@ describe('figures', () => {
   ]) {
     test(`fails: ${text}`, () => assert.deepEqual(inventedFigures(text, body), [figure]));
   }
+
+  test('a fact may always be quoted', () => {
+    const histories = fc.record({
+      week: fc.stringMatching(/^[1-5x.]{7}$/),
+      weeks: fc.nat(9),
+      lately: fc.stringMatching(/^[1-5x.]{0,12}$/),
+      minimumVersion: fc.constantFrom('10 pages', '1/2 mile', '1.5 km', 'twenty-five squats'),
+      changeAt: fc.nat(70),
+    });
+    const property = fc.property(histories, ({ week, weeks, lately, minimumVersion, changeAt }) => {
+      const options = { habit: { minimumVersion }, changes: { [changeAt]: '3 minutes' } };
+      const records = history(week.repeat(weeks) + lately, options);
+      for (const sent of [askedAbout(records), lastReviewBody(records)]) {
+        for (const { sentence } of sent.facts) {
+          assert.deepEqual(inventedFigures(sentence, sent), [], sentence);
+        }
+      }
+    });
+    fc.assert(property, { seed: 5, numRuns: 300 });
+  });
 
   test('with no record, any figure about it is invented', () => {
     const bare = chatRequest.parse({ habitId: 'habit', text: 'Hello' });

@@ -95,7 +95,7 @@ export const insightRequest = request.extend({
 
 export const reviewRequest = request.extend({
   weekStart: day,
-  checkIns: z.array(checkIn).min(1).max(7),
+  checkIns: listOf(checkIn, 7).describe('Those of the week, oldest first'),
   previousAdjustment: orNull(textUpTo(MAX_COACH_TEXT.reviewPart)),
 });
 

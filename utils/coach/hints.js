@@ -2,7 +2,7 @@ import { averageDifficulty } from '../checkIns/difficulty.js';
 import { checkInOn, checkInsBetween, countBefore } from '../checkIns/lookup.js';
 import { currentStreak } from '../checkIns/streaks.js';
 import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
-import { todayFor } from '../days/habitDays.js';
+import { lastDayOf } from '../days/habitDays.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 
 const WINDOW = 7;
@@ -55,7 +55,7 @@ export function hintsThrough(records, habitId, lastDay) {
 
 /** Today once it is done, and until then yesterday: an open day counts neither way. */
 export function lastSettledDay(records, habitId, now) {
-  const today = todayFor(habitById(records, habitId), now);
+  const today = lastDayOf(habitById(records, habitId), now);
   return checkInOn(checkInsOf(records, habitId), today) ? today : addDays(today, -1);
 }
 

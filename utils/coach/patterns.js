@@ -22,8 +22,8 @@ const LEAST_DAYS_A_SIDE = 4;
 /** A smaller gap is not worth acting on: in points of difficulty, or in the share of days done. */
 const LEAST_GAP = { difficulty: 0.6, daysDone: 0.25 };
 
-/** The chance of a false claim that each family of comparisons may spend. They add up to 5%. */
-const RISK = { time: 0.018, weekend: 0.003, word: 0.023, weekday: 0.006 };
+/** The chance of a false claim that each family of comparisons may spend. They add up to 4%. */
+const RISK = { time: 0.014, weekend: 0.003, word: 0.017, weekday: 0.006 };
 
 /**
  * Splits the days of the comparisons that have enough of them, and shares `risk` among those. Rare

@@ -7,6 +7,7 @@ import { formatDay, formatDayRange } from '../days/format.js';
 import { countOf } from '../text/words.js';
 import { atDifficulty, fact, toTenths } from './fact.js';
 import { AT_TIME, knownTimeOf } from './patternDays.js';
+import { TRIAL_DAYS } from './proposals.js';
 
 const CHECK_INS_FOR_USUAL_TIME = { least: 3, most: 28 };
 
@@ -14,14 +15,14 @@ export function streakFact({ streak }, checkIns, today) {
   const last = checkIns.at(-1);
   const doneToday = last?.localDate === today;
   const daysSinceLast = last ? Math.max(0, daysBetween(last.localDate, today)) : null;
-  const latest = last ? ` The last check-in was on ${formatDay(last.localDate, today)}.` : '';
-  const run = streak > 0 ? `Your current streak is ${countOf(streak, 'day')}.` : '';
-  return fact(
-    'streak',
-    streak > 0 ? `${streak}-day streak` : 'A fresh start',
-    `${run || `A new streak starts with your next check-in.${latest}`} Today is ${doneToday ? 'done' : 'still open'}.`,
-    { days: streak, doneToday, daysSinceLast },
-  );
+  const data = { days: streak, doneToday, daysSinceLast };
+  if (streak > 0) {
+    const status = doneToday ? 'Today is done.' : 'Today is still open.';
+    const sentence = `Your current streak is ${countOf(streak, 'day')}. ${status}`;
+    return fact('streak', `${streak}-day streak`, sentence, data);
+  }
+  const latest = last ? ` The last one was on ${formatDay(last.localDate, today)}.` : '';
+  return fact('streak', 'A fresh start', `A streak starts with your next check-in.${latest}`, data);
 }
 
 export function longestStreakFact(checkIns) {
@@ -64,8 +65,10 @@ const HINT_WORDS = {
   expand: ['Room for a little more', 'Recent days suggest that there is room for a little more.'],
 };
 
-export const hintFact = ({ favours }) =>
-  favours === 'none' ? null : fact('hint', ...HINT_WORDS[favours], { favours });
+export function hintFact({ favours, daysOnMinimum }) {
+  if (favours === 'none' || daysOnMinimum < TRIAL_DAYS) return null;
+  return fact('hint', ...HINT_WORDS[favours], { favours });
+}
 
 export function usualTimeFact(checkIns) {
   const times = checkIns.slice(-CHECK_INS_FOR_USUAL_TIME.most).map(knownTimeOf).filter(Boolean);

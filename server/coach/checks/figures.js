@@ -43,13 +43,17 @@ function asStreak({ before, after, clause }, known) {
 
 function asRating({ stated, before, after }, known) {
   if (!AFTER.rating.test(after) || Number(stated) > 2 * TOP_RATING) return null;
-  if (stated.includes('.') || /averag/.test(before)) return [...known.averages, ...known.gaps];
-  return BEFORE.rating.test(before) ? [...known.averages, ...known.ratings] : null;
+  if (stated.includes('.')) return [...known.averages, ...known.gaps];
+  if (!BEFORE.rating.test(before) || BEFORE.window.test(before)) return null;
+  return before.includes('averag') ? known.averages : [...known.averages, ...known.ratings];
 }
 
-function asShare({ after }, known) {
+function asShare({ stated, after }, known) {
   const whole = Number(after.match(AFTER.share)?.[1]);
   if (!whole) return null;
+  // A minimum may hold a fraction of its own: "1/2 mile".
+  const isInMinimum = [Number(stated), whole].every((number) => known.ofHabit.includes(number));
+  if (isInMinimum && after.startsWith('/')) return null;
   const parts = known.shares.filter((share) => share[1] === whole).map(([part]) => part);
   return whole === TOP_RATING ? [...parts, ...known.ratings] : parts;
 }
