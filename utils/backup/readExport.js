@@ -6,17 +6,23 @@ import { RECORD_SCHEMAS } from './schema.js';
 
 const refuse = (cause) => new Refusal(`This file can’t be restored: ${cause}.`);
 
-function parseJson(text) {
-  // trim() also drops a byte-order mark.
-  const json = text.trim();
-  if (json === '') throw refuse('it is empty');
+function decode(bytes) {
   try {
-    return JSON.parse(json);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw refuse('it is not text saved as UTF-8, or it is cut off');
+  }
+}
+
+function parseJson(text) {
+  if (text.trim() === '') throw refuse('it is empty');
+  try {
+    return JSON.parse(text);
   } catch {
     throw refuse(
-      json.startsWith('{"') || /^{\s/.test(json)
+      /^\s*{\s*"/.test(text)
         ? 'it is cut off or damaged, so it is not valid JSON'
-        : 'it is not JSON text in UTF-8, as an export is',
+        : 'it is not a JSON export from this app',
     );
   }
 }
@@ -52,9 +58,9 @@ function parseList(kind, list) {
   });
 }
 
-/** The records in an export file's text. Throws a Refusal that names what is wrong with it. */
-export function readExport(text) {
-  const file = parseJson(text);
+/** The records in an export file's bytes. Throws a Refusal that names what is wrong with it. */
+export function readExport(bytes) {
+  const file = parseJson(decode(bytes));
   requireOurFormat(file);
   const records = Object.fromEntries(
     Object.keys(RECORD_SCHEMAS).map((kind) => [kind, parseList(kind, file[kind])]),

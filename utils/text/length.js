@@ -19,3 +19,15 @@ export function clip(text, limit) {
   }
   return kept;
 }
+
+/** The text after an edit. What was inserted is cut to fit, so nothing typed earlier is pushed out. */
+export function limitEdit(before, after, limit) {
+  if (fitsWithin(after, limit)) return after;
+  const old = [...splitGraphemes(before)];
+  let head = '';
+  while (old.length > 0 && after.startsWith(head + old[0])) head += old.shift();
+  let tail = '';
+  while (old.length > 0 && after.endsWith(old.at(-1) + tail)) tail = old.pop() + tail;
+  const inserted = after.slice(head.length, after.length - tail.length);
+  return head + clip(inserted, limit - lengthOf(head + tail)) + tail;
+}

@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { MAX_RESTORE_MEGABYTES } from '../constants/limits';
+import { readRawValues } from '../storage/snapshots';
+import { exportOf, FILE_FORMAT, RAW_FORMAT } from '../utils/backup/exportFile';
+import { dayAt } from '../utils/days/zones';
+import { Refusal } from '../utils/operations/refusal';
+import { deviceZone } from './clock';
+import { blobOf, shareJsonFile } from './files';
+
+async function share(name, content) {
+  const fileName = `${name}-${dayAt(Date.now(), deviceZone())}.json`;
+  try {
+    await shareJsonFile(fileName, JSON.stringify(content, null, 1));
+  } catch (cause) {
+    throw new Error('The file could not be shared. Your data is unchanged.', { cause });
+  }
+}
+
+export const shareExport = (records) => share(FILE_FORMAT, exportOf(records, Date.now()));
+
+export const shareRawData = async () =>
+  share(RAW_FORMAT, { format: RAW_FORMAT, values: await readRawValues() });
+
+/** The records in a file that the user picks, or null if they pick none. */
+export async function pickExport() {
+  // Any type: mail and cloud apps often pass JSON on as plain text or as bytes.
+  const { assets } = await getDocumentAsync({ base64: false });
+  if (!assets?.length) return null;
+  const file = blobOf(assets[0]);
+  if (file.size > MAX_RESTORE_MEGABYTES * 1024 * 1024) {
+    throw new Refusal(`This file can’t be restored: it is over ${MAX_RESTORE_MEGABYTES} MB.`);
+  }
+  // The schemas are large and rarely needed, so the web build loads them here.
+  const { readExport } = await import('../utils/backup/readExport');
+  return readExport(await file.arrayBuffer());
+}

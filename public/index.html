@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        min-width: 0;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f6f6f6;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0e0e10;
+        }
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Single Habit needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

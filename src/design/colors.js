@@ -1,0 +1,33 @@
+// `done` is indexed by difficulty. Index 0 is a day that was done with no difficulty recorded.
+
+const light = {
+  page: '#F6F6F6',
+  card: '#FFFFFF',
+  fill: '#E6E6E7',
+  line: '#E0E0E1',
+  outline: '#85858A',
+  text: '#17171A',
+  muted: '#5C5C60',
+  inverse: '#FFFFFF',
+  danger: '#B3261E',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+  done: ['#A9C6B4', '#C9DCD0', '#A9C6B4', '#4F755B', '#3C5C47', '#273F30'],
+  onDone: ['#17171A', '#17171A', '#17171A', '#FFFFFF', '#FFFFFF', '#FFFFFF'],
+};
+
+const dark = {
+  page: '#0E0E10',
+  card: '#1C1C1E',
+  fill: '#2C2C2F',
+  line: '#2E2E31',
+  outline: '#77777C',
+  text: '#F5F5F4',
+  muted: '#B9B9BB',
+  inverse: '#0E0E10',
+  danger: '#F2A19A',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  done: ['#4A6A57', '#3B5244', '#4A6A57', '#7C9C89', '#A0BCAB', '#CFE2D6'],
+  onDone: ['#F5F5F4', '#F5F5F4', '#F5F5F4', '#0E0E10', '#0E0E10', '#0E0E10'],
+};
+
+export const PALETTES = { light, dark };
