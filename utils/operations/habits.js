@@ -1,11 +1,10 @@
 import { laterDay } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { dayAt, isClockTime } from '../days/zones.js';
-import { isOffered } from '../coach/proposals.js';
 import { withChanges } from '../records/change.js';
-import { activeHabitOf, checkInsOf, replyById, versionsOf } from '../records/select.js';
+import { activeHabitOf, checkInsOf, versionsOf } from '../records/select.js';
 import { requireActiveHabit, requireText } from './guards.js';
-import { decideProposal } from './proposals.js';
+import { decideProposal, offeredProposal } from './proposals.js';
 import { Refusal } from './refusal.js';
 
 function requireReminderTime(time = null) {
@@ -69,8 +68,7 @@ export function editHabit(records, { habitId, reason, replyId, ...changes }, env
   const edited = changeHabit(records, habitId, details);
   if (isSameMinimum(details.minimumVersion, habit.minimumVersion)) return edited;
 
-  const proposal = replyById(records, replyId)?.reply.proposal;
-  const proposed = Boolean(proposal) && isOffered(proposal, records, habitId);
+  const proposed = offeredProposal(records, habitId, replyId);
   return addVersion(
     proposed ? decideProposal(edited, { replyId, outcome: 'applied' }, env) : edited,
     habitId,

@@ -1,5 +1,12 @@
+import { isOffered } from '../coach/proposals.js';
 import { withChanges } from '../records/change.js';
 import { replyById } from '../records/select.js';
+
+/** The proposal on this reply, while it can still be applied to the habit. */
+export function offeredProposal(records, habitId, replyId) {
+  const proposal = replyId && replyById(records, replyId)?.reply.proposal;
+  return proposal && isOffered(proposal, records, habitId) ? proposal : null;
+}
 
 /** Records that a reply's proposal was "applied" or "declined". The first decision stands. */
 export function decideProposal(records, { replyId, outcome }, { now }) {

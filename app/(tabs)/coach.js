@@ -1,0 +1,5 @@
+import { NoActiveHabit } from '../../components/shell/NoActiveHabit';
+
+export default function CoachRoute() {
+  return <NoActiveHabit title="Coach" />;
+}

@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { RecordsGate } from '../components/shell/RecordsGate';
+import { SheetHost } from '../components/ui/Sheet';
+import { AppearanceProvider } from '../context/appearance';
+import { DialogsProvider } from '../context/dialogs';
+import { RecordsProvider } from '../context/records';
+
+export { CrashPage as ErrorBoundary } from '../components/shell/CrashPage';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  return (
+    <AppearanceProvider>
+      <RecordsProvider>
+        <DialogsProvider>
+          <StatusBar style="auto" />
+          <RecordsGate>
+            <SheetHost>
+              <Stack screenOptions={{ headerShown: false }} />
+            </SheetHost>
+          </RecordsGate>
+        </DialogsProvider>
+      </RecordsProvider>
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  DIFFICULTIES,
+  DIFFICULTY_LABELS,
+  TIME_OF_DAY_LABELS,
+  TIMES_OF_DAY,
+} from '../../constants/checkIn';
+import { MAX_LENGTH } from '../../constants/limits';
+import { useCheckInDraft } from '../../hooks/useCheckInDraft';
+import { useToday } from '../../hooks/useClock';
+import { space } from '../../src/design/metrics';
+import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
+import { formatDay } from '../../utils/days/format';
+import { Button } from '../ui/Button';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { Field } from '../ui/Field';
+import { SwitchRow } from '../ui/Rows';
+import { Sheet, SheetInput } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+/** Adds details to a check-in that is already stored. */
+export function CheckInSheet({ habit, checkIn, onClosed }) {
+  const today = useToday(habit);
+  const { draft, error, change, close } = useCheckInDraft(checkIn, onClosed);
+  const isToday = checkIn.localDate === today;
+  const title = isToday ? 'Checked in' : `Done on ${formatDay(checkIn.localDate, today)}`;
+  const { difficulty, note, timeOfDay, didFull } = {
+    ...checkIn,
+    timeOfDay: knownTimeOfDay(checkIn),
+    ...draft,
+  };
+
+  return (
+    <Sheet label="Check-in details" onClose={close}>
+      <View style={styles.body}>
+        <View>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          <Text tone="muted">Saved. Add more only if you feel like it.</Text>
+        </View>
+        <ChipGroup label="How hard was it?">
+          {DIFFICULTIES.map((level) => (
+            <Chip
+              key={level}
+              testID={`difficulty-${level}`}
+              figure={level}
+              label={DIFFICULTY_LABELS[level]}
+              checked={difficulty === level}
+              onPress={() => change({ difficulty: difficulty === level ? null : level })}
+            />
+          ))}
+        </ChipGroup>
+        <Field
+          as={SheetInput}
+          testID="note-input"
+          label="Note"
+          placeholder={isToday ? 'What was today like?' : 'What was that day like?'}
+          multiline
+          limit={MAX_LENGTH.note}
+          value={note ?? ''}
+          onChangeText={(text) => change({ note: text })}
+        />
+        <ChipGroup label="When">
+          {TIMES_OF_DAY.map((time) => (
+            <Chip
+              key={time}
+              testID={`time-${time}`}
+              label={TIME_OF_DAY_LABELS[time]}
+              checked={timeOfDay === time}
+              onPress={() => change({ timeOfDay: time })}
+            />
+          ))}
+        </ChipGroup>
+        {Boolean(habit.fullVersion) && (
+          <SwitchRow
+            testID="did-full"
+            label="I did the full version"
+            value={Boolean(didFull)}
+            onChange={(value) => change({ didFull: value })}
+            style={styles.full}
+          />
+        )}
+        {error && (
+          <Text variant="label" role="alert">
+            {error.message}
+          </Text>
+        )}
+        <Button testID="save-check-in" label="Save" onPress={close} />
+        {error && <Button kind="plain" label="Close without these details" onPress={onClosed} />}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.lg },
+  full: { paddingHorizontal: 0, paddingVertical: 0, marginVertical: -space.sm },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { MAX_LENGTH } from '../../constants/limits';
+import { useHabitEditor } from '../../hooks/useHabitEditor';
+import { space } from '../../src/design/metrics';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+import { ProposalNote } from './ProposalNote';
+import { SizeChips } from './SizeChips';
+import { Starters } from './Starters';
+
+/** Creates a habit or, given `habit`, edits it. */
+export function HabitEditor({ habit, minimum, replyId }) {
+  const editor = useHabitEditor({ habit, minimum, replyId });
+  const { values, proposal, isNewMinimum, change, fieldProps } = editor;
+  return (
+    <Screen
+      header={<Header back title="Your habit" />}
+      footer={<Button testID="save-habit" label="Save" onPress={editor.save} />}
+    >
+      {proposal && <ProposalNote proposal={proposal} current={habit.minimumVersion} />}
+      <Field
+        testID="habit-name-input"
+        label="Habit name"
+        placeholder="What do you want to do each day?"
+        limit={MAX_LENGTH.name}
+        {...fieldProps('name')}
+      />
+      <View style={styles.minimum}>
+        <Field
+          testID="minimum-input"
+          label="Minimum version"
+          hint="The smallest form you’ll do even on a bad day."
+          limit={MAX_LENGTH.minimum}
+          {...fieldProps('minimumVersion')}
+        />
+        <SizeChips
+          minimum={values.minimumVersion}
+          offerLarger={Boolean(habit)}
+          onChoose={(minimumVersion) => change({ minimumVersion })}
+        />
+      </View>
+      {isNewMinimum && (
+        <Field
+          testID="reason-input"
+          label="Why the change?"
+          optional
+          hint="Changing your minimum never touches your streak."
+          limit={MAX_LENGTH.reason}
+          {...fieldProps('reason')}
+        />
+      )}
+      <Field
+        testID="full-input"
+        label="Full version"
+        optional
+        hint="What you do on a good day. Both count the same."
+        limit={MAX_LENGTH.minimum}
+        {...fieldProps('fullVersion')}
+      />
+      {editor.showsStarters && <Starters onChoose={change} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ minimum: { gap: space.sm } });

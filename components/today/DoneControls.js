@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../context/appearance';
+import { useTouchGuard } from '../../hooks/useTouchGuard';
+import { radius, size, space } from '../../src/design/metrics';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+// Both states take the same height, so nothing moves on a check-in.
+const HEIGHT = 104;
+
+export function DoneButton({ day, onDone }) {
+  const styles = useStyles();
+  // A press that spans midnight counts for the day on which it began.
+  const pressedDay = useRef(null);
+  return (
+    <Tappable
+      testID="done"
+      onPressIn={() => (pressedDay.current = day)}
+      onPress={() => {
+        onDone(pressedDay.current ?? day);
+        pressedDay.current = null;
+      }}
+      style={[styles.block, styles.open]}
+    >
+      <Icon name="check" tone="inverse" size={26} weight={2.2} />
+      <Text variant="heading" tone="inverse">
+        Done
+      </Text>
+    </Tappable>
+  );
+}
+
+export function DoneToday({ onEdit, onUndo }) {
+  const styles = useStyles();
+  const pointerEvents = useTouchGuard();
+  return (
+    <View>
+      <Tappable testID="done-today" onPress={onEdit} style={[styles.block, styles.done]}>
+        <Icon name="check" weight={2.2} />
+        <Text variant="section">Done today</Text>
+      </Tappable>
+      <View pointerEvents={pointerEvents} style={styles.actions}>
+        <Button testID="edit" kind="plain" label="Edit" onPress={onEdit} style={styles.action} />
+        <Button testID="undo" kind="plain" label="Undo" onPress={onUndo} style={styles.action} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  block: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.large,
+  },
+  open: { minHeight: HEIGHT, backgroundColor: colors.text },
+  done: { minHeight: HEIGHT - size.target, backgroundColor: colors.done[1] },
+  actions: { flexDirection: 'row' },
+  action: { flex: 1 },
+}));

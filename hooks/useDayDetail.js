@@ -1,0 +1,24 @@
+import { useRecords } from '../context/records';
+import { checkInOn } from '../utils/checkIns/lookup';
+import { versionAtEndOf } from '../utils/checkIns/version';
+import { closedDayReason } from '../utils/days/habitDays';
+import { checkInsOf, versionsOf } from '../utils/records/select';
+import { useCheckInActions } from './useCheckInActions';
+import { useToday } from './useClock';
+
+export function useDayDetail(habit, day) {
+  const today = useToday(habit);
+  const checkIn = useRecords((records) => checkInOn(checkInsOf(records, habit.id), day));
+  const versions = useRecords((records) => versionsOf(records, habit.id));
+  const isInRecord = day >= habit.startDate && day <= (habit.endDate ?? today);
+
+  return {
+    today,
+    checkIn,
+    version: checkIn
+      ? versions.find(({ id }) => id === checkIn.versionId)
+      : isInRecord && versionAtEndOf(versions, day),
+    closedReason: closedDayReason(habit, day, today),
+    actions: useCheckInActions(habit),
+  };
+}

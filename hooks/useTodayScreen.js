@@ -1,0 +1,27 @@
+import { LATE_NIGHT_ENDS_AT_HOUR } from '../constants/limits';
+import { useRecords } from '../context/records';
+import { checkInOn } from '../utils/checkIns/lookup';
+import { addDays } from '../utils/days/arithmetic';
+import { hourAt } from '../utils/days/zones';
+import { checkInsOf } from '../utils/records/select';
+import { useCheckInActions } from './useCheckInActions';
+import { useClock, useToday } from './useClock';
+
+export function useTodayScreen(habit) {
+  const today = useToday(habit);
+  const isLateNight = useClock((now) => hourAt(now, habit.timezone) < LATE_NIGHT_ENDS_AT_HOUR);
+  const checkIns = useRecords((records) => checkInsOf(records, habit.id));
+  const checkIn = checkInOn(checkIns, today);
+
+  const yesterday = addDays(today, -1);
+  const isYesterdayOpen = yesterday >= habit.startDate && !checkInOn(checkIns, yesterday);
+
+  return {
+    today,
+    checkIns,
+    checkIn,
+    isFreshStart: isYesterdayOpen && !checkIn,
+    lateDay: isYesterdayOpen && isLateNight && !checkIn ? yesterday : null,
+    actions: useCheckInActions(habit),
+  };
+}
