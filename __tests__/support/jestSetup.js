@@ -1,0 +1,18 @@
+// Stand-ins for what only a phone has. Each keeps its state in ./phone/, where tests can reach it.
+import { resetDevice } from './phone/device';
+import { resetDisk } from './phone/disk';
+import { resetFiles } from './phone/files';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./phone/disk').asyncStorage);
+jest.mock('@gorhom/bottom-sheet', () => require('./phone/bottomSheet'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => require('./phone/device').localization);
+jest.mock('expo-file-system', () => require('./phone/files').fileSystem);
+jest.mock('expo-sharing', () => require('./phone/files').sharing);
+jest.mock('expo-document-picker', () => require('./phone/files').documentPicker);
+
+beforeEach(() => {
+  resetDevice();
+  resetDisk();
+  resetFiles();
+});

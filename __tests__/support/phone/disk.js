@@ -1,0 +1,46 @@
+/**
+ * AsyncStorage's contents. `beforeWrite(key)` and `beforeRead(key)` may throw. As on iOS, a call
+ * with several keys is not atomic.
+ */
+export const disk = { values: new Map(), beforeWrite() {}, beforeRead() {} };
+
+export function resetDisk() {
+  Object.assign(disk, { values: new Map(), beforeWrite() {}, beforeRead() {} });
+}
+
+/** Lets `count` more writes through and fails the rest. */
+export function failWritesAfter(count, message = 'I/O error') {
+  let left = count;
+  disk.beforeWrite = () => {
+    if (left-- <= 0) throw new Error(message);
+  };
+}
+
+export function allowWrites() {
+  disk.beforeWrite = () => {};
+}
+
+function get(key) {
+  disk.beforeRead(key);
+  return disk.values.get(key) ?? null;
+}
+
+function set(key, value) {
+  disk.beforeWrite(key, value);
+  disk.values.set(key, value);
+}
+
+function remove(key) {
+  disk.beforeWrite(key);
+  disk.values.delete(key);
+}
+
+export const asyncStorage = {
+  getAllKeys: async () => [...disk.values.keys()],
+  getItem: async (key) => get(key),
+  setItem: async (key, value) => set(key, value),
+  removeItem: async (key) => remove(key),
+  multiGet: async (keys) => keys.map((key) => [key, get(key)]),
+  multiSet: async (pairs) => pairs.forEach(([key, value]) => set(key, value)),
+  multiRemove: async (keys) => keys.forEach(remove),
+};
