@@ -14,12 +14,16 @@ const FEWEST_PLACES = 21;
 
 const PERIODS = [
   { days: 1, name: 'day' },
-  { days: 2, name: '2 days' },
+  { days: 3, name: '3 days' },
   { days: 7, name: 'week' },
   { days: 14, name: 'fortnight' },
   { days: 30, name: 'month' },
   { days: 91, name: 'quarter' },
 ];
+
+/** From the first day of the first version to the last day of the last, both included. */
+export const daysSpanned = (stats) =>
+  Math.max(daysBetween(stats[0].firstDay, stats.at(-1).lastDay), 0) + 1;
 
 function periodFor(length) {
   const years = Math.ceil(length / 365 / MOST_BARS);
@@ -27,28 +31,19 @@ function periodFor(length) {
   return PERIODS.find(({ days }) => length <= days * MOST_BARS) ?? longest;
 }
 
-function describe(stats, bars, period, today) {
-  const rated = bars.filter((bar) => bar.difficulty != null);
-  const range = formatDayRange(bars[0].firstDay, bars.at(-1).lastDay, today);
-  const changes =
-    stats.length === 1
-      ? 'The minimum has not changed.'
-      : `The minimum changed ${countOf(stats.length - 1, 'time')}, as listed below.`;
-  if (rated.length === 0) return `No difficulty was recorded, ${range}. ${changes}`;
-
-  const values = rated.map((bar) => bar.difficulty);
-  const [first, last, least, most] = [
-    values[0],
-    values.at(-1),
-    Math.min(...values),
-    Math.max(...values),
-  ].map(formatDifficulty);
-  const course =
-    least === most
-      ? `It was ${first} throughout.`
-      : `It began at ${first}, ranged from ${least} to ${most} and was last ${last}.`;
-  return `Difficulty by ${period.name}, ${range}, where 1 is easy and 5 is very hard. ${course} ${changes}`;
+function describeDifficulty(bars) {
+  const values = bars.map((bar) => bar.difficulty).filter((value) => value !== null);
+  if (values.length === 0) return 'None was recorded.';
+  const [first, last] = [values[0], values.at(-1)].map(formatDifficulty);
+  const [least, most] = [Math.min(...values), Math.max(...values)].map(formatDifficulty);
+  if (least === most) return `It was ${first} throughout.`;
+  return `It began at ${first}, ranged from ${least} to ${most} and was last ${last}.`;
 }
+
+const describeChanges = (count) =>
+  count === 0
+    ? 'The minimum stayed the same.'
+    : `The minimum changed ${countOf(count, 'time')}, as listed below.`;
 
 /** A day that was done before the change belongs to the old version, so the mark goes after it. */
 function firstOwnDay({ version, firstDay }, checkIns) {
@@ -68,13 +63,15 @@ function spansOf(stats, starts, places) {
 }
 
 /**
- * `{period, places, bars, spans, summary}` for the entries of `versionStats`. A bar is
- * `{firstDay, lastDay, daysDone, difficulty}`, and `summary` says the same in words.
+ * `{period, dates, places, bars, spans, summary}` for the entries of `versionStats`, over the last
+ * `mostDays` days. A bar is `{firstDay, lastDay, daysDone, difficulty}`, and `summary` says in
+ * words what the chart shows.
  */
-export function difficultyChart(stats, checkIns, today) {
-  const { firstDay } = stats[0];
-  const { lastDay } = stats.at(-1);
-  const length = Math.max(daysBetween(firstDay, lastDay), 0) + 1;
+export function difficultyChart(allStats, checkIns, today, mostDays = Infinity) {
+  const { lastDay } = allStats.at(-1);
+  const length = Math.min(daysSpanned(allStats), mostDays);
+  const firstDay = addDays(lastDay, 1 - length);
+  const stats = allStats.filter((entry) => entry.lastDay >= firstDay);
   const period = periodFor(length);
 
   const bars = Array.from({ length: Math.ceil(length / period.days) }, (_, index) => {
@@ -90,11 +87,12 @@ export function difficultyChart(stats, checkIns, today) {
   // A version whose first own day is tomorrow needs a place beyond the last bar.
   const places = Math.max(bars.length, FEWEST_PLACES, Math.max(...starts) + 1);
 
-  return {
-    period: period.name,
-    places,
-    bars,
-    spans: spansOf(stats, starts, places),
-    summary: describe(stats, bars, period, today),
-  };
+  const dates = formatDayRange(firstDay, lastDay, today);
+  const summary = [
+    `Difficulty by ${period.name}, ${dates}, where 1 is easy and 5 is very hard.`,
+    describeDifficulty(bars),
+    describeChanges(stats.length - 1),
+  ].join(' ');
+  const spans = spansOf(stats, starts, places);
+  return { period: period.name, dates, places, bars, spans, summary };
 }
