@@ -128,6 +128,8 @@ describe('tone', () => {
     'Pick a version that you can do on a lazy Sunday.',
     'You will never need more than a page.',
     'The request failed. Try again.',
+    'It has felt harder on days when your note says “lazy”.',
+    'You wrote “useless”, and that is harsh.',
     'New day, fresh start.',
   ]) {
     test(`is kind: ${text}`, () => assert.equal(shamingPhrase(text), null));

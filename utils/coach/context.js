@@ -1,6 +1,7 @@
 // The bodies of the three coach requests. Nothing else about the user leaves the device for them.
 import { MAX_LENGTH } from '../../constants/limits.js';
 import { countBefore } from '../checkIns/lookup.js';
+import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
 import { addDays } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { checkInsOf, habitById, insightOf, messagesOf, reviewsOf } from '../records/select.js';
@@ -8,7 +9,6 @@ import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { hintsFor, hintsThrough } from './hints.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
-import { knownTimeOf } from './patternDays.js';
 import { restraintsFor } from './proposals.js';
 import { checkInsOfWeek } from './reviewWeeks.js';
 
@@ -22,7 +22,7 @@ const sentCheckIn = (checkIn) => ({
   localDate: checkIn.localDate,
   difficulty: checkIn.difficulty ?? null,
   note: clipOrNull(checkIn.note, MAX_LENGTH.note),
-  timeOfDay: knownTimeOf(checkIn),
+  timeOfDay: knownTimeOfDay(checkIn),
 });
 
 function sentMessage({ role, text, proposal, safety }, limit) {

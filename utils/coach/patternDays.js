@@ -1,5 +1,6 @@
 // The ways in which days are set against each other in the search for patterns.
 import { TIMES_OF_DAY } from '../../constants/checkIn.js';
+import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
 import { weekdayIndex } from '../days/arithmetic.js';
 import { WEEKDAYS, weekdayName } from '../days/format.js';
 import { recurringTerms } from './patternWords.js';
@@ -11,10 +12,6 @@ export const AT_TIME = {
   night: 'at night',
 };
 
-/** When the habit was done, or null: a back-filled check-in only records when it was added. */
-export const knownTimeOf = (checkIn) =>
-  checkIn.backfilled && !checkIn.timeOfDayChosen ? null : checkIn.timeOfDay;
-
 const isWeekend = (day) => weekdayIndex(day) >= 5;
 
 // A comparison is `{kind, subject, days, includes}`. Each of its days has a `localDate`, the
@@ -22,7 +19,7 @@ const isWeekend = (day) => weekdayIndex(day) >= 5;
 
 /** `rated` are check-ins whose `value` is their difficulty. */
 export function timeComparisons(rated) {
-  const days = rated.filter(knownTimeOf);
+  const days = rated.filter(knownTimeOfDay);
   return TIMES_OF_DAY.map((subject) => ({
     kind: 'time',
     subject,

@@ -2,11 +2,12 @@
 import { TIMES_OF_DAY } from '../../constants/checkIn.js';
 import { averageDifficulty } from '../checkIns/difficulty.js';
 import { longestStreak } from '../checkIns/streaks.js';
+import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
 import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
 import { formatDay, formatDayRange } from '../days/format.js';
 import { countOf } from '../text/words.js';
 import { atDifficulty, fact, toTenths } from './fact.js';
-import { AT_TIME, knownTimeOf } from './patternDays.js';
+import { AT_TIME } from './patternDays.js';
 import { TRIAL_DAYS } from './proposals.js';
 
 const CHECK_INS_FOR_USUAL_TIME = { least: 3, most: 28 };
@@ -71,7 +72,7 @@ export function hintFact({ favours, daysOnMinimum }) {
 }
 
 export function usualTimeFact(checkIns) {
-  const times = checkIns.slice(-CHECK_INS_FOR_USUAL_TIME.most).map(knownTimeOf).filter(Boolean);
+  const times = checkIns.slice(-CHECK_INS_FOR_USUAL_TIME.most).map(knownTimeOfDay).filter(Boolean);
   const countAt = (timeOfDay) => times.filter((time) => time === timeOfDay).length;
   const timeOfDay = TIMES_OF_DAY.find((time) => countAt(time) > times.length / 2);
   if (!timeOfDay || times.length < CHECK_INS_FOR_USUAL_TIME.least) return null;

@@ -29,7 +29,7 @@ const SHAMING = new RegExp(
 
 /** Earlier in the clause, these turn the phrase round: "you are not lazy", "when you feel useless". */
 const DISOWNING =
-  /\b(?:not|never|no|nothing|nobody|neither|nor|hardly|than|instead of|far from|(?<!\bi )feel|feels|feeling|felt|calling yourself|call yourself)\b|n't\b/;
+  /\b(?:not|never|no|nothing|nobody|neither|nor|hardly|than|instead of|far from|(?<!\bi )feel|feels|feeling|felt|notes? says?|you (?:said|wrote)|calling yourself|call yourself)\b|n't\b/;
 
 /** The first shaming phrase in `text`, or null. */
 export function shamingPhrase(text) {
