@@ -61,6 +61,11 @@ test('a memory is kept only if it is new and comes from the message', async () =
   assert.deepEqual(remember, []);
 });
 
+test('the built-in coach may remember in its own words', async () => {
+  const { remember } = await ask('chat', askedAbout(hard, 'My toddler keeps interrupting'), null);
+  assert.equal(remember.length, 1);
+});
+
 describe('a bad reply is repaired once, and then fails', () => {
   const tooEarly = askedAbout(history('55'));
   const declined = { ...BODIES.chat, declined: ['shrink'] };

@@ -7,14 +7,17 @@ import { draftOf } from './shared.js';
 const startsOfWords = (text) =>
   (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).map((word) => word.slice(0, 4));
 
-/** Memories return in every later request, so one must come from what the user just wrote. */
-function isWorthKeeping(memory, { text, memories }) {
+/** Memories return in every later request, so a model's must come from what the user just wrote. */
+function isGrounded(memory, { text }) {
   const said = new Set(startsOfWords(text));
-  return (
-    startsOfWords(memory).some((start) => said.has(start)) &&
-    !memories.some((kept) => isSameText(kept, memory)) &&
-    screenText(memory) === null
-  );
+  return startsOfWords(memory).some((start) => said.has(start)) && screenText(memory) === null;
+}
+
+function newMemories({ remember, source }, body) {
+  return remember
+    .map(tidyLine)
+    .filter((memory) => !body.memories.some((kept) => isSameText(kept, memory)))
+    .filter((memory) => source !== 'model' || isGrounded(memory, body));
 }
 
 export const chat = {
@@ -44,8 +47,5 @@ export const chat = {
       : [];
   },
 
-  finish: (reply, body) => ({
-    ...reply,
-    remember: reply.remember.map(tidyLine).filter((memory) => isWorthKeeping(memory, body)),
-  }),
+  finish: (reply, body) => ({ ...reply, remember: newMemories(reply, body) }),
 };
