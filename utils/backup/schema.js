@@ -6,6 +6,9 @@ import { isClockTime } from '../days/zones.js';
 import { fitsWithin } from '../text/length.js';
 import { isBlank } from '../text/words.js';
 
+// The web build's content security policy forbids the code that zod would otherwise generate.
+z.config({ jitless: true });
+
 // The coach's own text has no limit that a user meets. These keep any record within a stored page.
 const MAX_REPLY_LENGTH = 8000;
 const MAX_LABEL_LENGTH = 500;
