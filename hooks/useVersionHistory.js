@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo, useReducer } from 'react';
 import { useRecords } from '../context/records';
 import { MOST_BARS, daysSpanned, difficultyChart } from '../utils/minimum/difficultyChart';
 import { versionStats } from '../utils/minimum/versionStats';
@@ -14,7 +14,7 @@ export function useVersionHistory(habit) {
   const versions = useRecords((records) => versionsOf(records, habit.id));
   const checkIns = useRecords((records) => checkInsOf(records, habit.id));
   const today = useToday(habit);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [isZoomed, toggleZoom] = useReducer((isOn) => !isOn, false);
 
   const stats = useMemo(
     () => versionStats(habit, versions, checkIns, today),
@@ -34,7 +34,7 @@ export function useVersionHistory(habit) {
     rows,
     chart: stats.some((entry) => entry.ratedDays > 0) ? chart : null,
     // Zooming is offered only once a bar has to stand for more than one day.
-    zoom: daysSpanned(stats) > MOST_BARS ? { days: MOST_BARS, isZoomed, setIsZoomed } : null,
+    zoom: daysSpanned(stats) > MOST_BARS ? { isOn: isZoomed, toggle: toggleZoom } : null,
     changeMinimum,
     reuseMinimum,
   };

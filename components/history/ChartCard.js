@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../src/design/metrics';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { DifficultyBars } from './DifficultyBars';
 
@@ -9,14 +9,18 @@ import { DifficultyBars } from './DifficultyBars';
 export function ChartCard({ chart, zoom, isActive }) {
   return (
     <Card style={styles.card}>
-      <Text variant="overline" tone="muted" level={2}>
-        {chart ? `Difficulty by ${chart.period}` : 'Difficulty'}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="overline" tone="muted" level={2}>
+          {chart ? `Difficulty by ${chart.period}` : 'Difficulty'}
+        </Text>
+        {chart && zoom && (
+          <Tappable testID="chart-zoom" onPress={zoom.toggle} style={styles.zoom}>
+            <Text variant="label">{zoom.isOn ? 'Show all' : 'Show recent'}</Text>
+          </Tappable>
+        )}
+      </View>
       {chart ? (
-        <>
-          <DifficultyBars chart={chart} />
-          {zoom && <ZoomChoice {...zoom} />}
-        </>
+        <DifficultyBars chart={chart} />
       ) : (
         <Text tone="muted">
           {isActive
@@ -28,16 +32,15 @@ export function ChartCard({ chart, zoom, isActive }) {
   );
 }
 
-function ZoomChoice({ days, isZoomed, setIsZoomed }) {
-  return (
-    <View role="radiogroup" aria-label="Days in the chart" style={styles.zoom}>
-      <Chip label="All time" checked={!isZoomed} onPress={() => setIsZoomed(false)} />
-      <Chip label={`Last ${days} days`} checked={isZoomed} onPress={() => setIsZoomed(true)} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  zoom: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  // The target keeps its full height without pushing the chart down.
+  zoom: { justifyContent: 'center', marginVertical: -space.md },
 });

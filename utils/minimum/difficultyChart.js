@@ -4,7 +4,6 @@ import { averageDifficulty } from '../checkIns/difficulty.js';
 import { checkInOn, checkInsBetween } from '../checkIns/lookup.js';
 import { addDays, daysBetween, earlierDay } from '../days/arithmetic.js';
 import { formatDayRange } from '../days/format.js';
-import { countOf } from '../text/words.js';
 import { formatDifficulty } from './comparison.js';
 
 export const MOST_BARS = 60;
@@ -40,10 +39,10 @@ function describeDifficulty(bars) {
   return `It began at ${first}, ranged from ${least} to ${most} and was last ${last}.`;
 }
 
-const describeChanges = (count) =>
-  count === 0
-    ? 'The minimum stayed the same.'
-    : `The minimum changed ${countOf(count, 'time')}, as listed below.`;
+function describeChanges(count) {
+  if (count === 0) return 'The minimum stayed the same.';
+  return `The minimum changed ${count === 1 ? 'once' : `${count} times`}, as listed below.`;
+}
 
 /** A day that was done before the change belongs to the old version, so the mark goes after it. */
 function firstOwnDay({ version, firstDay }, checkIns) {

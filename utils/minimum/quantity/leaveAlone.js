@@ -18,6 +18,7 @@ function isPlainEffort(quantity) {
 const LIMIT_BEFORE = new RegExp(
   `[<≤]|^\\s*stop\\b|\\b${anyOf(`
     no, not, never, don['’]?t, without, avoid\\w*, quit, zero, resist, abstain, wait, delay
+    offline, unplug, detox, sober
     only, max, maximum, at most, sub, limit\\w*, cap, under, below, less, fewer, up to, down to
     cut (?:down|back|out), reduce, lose, keep .* to, \\w+-free
     (?:stay|keep|switch|turn|log) (?:\\w+ )?(?:off|away)
@@ -71,7 +72,7 @@ function isDose({ quantity, text, before }) {
 }
 
 const RESTING_BEFORE =
-  /(?:\b(?:sleep|nap|fast|fasting|wake up|get up|to bed)|^(?:be )?in bed)\W*(?:for |about |at least )*$/;
+  /(?:\b(?:sleep|nap|fast|fasting|wake|wake up|get up|alarm|bedtime|to bed)|^(?:be )?in bed)\W*(?:for |about |at least )*$/;
 const RESTING_AFTER = /^\s*(?:of )?(?:\w+ )?(?:sleep|nap|fast(?:ing)?\s*$|eating window)/;
 
 /** "Sleep 8 hours", "a 16-hour fast": the body sets these. */

@@ -70,7 +70,9 @@ function headOf(words, count) {
     return plural ?? (singular && { ...singular, isAdjective: singular !== words.at(-1) });
   }
   const last = words.at(-1);
-  const couldBeNoun = last && !isPlural(last.word) && !/(ly|ed|ing|more)$/i.test(last.word);
+  // "1 painting" ends in its noun, but "1 letter posted" and "1 hymn slowly" do not.
+  const ending = words.length > 1 ? /(ly|ed|ing|more)$/i : /^more$/i;
+  const couldBeNoun = last && !isPlural(last.word) && !ending.test(last.word);
   return endOfRun(words, isKnown) ?? (couldBeNoun ? last : undefined);
 }
 

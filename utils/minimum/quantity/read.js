@@ -45,7 +45,8 @@ function readRemainder(rest, unit) {
   if (unitCalled(word, number.value) === unit.finer) {
     return { amount, length: length + typed.length };
   }
-  return joint === '' ? { amount, length } : null;
+  const isBare = joint === '' || (unit.scale.kind === 'time' && rest.length === length);
+  return isBare ? { amount, length } : null;
 }
 
 function asMeasure(text, found) {
@@ -98,7 +99,7 @@ function asCount(text, found) {
   };
 }
 
-const PHRASE_END = /^\s*(?:$|[,;+&)]|\.(?!\d)|(?:and|a day|daily|each)\b)/i;
+const PHRASE_END = /^\s*(?:$|[,;+&)]|\.(?!\d)|(?:and|a day|daily|each|at|with)\b)/i;
 const WORD_AND_MARK = /([a-z]+(?:[ -]ups)?)([\s:=×–-]*)$/i;
 
 /** A number after its noun, or with none: "20", "push-ups: 20", "squats x20", "squats 3x10". */
