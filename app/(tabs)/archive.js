@@ -1,5 +1,3 @@
-import { NoActiveHabit } from '../../components/shell/NoActiveHabit';
+import { lazyScreen } from '../../components/shell/lazyScreen';
 
-export default function ArchiveRoute() {
-  return <NoActiveHabit title="Archive" />;
-}
+export default lazyScreen(() => import('../../components/archive/ArchiveList'), 'ArchiveList');

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useRecords } from '../../context/records';
+import { useClock } from '../../hooks/useClock';
+import { space } from '../../src/design/metrics';
+import { longestStreak } from '../../utils/checkIns/streaks';
+import { formatDayRange } from '../../utils/days/format';
+import { lastDayOf } from '../../utils/days/habitDays';
+import { checkInsOf } from '../../utils/records/select';
+import { countOf } from '../../utils/text/words';
+import { Text } from '../ui/Text';
+
+/** A habit's dates, total check-ins and longest streak. */
+export function HabitSummary({ habit }) {
+  const checkIns = useRecords((records) => checkInsOf(records, habit.id));
+  const lastDay = useClock((now) => lastDayOf(habit, now));
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {formatDayRange(habit.startDate, lastDay)}
+      </Text>
+      <View style={styles.figures}>
+        <Text>{countOf(checkIns.length, 'check-in')}</Text>
+        <Text>{`Longest streak ${countOf(longestStreak(checkIns), 'day')}`}</Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+});
