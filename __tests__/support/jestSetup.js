@@ -2,6 +2,7 @@
 import { resetDevice } from './phone/device';
 import { resetDisk } from './phone/disk';
 import { resetFiles } from './phone/files';
+import { resetNotifications } from './phone/notifications';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./phone/disk').asyncStorage);
 jest.mock('@gorhom/bottom-sheet', () => require('./phone/bottomSheet'));
@@ -10,9 +11,15 @@ jest.mock('expo-localization', () => require('./phone/device').localization);
 jest.mock('expo-file-system', () => require('./phone/files').fileSystem);
 jest.mock('expo-sharing', () => require('./phone/files').sharing);
 jest.mock('expo-document-picker', () => require('./phone/files').documentPicker);
+jest.mock('expo-notifications', () => require('./phone/notifications').expoNotifications);
+jest.mock(
+  '@react-native-community/datetimepicker',
+  () => require('./phone/notifications').dateTimePicker,
+);
 
 beforeEach(() => {
   resetDevice();
   resetDisk();
   resetFiles();
+  resetNotifications();
 });

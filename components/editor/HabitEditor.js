@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_LENGTH } from '../../constants/limits';
 import { useHabitEditor } from '../../hooks/useHabitEditor';
 import { space } from '../../src/design/metrics';
+import { ReminderRows } from '../reminders/ReminderRows';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Header } from '../ui/Header';
@@ -58,6 +59,10 @@ export function HabitEditor({ habit, minimum, replyId }) {
         hint="What you do on a good day. Both count the same."
         limit={MAX_LENGTH.minimum}
         {...fieldProps('fullVersion')}
+      />
+      <ReminderRows
+        time={values.reminderTime}
+        onChange={(reminderTime) => change({ reminderTime })}
       />
       {editor.showsStarters && <Starters onChoose={change} />}
     </Screen>
