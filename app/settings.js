@@ -1,11 +1,3 @@
-import { DataRows } from '../components/settings/DataRows';
-import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
+import { lazyScreen } from '../components/shell/lazyScreen';
 
-export default function SettingsRoute() {
-  return (
-    <Screen header={<Header title="Settings" back />}>
-      <DataRows />
-    </Screen>
-  );
-}
+export default lazyScreen(() => import('../components/settings/Settings'), 'Settings');

@@ -1,0 +1,21 @@
+import { useSettings } from '../../hooks/useSettings';
+import { ReminderRows } from '../reminders/ReminderRows';
+import { Header } from '../ui/Header';
+import { Row, RowGroup } from '../ui/Rows';
+import { Screen } from '../ui/Screen';
+import { DataRows } from './DataRows';
+
+export function Settings() {
+  const { habit, setReminderTime, deleteAll } = useSettings();
+  return (
+    <Screen header={<Header title="Settings" back />}>
+      {habit && (
+        <ReminderRows title="Reminder" time={habit.reminderTime} onChange={setReminderTime} />
+      )}
+      <DataRows />
+      <RowGroup>
+        <Row testID="delete-all" tone="danger" label="Delete all data" onPress={deleteAll} />
+      </RowGroup>
+    </Screen>
+  );
+}
