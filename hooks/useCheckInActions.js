@@ -8,6 +8,9 @@ import { removeCheckIn } from '../utils/operations/removal';
 import { checkInById, checkInsOf } from '../utils/records/select';
 import { useRun } from './useRun';
 
+// Long enough for the check-in to show before the sheet covers it.
+const SHEET_DELAY_MS = 100;
+
 /** Adding, editing and removing a habit's check-ins. `sheet` is the open CheckInSheet's props. */
 export function useCheckInActions(habit) {
   const run = useRun();
@@ -22,7 +25,8 @@ export function useCheckInActions(habit) {
       const records = await run(addCheckIn, { habitId: habit.id, localDate });
       if (!records) return;
       lightTap();
-      setEditedId(checkInOn(checkInsOf(records, habit.id), localDate).id);
+      const { id } = checkInOn(checkInsOf(records, habit.id), localDate);
+      setTimeout(() => setEditedId(id), SHEET_DELAY_MS);
     },
 
     edit: (checkIn) => setEditedId(checkIn.id),

@@ -22,6 +22,10 @@
         overflow: hidden;
         background: #f6f6f6;
       }
+      button:enabled:active {
+        opacity: 0.75;
+        transform: scale(0.98);
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0e0e10;

@@ -50,6 +50,7 @@ export async function tap(target) {
   fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
   await wait();
   await wait(TOUCH_GUARD_MS);
+  await wait(TOUCH_GUARD_MS);
 }
 
 export async function type(testID, text) {

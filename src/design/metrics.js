@@ -4,7 +4,12 @@ export const radius = { control: 12, card: 16, large: 20, round: 999 };
 
 export const size = { target: 44, control: 48, content: 560 };
 
-export const motion = { duration: 200, pressedScale: 0.98, pressedOpacity: 0.75 };
+export const motion = {
+  duration: 200,
+  pressedScale: 0.98,
+  pressedOpacity: 0.75,
+  disabledOpacity: 0.45,
+};
 
 /** Centres a block and caps its width on tablets and desktops. */
 export const column = { alignSelf: 'center', width: '100%', maxWidth: size.content };
