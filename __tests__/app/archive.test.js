@@ -43,20 +43,24 @@ describe('archiving', () => {
     expect(router.canGoBack()).toBe(false);
   });
 
-  test('a failed save or a slip on Not yet keeps the reflection', async () => {
+  test('a failed save, and Not yet, keep the reflection', async () => {
     await openApp({ records: sample(), url: '/habit/archive' });
     await type('reflection-input', 'Kept');
     failWritesAfter(0);
     await tap('confirm');
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
     await tap(screen.getByText('OK'));
-    await tap(screen.getByText('Not yet'));
-    await tap(screen.getByText('Keep editing'));
+    expect(screen.getByTestId('reflection-input')).toHaveDisplayValue('Kept');
 
     allowWrites();
+    await type('reflection-input', 'Kept twice');
+    await tap('cancel');
+    expect(screen.getByTestId('done')).toBeOnTheScreen();
+    await restartApp({ url: '/habit/archive' });
     await tap('confirm');
+    expect((await storedRecords()).preferences).toEqual([]);
     expect((await storedRecords()).habits).toMatchObject([
-      { status: 'archived', reflection: 'Kept' },
+      { status: 'archived', reflection: 'Kept twice' },
     ]);
   });
 });
