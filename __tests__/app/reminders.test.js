@@ -36,7 +36,7 @@ async function pickTime(hour, minute) {
     fireEvent(screen.getByTestId('reminder-time'), 'valueChange', {}, date);
   } else {
     await tap('reminder-time');
-    act(() => timeDialog.open.onValueChange({}, date));
+    await act(async () => timeDialog.open.onValueChange({}, date));
   }
   await wait();
   await settle();

@@ -16,6 +16,10 @@ jest.mock(
   '@react-native-community/datetimepicker',
   () => require('./phone/notifications').dateTimePicker,
 );
+// Metro builds this from its source. In the compiled copy, Babel cannot find the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 beforeEach(() => {
   resetDevice();

@@ -60,11 +60,11 @@ export function HabitEditor({ habit, minimum, replyId }) {
         limit={MAX_LENGTH.minimum}
         {...fieldProps('fullVersion')}
       />
+      {editor.showsStarters && <Starters onChoose={change} />}
       <ReminderRows
         time={values.reminderTime}
         onChange={(reminderTime) => change({ reminderTime })}
       />
-      {editor.showsStarters && <Starters onChoose={change} />}
     </Screen>
   );
 }

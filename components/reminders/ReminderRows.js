@@ -7,24 +7,19 @@ import { TimeRow } from './TimeRow';
 export function ReminderRows({ title, time, onChange }) {
   const { permission, toggle, ask, openSystemSettings } = useReminderSwitch(time, onChange);
   const isOn = Boolean(time);
+  const remedy = {
+    denied: { label: 'Allow in system settings', onPress: openSystemSettings },
+    // A restored habit can have a reminder on a phone that has never been asked.
+    undetermined: { label: 'Allow notifications', onPress: ask },
+  }[permission];
   return (
     <RowGroup title={title} note={isOn && REMINDER_NOTE}>
       <SwitchRow testID="reminder-switch" label="Daily reminder" value={isOn} onChange={toggle} />
-      {isOn && permission === 'denied' && (
+      {isOn && remedy && (
         <Row
           testID="allow-reminders"
-          label="Allow in system settings"
-          detail="Notifications are off for this app, so it can’t ring."
-          onPress={openSystemSettings}
-        />
-      )}
-      {/* A restored habit can have a reminder on a phone that has never been asked. */}
-      {isOn && permission === 'undetermined' && (
-        <Row
-          testID="allow-reminders"
-          label="Allow notifications"
-          detail="It can’t ring until you do."
-          onPress={ask}
+          detail="It can’t ring until notifications are on."
+          {...remedy}
         />
       )}
       {isOn && <TimeRow time={time} onChange={onChange} />}

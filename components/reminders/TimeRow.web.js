@@ -28,10 +28,15 @@ export function TimeRow({ time, onChange }) {
 }
 
 const useStyles = themedStyles((colors, type) => ({
-  row: { paddingVertical: space.sm },
+  // With large text there is room for one column only, and the input goes under its label.
+  row: {
+    display: 'grid',
+    gridTemplateColumns: 'repeat(auto-fit, minmax(7rem, 1fr))',
+    paddingVertical: space.sm,
+  },
   input: {
     ...type.input,
-    maxWidth: '70%',
+    justifySelf: 'end',
     minHeight: size.target,
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
