@@ -25,7 +25,7 @@ export function DayCell({ day, checkIn, isToday, isFuture, minimumChanged, onOpe
       style={[styles.cell, styles[`fill${shade}`]]}
     >
       {isToday && <View style={styles.today} />}
-      <Text maxFontSizeMultiplier={1.6} style={styles[`ink${shade}`]}>
+      <Text variant="day" style={styles[`ink${shade}`]}>
         {dayOfMonth(day)}
       </Text>
       {minimumChanged && <View style={[styles.dot, styles[`dot${shade}`]]} />}

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }) {
             >
               <View style={[styles.marker, isCurrent && styles.currentMarker]} />
               <Icon name={id} tone={tone} />
-              <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text variant="tab" tone={tone} numberOfLines={1}>
                 {label}
               </Text>
             </Tappable>

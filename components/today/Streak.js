@@ -8,7 +8,7 @@ export function Streak({ checkIns, today, isFreshStart }) {
   const longest = useMemo(() => longestStreak(checkIns), [checkIns]);
   return (
     <View accessible aria-live="polite" style={styles.streak}>
-      <Text testID="current-streak" variant="hero" maxFontSizeMultiplier={1.2}>
+      <Text testID="current-streak" variant="hero">
         {currentStreak(checkIns, today)}
       </Text>
       <Text>day streak</Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useColors } from '../../context/appearance';
 import { radius, size, space } from '../../src/design/metrics';
-import { MAX_TEXT_SCALE } from '../../src/design/type';
+import { maxTextScale } from '../../src/design/type';
 import { lengthOf, limitEdit } from '../../utils/text/length';
 import { Text } from './Text';
 
@@ -20,7 +20,7 @@ export function TextBox({ as: Input = TextInput, limit, value, onChangeText, sty
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       placeholderTextColor={colors.muted}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxTextScale('input')}
       style={[styles.box, isFocused && styles.focused, style]}
       {...props}
     />
@@ -80,6 +80,11 @@ const useStyles = themedStyles((colors, type) => ({
     borderColor: colors.outline,
     color: colors.text,
   },
-  focused: { borderColor: colors.text },
+  focused: {
+    borderColor: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.text,
+  },
   tall: { minHeight: size.target * 2, maxHeight: size.target * 4, textAlignVertical: 'top' },
 }));

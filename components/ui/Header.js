@@ -14,12 +14,7 @@ export function Header({ title, subtitle, back = false, children }) {
         <GlyphButton icon="left" label="Back" testID="back" onPress={goBack} style={styles.back} />
       )}
       <View style={styles.words}>
-        <Text
-          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
-          level={1}
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} level={1} numberOfLines={3}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -1,13 +1,13 @@
 import { Text as NativeText } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { MAX_TEXT_SCALE } from '../../src/design/type';
+import { maxTextScale } from '../../src/design/type';
 
 /** `variant` is a role from src/design/type.js. `level` makes the text a heading. */
 export function Text({ variant = 'body', tone = 'text', centered, level, style, ...props }) {
   const styles = useStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxTextScale(variant)}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles[variant], styles[tone], centered && styles.centered, style]}
       {...props}

@@ -19,4 +19,4 @@ export const fontOfWeight = (weight) => ({
 });
 
 /** In rem, so that text follows the browser's font size. */
-export const textUnit = (points) => `${points / 16}rem`;
+export const textUnit = (points, maxScale) => `min(${points / 16}rem, ${points * maxScale}px)`;
