@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './lib/smallHeap.js';
 import { OperatorError } from '../server/errors.js';
 import { ACCOUNT_COMMANDS, runAccountCommand } from './lib/operator.js';
 import { runCommand } from './lib/project.js';

@@ -1,3 +1,4 @@
+import './lib/smallHeap.js';
 import { installIfStale } from './lib/install.js';
 import { runCommand } from './lib/project.js';
 import { buildWebIfStale } from './lib/webBuild.js';

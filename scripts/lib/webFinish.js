@@ -6,6 +6,20 @@ import { generateSW } from 'workbox-build';
 
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|ttf|ico)$/;
 
+// Workbox copies the source of the next two functions into the service worker.
+
+const isNavigation = ({ request }) => request.mode === 'navigate';
+
+/**
+ * The server is asked first. A stored page from the last release would go on to load lazy chunks
+ * that the new release has just removed.
+ */
+async function freshOrStoredPage({ request }) {
+  const fresh = await fetch(request, { signal: AbortSignal.timeout(1500) }).catch(() => null);
+  if (fresh && fresh.status < 500) return fresh;
+  return caches.match('/index.html', { ignoreSearch: true });
+}
+
 async function addServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
@@ -17,9 +31,8 @@ async function addServiceWorker(folder) {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|openapi\.json)$/],
-    // A new release takes over once it is downloaded, and shows at the next page load.
+    directoryIndex: null,
+    runtimeCaching: [{ urlPattern: isNavigation, handler: freshOrStoredPage }],
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

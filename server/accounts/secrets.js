@@ -1,15 +1,17 @@
 import { hash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
-// One of OWASP's equivalent scrypt costs, chosen for its small memory: 16 MB a hash.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// One of OWASP's equivalent scrypt costs. It takes just over 32 MB, which glibc hands back after
+// each hash. It would keep a smaller block for good, in every thread.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY = 256 * 1024 * 1024;
 const KEY_BYTES = 32;
 
 // No 0, O, 1, I or L: the code is read off a terminal and typed on a phone.
 const PAIRING_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 const derive = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost);
+  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY });
 
 export const digest = (text) => hash('sha256', text, 'base64url');
 
