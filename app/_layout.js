@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { RecordsGate } from '../components/shell/RecordsGate';
 import { SheetHost } from '../components/ui/Sheet';
+import { AccountProvider } from '../context/account';
 import { AppearanceProvider } from '../context/appearance';
 import { DialogsProvider } from '../context/dialogs';
 import { RecordsProvider } from '../context/records';
@@ -17,9 +18,11 @@ export default function AppLayout() {
         <DialogsProvider>
           <StatusBar style="auto" />
           <RecordsGate>
-            <SheetHost>
-              <Stack screenOptions={{ headerShown: false }} />
-            </SheetHost>
+            <AccountProvider>
+              <SheetHost>
+                <Stack screenOptions={{ headerShown: false }} />
+              </SheetHost>
+            </AccountProvider>
           </RecordsGate>
         </DialogsProvider>
       </RecordsProvider>

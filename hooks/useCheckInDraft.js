@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from '../context/records';
-import { editCheckIn } from '../utils/operations/checkIns';
+import { closeSheet, editInSheet } from '../utils/operations/insights';
 import { useAutosave } from './useAutosave';
 
 /**
@@ -14,7 +14,7 @@ export function useCheckInDraft({ id: checkInId }, onClosed) {
 
   async function save(details) {
     try {
-      await store.run(editCheckIn, { checkInId, ...details });
+      await store.run(editInSheet, { checkInId, ...details });
       setError(null);
       return true;
     } catch (cause) {
@@ -24,6 +24,15 @@ export function useCheckInDraft({ id: checkInId }, onClosed) {
   }
 
   const autosave = useAutosave(save);
+
+  // The insight is owed from when the sheet opens, and asked for however it goes away. If that
+  // cannot be stored, the check-in is unharmed and the next start asks.
+  useEffect(() => {
+    store.run(editInSheet, { checkInId }).catch(() => {});
+    return () => {
+      store.run(closeSheet, { checkInId }).catch(() => {});
+    };
+  }, [store, checkInId]);
 
   return {
     draft,

@@ -9,6 +9,7 @@ const FIELDS = {
   reason: { limit: MAX_LENGTH.reason },
   note: { limit: MAX_LENGTH.note, multiline: true },
   reflection: { limit: MAX_LENGTH.reflection, multiline: true },
+  message: { limit: MAX_LENGTH.message, multiline: true, whenBlank: 'Write a message first.' },
 };
 
 /** Typed text as it is stored: trimmed, and null when blank. */

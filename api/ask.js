@@ -1,0 +1,38 @@
+import { FAILURE_MESSAGES } from '../constants/failures';
+import { accountById } from '../utils/account/access';
+import { questionFor } from '../utils/account/questions';
+import { BACK_OFF_MS } from '../utils/account/queue';
+import { storeAnswer } from '../utils/operations/answers';
+import { failRequest, failTry, startTry } from '../utils/operations/requests';
+import { CallFailure } from './client';
+
+const PATHS = { chat: '/coach/messages', insight: '/insights', review: '/reviews' };
+
+/** Refusals which show that the cached entitlement is out of date. */
+const STALE_ENTITLEMENT = ['premium_needed', 'consent_needed'];
+
+/** Makes one try at a coach request and stores the outcome. Resolves to the back-off, if any. */
+export async function ask({ store, session }, request, signal) {
+  const { id, userId, kind, failedTries } = request;
+  const { body, basis } = questionFor(store.getState().records, request, Date.now());
+  // This write also reads what other tabs have stored, and so aborts a request that they finished.
+  const records = await store.run(startTry, { id, basis });
+  if (signal.aborted) return 0;
+
+  const recipient = accountById(records, userId).agreedRecipient;
+  try {
+    const sent = { ...body, requestId: id, recipient };
+    const reply = await session.callAs(userId, 'POST', PATHS[kind], { body: sent, signal });
+    await store.run(storeAnswer, { id, reply });
+    return 0;
+  } catch (error) {
+    // Going offline, signing out and a 401 all abort the request, which then waits with its tries.
+    if (signal.aborted || error.code === 'signed_out') return 0;
+    if (!(error instanceof CallFailure)) throw error;
+
+    const failure = error.code in FAILURE_MESSAGES ? error.code : 'rejected';
+    await store.run(error.isPassing ? failTry : failRequest, { id, failure });
+    if (STALE_ENTITLEMENT.includes(failure)) await session.checkEntitlement(userId);
+    return error.isPassing ? BACK_OFF_MS[failedTries] : 0;
+  }
+}

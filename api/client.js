@@ -1,0 +1,46 @@
+import { create } from 'axios';
+import { FAILURE_MESSAGES } from '../constants/failures';
+import { backendAddress } from './address';
+
+const TIMEOUT_MS = 30_000;
+
+const client = create({
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** A call that came to nothing. Its message is written for the user. */
+export class CallFailure extends Error {
+  name = 'CallFailure';
+
+  constructor(code, { message, field } = {}) {
+    super(message ?? FAILURE_MESSAGES[code] ?? FAILURE_MESSAGES.rejected);
+    this.code = code;
+    this.field = field;
+    /** Whether the same call may work a little later. */
+    this.isPassing = code === 'unreachable' || code === 'unavailable';
+  }
+}
+
+function failureOf({ status, data }) {
+  if (status >= 500) return new CallFailure('unavailable');
+  // A refusal from a proxy on the way has none of the backend's fields.
+  const problem = typeof data?.code === 'string' ? data : { code: 'rejected' };
+  const isSignedOut = status === 401 && problem.code !== 'wrong_credentials';
+  return isSignedOut ? new CallFailure('signed_out') : new CallFailure(problem.code, problem);
+}
+
+/** Resolves to the reply's body, or rejects with a CallFailure. */
+export async function callBackend(method, url, { token, body, params, signal } = {}) {
+  const baseURL = backendAddress();
+  if (!baseURL) throw new CallFailure('no_server');
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const response = await client
+    .request({ baseURL, method, url, headers, params, signal, data: body })
+    .catch(({ code }) => {
+      throw new CallFailure(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    });
+  if (response.status >= 300) throw failureOf(response);
+  return response.data;
+}

@@ -1,0 +1,89 @@
+import { AppState } from 'react-native';
+import { watchClock } from '../platform/clock';
+import { entitlementAge, signedInAccount } from '../utils/account/access';
+import { nextDeletion } from '../utils/account/deletions';
+import { nextRequest, REQUEST_KINDS } from '../utils/account/queue';
+import { finishDeletion } from '../utils/operations/deletions';
+import { closeAbandonedSheets } from '../utils/operations/insights';
+import { addDueReviews, weeksToReview } from '../utils/operations/reviews';
+import { ask } from './ask';
+import { watchConnection } from './connection';
+import { createLane } from './lane';
+
+const ENTITLEMENT_REFRESH_MS = 60 * 60_000;
+const ENTITLEMENT_JOB = { id: 'entitlement' };
+
+/**
+ * Does a signed-in user's work with the backend until the result is called: the entitlement,
+ * deletions, and each kind of coach request in its own order, so that reviews never hold up a chat.
+ */
+export function startSync({ store, session, userId, onConnection }) {
+  const records = () => store.getState().records;
+  let isStopped = false;
+  let isOnline = false;
+  let wantsEntitlement = true;
+
+  const isSignedIn = () => !isStopped && signedInAccount(records())?.id === userId;
+  const lane = (name, next, perform) =>
+    createLane(`sync:${name}`, { next: () => (isOnline && isSignedIn() ? next() : null), perform });
+
+  function entitlementJob() {
+    const age = entitlementAge(signedInAccount(records()), Date.now());
+    return wantsEntitlement || age >= ENTITLEMENT_REFRESH_MS ? ENTITLEMENT_JOB : null;
+  }
+
+  async function refreshEntitlement(_job, signal) {
+    await session.checkEntitlement(userId, signal);
+    wantsEntitlement = false;
+  }
+
+  async function deleteHistory({ id, habitId, before }, signal) {
+    await session.callAs(userId, 'DELETE', '/ai-history', { params: { habitId, before }, signal });
+    await store.run(finishDeletion, { id });
+  }
+
+  const lanes = [
+    lane('entitlement', entitlementJob, refreshEntitlement),
+    lane('deletions', () => nextDeletion(records(), userId), deleteHistory),
+    ...Object.keys(REQUEST_KINDS).map((kind) =>
+      lane(
+        kind,
+        () => nextRequest(records(), { userId, kind }, Date.now()),
+        (request, signal) => ask({ store, session }, request, signal),
+      ),
+    ),
+  ];
+
+  // What cannot be stored now is still due the next time.
+  const catchUp = (operation) => store.run(operation).catch(() => {});
+
+  function update() {
+    if (isSignedIn() && weeksToReview(records(), Date.now()).length > 0) catchUp(addDueReviews);
+    lanes.forEach((each) => each.update());
+  }
+
+  function tryAtOnce() {
+    wantsEntitlement = true;
+    lanes.forEach((each) => each.hurry());
+    update();
+  }
+
+  function followConnection(isConnected) {
+    onConnection(isConnected);
+    if (isConnected === isOnline) return;
+    isOnline = isConnected;
+    tryAtOnce();
+  }
+
+  catchUp(closeAbandonedSheets);
+  const resume = AppState.addEventListener('change', (state) => state === 'active' && tryAtOnce());
+  const watches = [store.subscribe(update), watchClock(update), watchConnection(followConnection)];
+  update();
+
+  return () => {
+    isStopped = true;
+    resume.remove();
+    watches.forEach((stop) => stop());
+    update();
+  };
+}

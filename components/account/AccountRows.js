@@ -1,0 +1,69 @@
+import { useAccountRows } from '../../hooks/useAccountRows';
+import { CACHE_DAYS } from '../../utils/account/access';
+import { Row, RowGroup, SwitchRow } from '../ui/Rows';
+
+const DATE_STYLE = { day: 'numeric', month: 'long', year: 'numeric' };
+
+function subscriptionDetail(account, standing) {
+  if (standing === 'free') return 'Free. See what premium adds';
+  if (standing === 'unconfirmed') {
+    return `Free for now: premium could not be confirmed for ${CACHE_DAYS} days`;
+  }
+  if (!account.expiresAt) return 'Premium, granted by whoever runs the server';
+  return `Premium until ${new Date(account.expiresAt).toLocaleDateString('en-GB', DATE_STYLE)}`;
+}
+
+export function AccountRows() {
+  const { account, standing, hasConsent, hasExpired, isDeleting, heldDeletion, ...actions } =
+    useAccountRows();
+  const isPremium = standing === 'premium';
+  return (
+    <RowGroup
+      title="Account"
+      note={isDeleting && 'Coach history will be deleted from the server once it can be reached.'}
+    >
+      {account ? (
+        <Row testID="account" label="Signed in" detail={account.email} />
+      ) : (
+        <Row
+          testID="sign-in"
+          label="Sign in"
+          detail={hasExpired ? 'Your session has ended' : 'Only the coach needs an account'}
+          onPress={actions.openSignIn}
+        />
+      )}
+      {heldDeletion && (
+        <Row
+          testID="finish-deleting"
+          label="Sign in to finish deleting"
+          detail={`The server still holds coach history for ${heldDeletion.email}`}
+          onPress={actions.openSignIn}
+        />
+      )}
+      <Row
+        testID="subscription"
+        label="Subscription"
+        detail={subscriptionDetail(account, standing)}
+        {...(!isPremium && { onPress: actions.openPaywall })}
+      />
+      {(isPremium || hasConsent) && (
+        <SwitchRow
+          testID="coach-consent"
+          label="Share with the coach"
+          detail="Off, nothing is sent and anything waiting is cancelled"
+          value={hasConsent}
+          onChange={actions.setConsent}
+        />
+      )}
+      {account && <Row testID="sign-out" label="Sign out" onPress={actions.signOut} />}
+      {account && (
+        <Row
+          testID="delete-account"
+          tone="danger"
+          label="Delete account"
+          onPress={actions.deleteAccount}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import { usePaywall } from '../../hooks/usePaywall';
+import { space } from '../../src/design/metrics';
+import { CACHE_DAYS } from '../../utils/account/access';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Header } from '../ui/Header';
+import { Icon } from '../ui/Icon';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { PlanPicker } from './PlanPicker';
+
+const FEATURES = [
+  ['coach', 'A coach that knows your record', 'Ask at any time. It adapts to how your days go.'],
+  ['today', 'An insight after each check-in', 'It spots friction, and when to shrink or expand.'],
+  ['settings', 'Your patterns', 'Your best times, and what helps or hurts.'],
+  ['calendar', 'A weekly review', 'How the week went, with one clear adjustment.'],
+];
+
+const UNCONFIRMED = `Your premium could not be confirmed for ${CACHE_DAYS} days. It comes back by itself once the server can be reached.`;
+
+export function Paywall({ inTabs = false }) {
+  const paywall = usePaywall({ inTabs });
+  const { account, standing, isSold, isBusy, plans, planId, choosePlan } = paywall;
+  return (
+    <Screen
+      testID="paywall"
+      inTabs={inTabs}
+      header={<Header back={!inTabs} title="Premium" subtitle="Tracking stays free" />}
+      footer={<Actions {...paywall} />}
+    >
+      {standing === 'unconfirmed' && <Notice text={UNCONFIRMED} />}
+      <View style={styles.features}>
+        {FEATURES.map(([icon, title, detail]) => (
+          <View key={title} style={styles.feature}>
+            <Icon name={icon} />
+            <View style={styles.fill}>
+              <Text variant="strong">{title}</Text>
+              <Text variant="small" tone="muted">
+                {detail}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      {isSold ? (
+        <View style={styles.offer}>
+          <PlanPicker plans={plans} chosenId={planId} onChoose={choosePlan} />
+          <Text variant="small" tone="muted" centered>
+            No money is charged: this version takes no payment.
+          </Text>
+          <Button
+            testID="restore-purchase"
+            kind="plain"
+            label="Restore a purchase"
+            disabled={isBusy}
+            onPress={paywall.restore}
+          />
+        </View>
+      ) : (
+        <Notice
+          text={`Premium is not sold here. Ask whoever runs this server to grant it to ${account.email}.`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Notice({ text }) {
+  return (
+    <Card testID="paywall-notice">
+      <Text>{text}</Text>
+    </Card>
+  );
+}
+
+function Actions({ account, isSold, isBusy, openSignIn, subscribe, restore }) {
+  if (!account)
+    return <Button testID="sign-in" label="Sign in to subscribe" onPress={openSignIn} />;
+  return (
+    <>
+      {isSold ? (
+        <Button testID="subscribe" label="Subscribe" disabled={isBusy} onPress={subscribe} />
+      ) : (
+        <Button testID="check-premium" label="Check again" disabled={isBusy} onPress={restore} />
+      )}
+      <Text variant="caption" tone="muted" numberOfLines={1} centered>
+        {`Signed in as ${account.email}`}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  features: { flexGrow: 1, gap: space.lg, paddingTop: space.sm },
+  feature: { flexDirection: 'row', gap: space.md },
+  fill: { flex: 1 },
+  offer: { gap: space.sm },
+});

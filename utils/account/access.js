@@ -1,0 +1,32 @@
+/** Premium holds for this long without word from the backend. */
+export const CACHE_DAYS = 7;
+
+const CACHE_MS = CACHE_DAYS * 86_400_000;
+
+export const accountById = (records, userId) => records.accounts.find(({ id }) => id === userId);
+
+/** At most one account on the device is signed in. */
+export const signedInAccount = (records) =>
+  records.accounts.find(({ session }) => session === 'open');
+
+/** Measured both ways, so that setting the clock back does not keep the cache fresh. */
+export const entitlementAge = ({ entitlementCheckedAt }, now) =>
+  entitlementCheckedAt ? Math.abs(now - Date.parse(entitlementCheckedAt)) : Infinity;
+
+/** "premium", "free", or "unconfirmed" for premium that has gone too long without a refresh. */
+export function standingOf(account, now) {
+  if (account?.entitlement !== 'premium') return 'free';
+  const endsAt = account.expiresAt ? Date.parse(account.expiresAt) : Infinity;
+  // The backend has the last word: an end that had passed when it said "premium" is our clock's.
+  if (now >= endsAt && endsAt > Date.parse(account.entitlementCheckedAt)) return 'free';
+  return entitlementAge(account, now) < CACHE_MS ? 'premium' : 'unconfirmed';
+}
+
+export const hasConsented = (account) =>
+  Boolean(account?.recipient) && account.agreedRecipient === account.recipient;
+
+/** The account that may send to the coach now: signed in, premium and agreed. */
+export function coachedAccount(records, now) {
+  const account = signedInAccount(records);
+  return hasConsented(account) && standingOf(account, now) === 'premium' ? account : undefined;
+}

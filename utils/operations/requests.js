@@ -1,0 +1,65 @@
+// A request is stored in the same write as the record that it answers, so neither is ever alone.
+import { accountById } from '../account/access.js';
+import { BACK_OFF_MS, openRequestById, REQUEST_KINDS, requestFor } from '../account/queue.js';
+import { withChanges, without } from '../records/change.js';
+
+export const dropRequests = (records, isDropped) => ({
+  ...records,
+  requests: without(records.requests, isDropped),
+});
+
+function noteAskedAbout(records, userId, habitId) {
+  const { askedAbout } = accountById(records, userId);
+  if (askedAbout.includes(habitId)) return records.accounts;
+  return withChanges(records.accounts, userId, { askedAbout: [...askedAbout, habitId] });
+}
+
+/** Puts a request for the record `replyId` at the end of the queue, in place of any that it has. */
+export function queueRequest(records, { userId, kind, habitId, replyId, id, basis = null }, env) {
+  const earlier = requestFor(records, replyId);
+  const request = { id: id ?? env.newId(), userId, kind, habitId, replyId, basis };
+  return {
+    ...records,
+    accounts: noteAskedAbout(records, userId, habitId),
+    requests: [
+      ...records.requests.filter((other) => other !== earlier),
+      { ...request, state: 'queued', failedTries: 0 },
+    ],
+  };
+}
+
+/**
+ * Notes what a try is about to send. The backend answers a repeated id with its stored reply, so
+ * once the facts or the minimum differ from an earlier try's, the request takes a new id.
+ */
+export function startTry(records, { id, basis }, { newId }) {
+  const request = openRequestById(records, id);
+  if (!request) return records;
+  const isSame = JSON.stringify(request.basis) === JSON.stringify(basis);
+  const changes = {
+    state: 'queued',
+    ...(!isSame && { basis, id: request.basis ? newId() : id }),
+  };
+  return { ...records, requests: withChanges(records.requests, id, changes) };
+}
+
+/** Ends a request, and leaves its record offering Retry. */
+export function failRequest(records, { id, failure }) {
+  const request = openRequestById(records, id);
+  if (!request) return records;
+  const { list } = REQUEST_KINDS[request.kind];
+  return {
+    ...records,
+    [list]: withChanges(records[list], request.replyId, { status: 'failed', failure }),
+    requests: withChanges(records.requests, id, { state: 'failed' }),
+  };
+}
+
+/** Counts a try that may go better later. The last one fails the request. */
+export function failTry(records, { id, failure }) {
+  const request = openRequestById(records, id);
+  if (!request) return records;
+  if (request.failedTries >= BACK_OFF_MS.length) return failRequest(records, { id, failure });
+  const changes = { state: 'backing-off', failedTries: request.failedTries + 1 };
+  return { ...records, requests: withChanges(records.requests, id, changes) };
+}

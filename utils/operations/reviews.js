@@ -1,0 +1,33 @@
+import { coachedAccount } from '../account/access.js';
+import { reviewsDue } from '../coach/reviewWeeks.js';
+import { activeHabitOf } from '../records/select.js';
+import { queueRequest } from './requests.js';
+
+const TOO_FEW = { patterns: 'Not enough data yet', status: 'ready', tooFewCheckIns: true };
+
+/** The weeks to review now. None for a user whom the coach may not hear from. */
+export const weeksToReview = (records, now) =>
+  coachedAccount(records, now) ? reviewsDue(records, activeHabitOf(records)?.id, now) : [];
+
+function addReview(records, { weekStart, enoughCheckIns }, env) {
+  const habitId = activeHabitOf(records).id;
+  const review = {
+    id: env.newId(),
+    habitId,
+    weekStart,
+    patterns: '',
+    frictionPoints: [],
+    adjustment: '',
+    adjustmentType: 'other',
+    status: 'pending',
+    createdAt: new Date(env.now).toISOString(),
+    ...(!enoughCheckIns && TOO_FEW),
+  };
+  const added = { ...records, weeklyReviews: [...records.weeklyReviews, review] };
+  if (!enoughCheckIns) return added;
+  const userId = coachedAccount(records, env.now).id;
+  return queueRequest(added, { userId, kind: 'review', habitId, replyId: review.id }, env);
+}
+
+export const addDueReviews = (records, _input, env) =>
+  weeksToReview(records, env.now).reduce((added, week) => addReview(added, week, env), records);
