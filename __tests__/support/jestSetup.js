@@ -1,7 +1,11 @@
 // Stand-ins for what only a phone has. Each keeps its state in ./phone/, where tests can reach it.
+import { resetScripts } from './fakeAdapter';
+import { resetBackend } from './fakeBackend';
 import { resetDevice } from './phone/device';
 import { resetDisk } from './phone/disk';
 import { resetFiles } from './phone/files';
+import { keychain } from './phone/keychain';
+import { resetNetwork } from './phone/network';
 import { resetNotifications } from './phone/notifications';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./phone/disk').asyncStorage);
@@ -16,6 +20,16 @@ jest.mock(
   '@react-native-community/datetimepicker',
   () => require('./phone/notifications').dateTimePicker,
 );
+jest.mock('expo-secure-store', () => require('./phone/keychain').secureStore);
+jest.mock('@react-native-community/netinfo', () => require('./phone/network').netInfo);
+jest.mock('../../api/address', () => ({ backendAddress: () => 'http://backend.test' }));
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  axios.defaults.adapter = require('./fakeAdapter').fakeAdapter;
+  return axios;
+});
+// It ships only as an ES module, which Node's own require can load and jest's cannot.
+jest.mock('stemmer', () => process.getBuiltinModule('module').createRequire(__filename)('stemmer'));
 // Metro builds this from its source. In the compiled copy, Babel cannot find the worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
@@ -26,4 +40,8 @@ beforeEach(() => {
   resetDisk();
   resetFiles();
   resetNotifications();
+  resetNetwork();
+  resetBackend();
+  resetScripts();
+  keychain.clear();
 });
