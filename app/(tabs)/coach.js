@@ -1,5 +1,17 @@
+import { lazyScreen } from '../../components/shell/lazyScreen';
 import { NoActiveHabit } from '../../components/shell/NoActiveHabit';
+import { useAccess } from '../../context/account';
+import { useRecords } from '../../context/records';
+import { hasCoachHistory } from '../../utils/coach/history';
+import { activeHabitOf } from '../../utils/records/select';
+
+const Coach = lazyScreen(() => import('../../components/coach/Coach'), 'Coach');
+const Paywall = lazyScreen(() => import('../../components/account/Paywall'), 'Paywall');
 
 export default function CoachRoute() {
-  return <NoActiveHabit title="Coach" />;
+  const { isPremium } = useAccess();
+  const habit = useRecords(activeHabitOf);
+  const canRead = useRecords((records) => isPremium || hasCoachHistory(records, habit?.id));
+  if (!canRead) return <Paywall inTabs />;
+  return habit ? <Coach key={habit.id} habit={habit} /> : <NoActiveHabit title="Coach" />;
 }

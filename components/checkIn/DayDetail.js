@@ -2,6 +2,7 @@ import { DIFFICULTY_LABELS, TIME_OF_DAY_LABELS } from '../../constants/checkIn';
 import { useDayDetail } from '../../hooks/useDayDetail';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay, weekdayName } from '../../utils/days/format';
+import { InsightCard } from '../coach/InsightCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
@@ -52,6 +53,7 @@ export function DayDetail({ habit, day }) {
       ) : (
         <Prompt title="No check-in" message={closedReason ?? 'If you did it, it still counts.'} />
       )}
+      {checkIn && <InsightCard habit={habit} checkIn={checkIn} />}
       {actions.sheet && <CheckInSheet habit={habit} {...actions.sheet} />}
     </Screen>
   );

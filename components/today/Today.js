@@ -2,6 +2,7 @@ import { useHabitMenu } from '../../hooks/useHabitMenu';
 import { useTodayScreen } from '../../hooks/useTodayScreen';
 import { formatDayInFull } from '../../utils/days/format';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
+import { InsightCard } from '../coach/InsightCard';
 import { SettingsButton } from '../shell/SettingsButton';
 import { Button } from '../ui/Button';
 import { GlyphButton } from '../ui/GlyphButton';
@@ -34,6 +35,7 @@ export function Today({ habit }) {
       }
     >
       <MinimumCard habit={habit} />
+      {checkIn && <InsightCard habit={habit} checkIn={checkIn} />}
       <ZoneOffer habit={habit} />
       <Streak checkIns={checkIns} today={today} isFreshStart={isFreshStart} />
       {lateDay && (

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { useAccess } from '../../../context/account';
+import { themedStyles } from '../../../context/appearance';
+import { useChat } from '../../../hooks/useChat';
+import { space } from '../../../src/design/metrics';
+import { ConsentStep } from '../../account/ConsentStep';
+import { Button } from '../../ui/Button';
+import { Prompt } from '../../ui/Prompt';
+import { Text } from '../../ui/Text';
+import { PendingNote } from '../reply/RequestNote';
+import { Composer } from './Composer';
+import { Message } from './Message';
+import { Openers } from './Openers';
+import { Thread } from './Thread';
+import { TypingDots } from './TypingDots';
+
+const INVITATION = {
+  title: 'What’s on your mind?',
+  message: 'The coach answers from your own check-ins, and shows what its advice rests on.',
+};
+
+const NO_MESSAGES = {
+  title: 'No messages',
+  message: 'Weekly reviews are under Reviews, and each insight is with its day in the calendar.',
+};
+
+export function Chat({ habit }) {
+  const styles = useStyles();
+  const { isSignedIn, isPremium, hasConsent } = useAccess();
+  const { today, messages, thread, unanswered, latestProposalId, showsOpeners, send } =
+    useChat(habit);
+  const isActive = habit.status === 'active';
+  const canAsk = isActive && isPremium && hasConsent;
+  const openers = canAsk && showsOpeners && <Openers habit={habit} onAsk={send} />;
+
+  const renderMessage = (index) => (
+    <Message
+      key={messages[index].id}
+      message={messages[index]}
+      previous={messages[index - 1]}
+      habit={habit}
+      today={today}
+      hasLatestProposal={messages[index].id === latestProposalId}
+    />
+  );
+
+  return (
+    <>
+      {messages.length > 0 ? (
+        <Thread
+          ref={thread}
+          messages={messages}
+          renderMessage={renderMessage}
+          footer={
+            <View style={styles.ending}>
+              {unanswered && (
+                <PendingNote replyId={unanswered.id}>
+                  <TypingDots />
+                </PendingNote>
+              )}
+              {openers}
+            </View>
+          }
+        />
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.welcome}
+        >
+          <Prompt {...(isActive && isPremium ? INVITATION : NO_MESSAGES)} />
+          {openers}
+        </ScrollView>
+      )}
+      {canAsk && <Composer habit={habit} onSend={send} />}
+      {isActive && !canAsk && (
+        <ScrollView tabIndex={0} style={styles.gate} contentContainerStyle={styles.gateContent}>
+          {isPremium ? <ConsentStep /> : <Renewal isSignedIn={isSignedIn} />}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+function Renewal({ isSignedIn }) {
+  return (
+    <>
+      <Text variant="small" tone="muted" centered>
+        Everything here stays yours to read. New replies need premium.
+      </Text>
+      <Button
+        testID="renew"
+        label={isSignedIn ? 'Renew premium' : 'Sign in to continue'}
+        onPress={() => router.navigate('/paywall')}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  welcome: { flexGrow: 1, paddingHorizontal: space.xl, paddingBottom: space.xs },
+  ending: { paddingHorizontal: space.xl, paddingVertical: space.xs },
+  gate: { flexGrow: 0, maxHeight: '70%', borderTopWidth: 1, borderTopColor: colors.line },
+  gateContent: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.md },
+}));

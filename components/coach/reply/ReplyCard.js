@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { themedStyles } from '../../../context/appearance';
+import { secureAddress, useOpenLink } from '../../../hooks/useOpenLink';
+import { space } from '../../../src/design/metrics';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { Byline } from './Byline';
+import { Evidence } from './Evidence';
+import { Proposal } from './Proposal';
+import { FailureNote, PendingNote } from './RequestNote';
+
+const HELPLINES = 'https://findahelpline.com';
+
+/** An insight or a review in each of its states. `children` are its words once it is ready. */
+export function ReplyCard({ reply, habit, title, pendingText, applyTestID, children, ...props }) {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  const { id, status, source, safety, evidence, proposal } = reply;
+  return (
+    <Card aria-live="polite" style={styles.card} {...props}>
+      <View style={styles.heading}>
+        {title}
+        {status === 'ready' && Boolean(source) && <Byline source={source} />}
+      </View>
+      {status === 'pending' && (
+        <PendingNote replyId={id}>
+          <Text tone="muted">{pendingText}</Text>
+        </PendingNote>
+      )}
+      {status === 'failed' && <FailureNote record={reply} habit={habit} />}
+      {status === 'ready' && (
+        <>
+          {children}
+          {safety === 'crisis' && (
+            <Button label="Find a helpline" onPress={() => openLink(secureAddress(HELPLINES))} />
+          )}
+          <Evidence evidence={evidence} />
+          {proposal && (
+            <View style={styles.proposal}>
+              <Proposal reply={reply} habitId={habit.id} applyTestID={applyTestID} />
+            </View>
+          )}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  proposal: {
+    marginTop: space.xs,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));

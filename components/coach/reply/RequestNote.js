@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { FAILURE_MESSAGES } from '../../../constants/failures';
+import { useAccess, useRequestState } from '../../../context/account';
+import { useRun } from '../../../hooks/useRun';
+import { space } from '../../../src/design/metrics';
+import { retryRequest } from '../../../utils/operations/coaching';
+import { Chip } from '../../ui/Chip';
+import { Text } from '../../ui/Text';
+
+const DELAYS = {
+  offline: 'Waiting for a connection. It will go by itself.',
+  waiting: 'The coach can’t be reached just now. Trying again shortly.',
+  held: 'On hold until the account that asked is signed in, with premium.',
+};
+
+/** Why a request is taking longer, or `children` while it is on its way. */
+export function PendingNote({ replyId, children }) {
+  const delay = DELAYS[useRequestState(replyId)];
+  if (!delay) return children;
+  return (
+    <Text testID="request-delayed" variant="small" tone="muted">
+      {delay}
+    </Text>
+  );
+}
+
+/** Why a message, insight or review failed, with Retry for as long as the coach can be asked. */
+export function FailureNote({ record, habit }) {
+  const run = useRun();
+  const { isPremium, hasConsent } = useAccess();
+  return (
+    <View testID="request-failed" style={styles.failure}>
+      <Text variant="small" tone="muted" style={styles.words}>
+        {FAILURE_MESSAGES[record.failure] ?? 'The coach did not answer.'}
+      </Text>
+      {isPremium && hasConsent && habit.status === 'active' && (
+        <Chip
+          testID="retry-request"
+          label="Retry"
+          onPress={() => run(retryRequest, { replyId: record.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flexShrink: 1 },
+});
