@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useRecords } from '../context/records';
+import { hasCoachHistory } from '../utils/coach/history';
 import { habitById } from '../utils/records/select';
 import { goBack } from './navigation';
 import { useRemoveHabit } from './useRemoveHabit';
 
 export function useArchivedHabit(habitId) {
   const found = useRecords((records) => habitById(records, habitId));
+  const hasConversation = useRecords((records) => hasCoachHistory(records, habitId));
   const removeHabit = useRemoveHabit();
   const [isRemoving, setIsRemoving] = useState(false);
 
@@ -16,10 +18,13 @@ export function useArchivedHabit(habitId) {
     else setIsRemoving(false);
   }
 
+  const opening = (pathname) => () => router.navigate({ pathname, params: { habitId } });
+
   return {
     habit: found?.status === 'archived' ? found : null,
     isRemoving,
-    openHistory: () => router.navigate({ pathname: '/history/[habitId]', params: { habitId } }),
+    openHistory: opening('/history/[habitId]'),
+    openConversation: hasConversation ? opening('/conversation/[habitId]') : null,
     remove,
   };
 }

@@ -92,6 +92,21 @@ describe('the Archive', () => {
     }
   });
 
+  test('its conversation with the coach can be read and not added to', async () => {
+    const message = {
+      id: 'reply',
+      habitId: 'walk',
+      role: 'coach',
+      text: 'Start at the door.',
+      status: 'sent',
+      createdAt: '2027-01-02T09:00:00.000Z',
+    };
+    await openApp({ records: { ...walk(), coachMessages: [message] }, url: '/archive/walk' });
+    await tap('open-conversation');
+    expect(screen.getByText('Start at the door.')).toBeOnTheScreen();
+    expect(screen.queryByTestId('coach-input')).toBeNull();
+  });
+
   test('the swipe’s Delete asks first, and takes only that habit', async () => {
     const read = sample({ days: '3' });
     await openApp({ records: combined(walk(), read), url: '/archive' });
@@ -133,6 +148,23 @@ describe('Settings', () => {
     expect(screen.getByText('Create my habit')).toBeOnTheScreen();
     expect(Object.values(await storedRecords()).flat()).toEqual([]);
     expect([...disk.values.values(), ...files.cache.values()].join()).not.toMatch(/Read|Walk/);
+  });
+
+  test('signed out, Delete all says whose sign-in the server’s part needs', async () => {
+    const account = {
+      id: 'ada',
+      email: 'ada@example.com',
+      session: 'closed',
+      askedAbout: ['walk'],
+    };
+    await openApp({ records: { ...walk(), accounts: [account] }, url: '/settings' });
+    await tap('delete-all');
+    await tap('confirm');
+    expect(screen.getByText(/ada@example.com. Sign in from Settings/)).toBeOnTheScreen();
+
+    await tap('cancel');
+    await tap('open-settings');
+    expect(screen.getByText('Sign in to finish deleting')).toBeOnTheScreen();
   });
 
   test('a failed share or a failed Delete all says so and loses nothing', async () => {

@@ -80,3 +80,24 @@ test('12. Delete all returns to an empty Onboarding', async ({ page }) => {
   await expect(page.getByText('Create my habit')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Read|Habit \d/);
 });
+
+test('offline, Delete all says that the server’s part waits, and finishes it later', async ({
+  page,
+  context,
+}) => {
+  await openWith(page, read());
+  await tap(page, 'open-settings', 'sign-in');
+  await page.getByTestId('email-input').fill(`${crypto.randomUUID()}@example.com`);
+  await page.getByTestId('password-input').fill('a long password');
+  await tap(page, 'create-account');
+  await expect(page.getByTestId('account')).toBeVisible();
+
+  await context.setOffline(true);
+  await tap(page, 'delete-all', 'confirm');
+  await expect(page.getByText(/still on the server/)).toBeVisible();
+  await tap(page, 'cancel');
+
+  const deletion = page.waitForResponse(/ai-history/);
+  await context.setOffline(false);
+  expect((await deletion).ok()).toBe(true);
+});

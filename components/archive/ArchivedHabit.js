@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 import { HabitSummary } from './HabitSummary';
 
 export function ArchivedHabit({ habitId }) {
-  const { habit, isRemoving, openHistory, remove } = useArchivedHabit(habitId);
+  const { habit, isRemoving, openHistory, openConversation, remove } = useArchivedHabit(habitId);
   if (!habit) return isRemoving ? <Screen /> : <NotFound />;
   return (
     <Screen header={<Header back title={habit.name} />}>
@@ -35,6 +35,9 @@ export function ArchivedHabit({ habitId }) {
           detail={habit.minimumVersion}
           onPress={openHistory}
         />
+        {openConversation && (
+          <Row testID="open-conversation" label="What the coach said" onPress={openConversation} />
+        )}
         <Row testID="delete-habit" tone="danger" label="Delete habit" onPress={remove} />
       </RowGroup>
     </Screen>

@@ -1,4 +1,5 @@
 import { useSettings } from '../../hooks/useSettings';
+import { AccountRows } from '../account/AccountRows';
 import { ReminderRows } from '../reminders/ReminderRows';
 import { Header } from '../ui/Header';
 import { Row, RowGroup } from '../ui/Rows';
@@ -12,6 +13,7 @@ export function Settings() {
       {habit && (
         <ReminderRows title="Reminder" time={habit.reminderTime} onChange={setReminderTime} />
       )}
+      <AccountRows />
       <DataRows />
       <RowGroup>
         <Row testID="delete-all" tone="danger" label="Delete all data" onPress={deleteAll} />
