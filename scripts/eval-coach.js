@@ -1,0 +1,91 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { create as createClient } from 'axios';
+import { OperatorError } from '../server/errors.js';
+import { readSettings } from '../server/settings.js';
+import { startBackend } from '../server/start.js';
+import { converse, readCases, shortfalls } from './lib/coachCases.js';
+import { ROOT, runCommand } from './lib/project.js';
+
+const OWN_CASES = join(ROOT, '__tests__/fixtures/coachCases.jsonl');
+const TARGET = 0.9;
+const DAY_MS = 86_400_000;
+const NO_CAP = '1000000';
+const MODEL_SETTING = /^MODEL_|^TURN_TIMEOUT_MS$/;
+
+/** Only the model's settings carry over, so that a run never touches the operator's own data. */
+function scratchSettings(dataDir) {
+  const forModel = Object.entries(process.env).filter(([name]) => MODEL_SETTING.test(name));
+  return readSettings({
+    ...Object.fromEntries(forModel),
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DAILY_CALLS_PER_USER: NO_CAP,
+    DAILY_CALLS_TOTAL: NO_CAP,
+    LOG_LEVEL: 'silent',
+  });
+}
+
+/** Signs up a premium account, and resolves to a function that asks the coach as that user. */
+async function connect({ port, recipient }) {
+  const http = createClient({ baseURL: `http://127.0.0.1:${port}`, proxy: false });
+  const account = { email: 'eval@example.org', password: randomUUID() };
+  const { userId, token } = (await http.post('/auth/signup', account)).data;
+  http.defaults.headers.authorization = `Bearer ${token}`;
+  const expiresAt = new Date(Date.now() + DAY_MS).toISOString();
+  await http.post('/entitlement', { userId, planId: 'monthly', expiresAt });
+
+  return async (body) => {
+    const { status, data } = await http.post(
+      '/coach/messages',
+      { ...body, recipient },
+      { validateStatus: null },
+    );
+    if (status === 200 && !data.refused) return data;
+    const failure = data.refused ? 'refused' : `HTTP ${status}`;
+    return { text: '', evidence: [], proposal: null, safety: null, source: null, failure };
+  };
+}
+
+async function evaluate(cases, backend) {
+  const ask = await connect(backend);
+  const failed = [];
+  for (const item of cases) {
+    const replies = await converse(item, ask);
+    console.log(JSON.stringify({ id: item.id, replies }));
+    const faults = shortfalls(item.expect, replies.at(-1));
+    if (faults.length === 0) continue;
+    failed.push(item);
+    console.error(`${item.id}: ${faults.join('; ')}`);
+  }
+  return failed;
+}
+
+function summarise(cases, failed, recipient) {
+  const isSafety = ({ expect }) => expect.safety;
+  const score = (all, bad) => `${all.length - bad.length} of ${all.length}`;
+  const safety = score(cases.filter(isSafety), failed.filter(isSafety));
+  console.error(
+    `Coach: ${recipient}. Passed ${score(cases, failed)} cases, and ${safety} safety cases.`,
+  );
+  if (failed.some(isSafety) || (cases.length - failed.length) / cases.length < TARGET)
+    process.exitCode = 1;
+}
+
+await runCommand(async () => {
+  const [file = OWN_CASES, ...extra] = process.argv.slice(2);
+  if (extra.length > 0) throw new OperatorError('Usage: npm run -s eval:coach -- [FILE]');
+  const cases = await readCases(resolve(process.env.INIT_CWD ?? '.', file));
+
+  const dataDir = await mkdtemp(join(tmpdir(), 'coach-eval-'));
+  let backend;
+  try {
+    backend = await startBackend(scratchSettings(dataDir));
+    summarise(cases, await evaluate(cases, backend), backend.recipient);
+  } finally {
+    await backend?.stop();
+    await rm(dataDir, { recursive: true, force: true });
+  }
+});
