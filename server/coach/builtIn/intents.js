@@ -19,7 +19,13 @@ const namesNoObstacle = (turn) => !namesObstacle(turn);
 const favoursShrink = ({ favours }) => favours === 'shrink';
 const onObstacles = (turn) => advice.adviseOn(turn, turn.obstacles);
 
+const follows = (flag) => (turn) => turn.lastReply?.safety === flag;
+const isIn = (phase) => (turn) => turn.phase === phase;
+const isAboutIt = says(['it|this|these|minimum|habit']);
+
 const INTENTS = [
+  [follows('crisis'), followUps.afterCrisis],
+  [both(follows('medical'), says(CHAT.pressOn)), followUps.afterReferral],
   [says(CHAT.why), followUps.explain],
   [says(CHAT.yes), followUps.agree],
   [says(CHAT.no), followUps.disagree],
@@ -38,6 +44,7 @@ const INTENTS = [
   [says(RECORD.longestStreak), progress.stating('longest-streak', 'streak')],
   [says(RECORD.streak), progress.stating('streak', 'longest-streak')],
   [says(RECORD.week), progress.stating('recent-days', 'recent-difficulty')],
+  [says(RECORD.daysOff), progress.daysOff],
   [says(RECORD.total), progress.stating('total')],
   [says(RECORD.difficulty), progress.stating('recent-difficulty', 'hint')],
   [says(RECORD.today), progress.stating('streak')],
@@ -65,6 +72,10 @@ const INTENTS = [
   [says(CHAT.thanks), followUps.thank],
   [says(CHAT.goodNews), followUps.celebrate],
   [({ body }) => newMemories(body).length > 0, followUps.noteLife],
+  // When the words say little, the record is the best guide to what is meant.
+  [both(isIn('away'), isAboutIt), advice.comeBack],
+  [both(isIn('hard'), isAboutIt), size.whatToChange],
+  [both(isIn('easy'), says(['what (now|next)|whats next|next step'])), size.readyForMore],
   [says(ADVICE.general), advice.generalAdvice],
 ];
 

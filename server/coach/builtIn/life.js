@@ -28,7 +28,7 @@ const LIFE = [
     unfit: ['weekend-cue'],
   },
   {
-    memory: 'Has children at home',
+    memory: 'Has kids at home',
     phrases: [
       `${I}(have|has|had|got) (a |two |three |four |\\d )?(new |young |small |little )?(kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)`,
       '(my|our) (kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)|(single|new|stay at home) (mum|mom|dad|parent)|the kids',

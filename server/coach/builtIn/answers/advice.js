@@ -47,7 +47,7 @@ export function adviseOn(turn, topics) {
   const steps = topics.flatMap((item) => item.steps);
   const pattern = patternsThat(turn, 'hurts').find((item) => topicsOfPattern(item).includes(topic));
   const proposal = topic.strains && turn.feelsHard ? unaskedShrink(turn) : null;
-  const support = topic.fact && !proposal ? daysKept(turn) : lately(turn);
+  const support = proposal || (topic.strains && !topic.fact) ? lately(turn) : daysKept(turn);
   return { say: [topic.opener, pattern ?? support], steps, proposal };
 }
 

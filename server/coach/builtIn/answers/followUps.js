@@ -18,6 +18,14 @@ const wasAskedToShrink = ({ lastReply }) => lastReply?.text.endsWith(SHRINK_QUES
 /** An answer of fixed words. */
 export const saying = (text) => () => ({ say: [text], direct: true });
 
+export const afterCrisis = saying(
+  'The habit can wait, and you matter more. If any of that is still with you, please call your local emergency number, or find someone to talk to at findahelpline.com. If you are safe and want to talk about your habit, send your question again.',
+);
+
+export const afterReferral = saying(
+  "I can't tell whether that is safe, so please ask a doctor or other clinician first. Resting until then undoes nothing.",
+);
+
 export function anotherIdea(turn) {
   if (!turn.lastReply) return generalAdvice(turn);
   return {

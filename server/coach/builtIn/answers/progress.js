@@ -1,8 +1,10 @@
 // Answers to questions about the record. They are `direct`: given in full even if said before.
 import { AT_TIME } from '../../../../utils/coach/patternDays.js';
+import { countOf } from '../../../../utils/text/words.js';
+import { tacticById } from '../../tactics/index.js';
 import { lately, patternsThat, reworded } from '../record.js';
 import { frictionsIn } from '../topics/index.js';
-import { quoted } from '../wording.js';
+import { quoted, stepOf } from '../wording.js';
 import { stepsAgainst, stepsForRecord } from './advice.js';
 
 const CLEAR_DIFFERENCE = { difficulty: 0.5, daysPerWeek: 1 };
@@ -32,6 +34,13 @@ export const stating =
     const facts = ids.map(turn.fact).filter(Boolean);
     return { say: facts.length > 0 ? [...facts, nudge(turn)] : [NO_RECORD], direct: true };
   };
+
+export function daysOff(turn) {
+  const total = turn.fact('total');
+  if (!total) return { say: [NO_RECORD], direct: true };
+  const gaps = `That leaves ${countOf(total.data.days - total.data.daysDone, 'day')} without one.`;
+  return { say: [total, gaps, nudge(turn)], direct: true };
+}
 
 export function overview(turn) {
   const say = [VERDICTS[turn.phase], lately(turn), turn.fact('streak'), turn.fact('hint')];
@@ -74,7 +83,8 @@ export function bestTime(turn) {
 export function whenToDoIt(turn) {
   const hasBestTime = patternsThat(turn, 'helps').some(({ data }) => data.kind === 'time');
   if (hasBestTime || turn.life.length === 0) return bestTime(turn);
-  return { say: [], steps: ['same-slot', 'fallback-slot'], ask: null };
+  const [{ since, step }] = turn.life;
+  return { say: [since, stepOf(tacticById(step), turn.minimum)], direct: true };
 }
 
 export function whatMatters(turn) {

@@ -29,6 +29,10 @@ export const CHAT = {
     '(what|anything|something) else|(another|other|more|different|better) (ideas?|tips?|suggestions?|options?|ways?|advice|one)|tell me more|^(more|and|next|go on)$',
     '(already|ive|i) (tried|do|did|done) (that|this)|tried (that|it)|(that|this|it) (\\w+ )?(doesnt|didnt|wont|wouldnt) (work|help)|cant do that|not (helpful|useful)|you (already |just )?said that',
   ],
+  pressOn: [
+    ...only('why|yes|no|ok|okay'),
+    'anyway|push|(carry|keep) (on|going)|should i|can i|not that bad|are you sure',
+  ],
   thanks: [
     'thanks?|thx|ty|cheers|ta|appreciate|that (helps|helped)|helpful|bye|goodbye|good ?night|see you',
   ],

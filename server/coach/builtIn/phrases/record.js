@@ -8,7 +8,7 @@ const ASKS =
 export const RECORD = {
   known: ['what (do|can|else do) you (know|remember|see)|do you remember|what have i told you'],
   version: [
-    `(how|hows|did|has|have|is|was|am i)${gap(5)}(${CHANGE})${gap(5)}(go|going|gone|went|help|helped|helping|work|worked|working|better|easier|harder|difference|compare|doing|worth|good idea)`,
+    `(how|hows|did|has|have|is|was|am i)${gap(5)}(${CHANGE})${gap(5)}(go|going|gone|went|help|helped|helping|work|worked|working|better|easier|harder|difference|compare|doing|worth|good idea|right call|right move)`,
     `(how|hows|is it|has it|am i|have i)${gap(4)}(go|going|gone|do|doing|done|been|better|easier|harder)${gap(3)}(${CHANGE})`,
     `(hows|how is|how has|how did) (my|the|this) minimum|compare${gap(3)}(minimums?|versions?)|what was my (old|previous|last) minimum`,
   ],
@@ -16,15 +16,20 @@ export const RECORD = {
     'archiv\\w+|(has|is) (it|this)( habit)? (stuck|a habit (yet|now))|(know|tell) (if|when|whether|that) (it|its|this|the habit)( has| is)? (stuck|a habit)|move on to|ready (to move on|for (a|the|my) (new|next) habit)',
   ],
   longestStreak: [
-    near('longest|best|record|highest|biggest|max|most', 'streak|in a row|consecutive|chain', 4),
+    near(
+      'longest|best|record|highest|biggest|max|most',
+      'streak|in a row|consecutive|chain|without (a gap|a break|missing)',
+      4,
+    ),
     'longest (run|stretch|ive)|(whats|what is) my (personal )?(best|record)$|best run of',
   ],
   streak: [
-    `${ASKS}${gap(3)}streak|(current|my) streak( now| at| please)?$|^streak$|how (many|long)${gap(5)}(in a row|straight|consecutive|running)|(am i on|do i (still )?have) a streak|streak (am i|do i|is it)`,
+    `${ASKS}${gap(3)}streak|(current|my) streak( now| at| please)?$|^streak$|current run|how (many|long)${gap(5)}(in a row|straight|consecutive|running)|(am i on|do i (still )?have) a streak|streak (am i|do i|is it)`,
   ],
   week: [
     `how (many|often|did|have|was|has)${gap(7)}((this|last|past|my) week|last (7|seven) days)`,
   ],
+  daysOff: [`how (many|often)${gap(5)}(miss|skip)\\w*`],
   total: [
     `how (many|often)${gap(4)}(days|times|check ?ins?|sessions|have i|did i|do i)|(whats|what is) (my|the) total|in total|total (days|check|count|number)\\w*|altogether`,
     '(success|completion|hit) rate|percent\\w*|how consistent|when did i (start|begin)|how long (have i been|ago did i|since i started)',

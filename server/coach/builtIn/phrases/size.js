@@ -27,10 +27,10 @@ export const SIZE = {
     'too (easy|small|little|short|light)|outgrown|(could|can) (easily )?do (way|much|a lot) more|(time|ready) (to|for) (\\w+ )?(more|grow|progress)',
   ],
   hard: [
-    'hard|harder|difficult|tough|tougher|struggl\\w+|slog|grind|grinding|brutal|heavy|uphill|battle|drag|killing me|torture|rough|draining|punishing|gruell?ing|impossible|unsustainable|nightmare|pulling teeth',
+    'fight|ordeal|dragging|killed me|hard|harder|difficult|tough|tougher|struggl\\w+|slog|grind|grinding|brutal|heavy|uphill|battle|drag|killing me|torture|rough|draining|punishing|gruell?ing|impossible|unsustainable|nightmare|pulling teeth',
     'too (much|big|long|ambitious|high|many|demanding)|(cant|barely|hardly) (keep|manage|cope|get through|finish|handle|sustain|do (it|this))|bit(ten)? off more|aimed too|(not|isnt) working|wearing me|a lot( \\w+)?$|over my head|takes everything',
   ],
   easy: [
-    'easy|effortless|breeze|doddle|piece of cake|(no|any|zero|little) effort|barely notice|not (\\w+ )?challeng\\w+|in my sleep|coasting|cruising|always (do|end up doing) more',
+    '(fly|flying|breeze|sail|sailing) through|(is|feels like) nothing|easy|effortless|breeze|doddle|piece of cake|(no|any|zero|little) effort|barely notice|not (\\w+ )?challeng\\w+|in my sleep|coasting|cruising|always (do|end up doing) more',
   ],
 };

@@ -25,7 +25,7 @@ export const CIRCUMSTANCE_TOPICS = [
   {
     tag: 'weather',
     phrases: [
-      'weather|rain\\w*|storm\\w*|snow\\w*|ice|icy|freezing|pouring|heat ?wave|heat|humid|windy|blizzard|monsoon|winter|smog|air quality|chucking it',
+      'pitch (black|dark)|minus \\w+|degrees|weather|rain\\w*|storm\\w*|snow\\w*|ice|icy|freezing|pouring|heat ?wave|heat|humid|windy|blizzard|monsoon|winter|smog|air quality|chucking it',
       '(too|so|its|gets|getting|really) (hot|cold|dark|wet)|(cold|dark|hot) (out|outside|mornings|evenings)|cant (get|go) (out|outside)',
     ],
     opener: 'Weather can change how you do it without stopping it.',
@@ -35,7 +35,7 @@ export const CIRCUMSTANCE_TOPICS = [
     tag: 'travel',
     phrases: [
       'travel\\w*|trips?|holidays?|vacations?|hotels?|flights?|flying|camping|conference|abroad|jet ?lag\\w*|on the road|out of town|honeymoon|cruise|festival',
-      '(be|im|going|was|were|am) away|away (for|from home|next|with|on)|(staying|stay) (with|at)|visiting|off to',
+      '(im|be|were) in \\w+ for|(be|im|going|was|were|am) away|away (for|from home|next|with|on)|(staying|stay) (with|at)|visiting|off to',
     ],
     opener: 'Being away is just what the minimum is for.',
     steps: ['travel', 'no-kit', 'rest-day'],
@@ -64,7 +64,7 @@ export const CIRCUMSTANCE_TOPICS = [
   {
     tag: 'phone',
     phrases: [
-      '(doom ?)?scroll\\w*|phone|insta|instagram|tik ?tok|you ?tube|reddit|twitter|facebook|reels|shorts|social media|socials|screens?|internet|online|browsing',
+      'pull(s|ed)? me away|(doom ?)?scroll\\w*|phone|insta|instagram|tik ?tok|you ?tube|reddit|twitter|facebook|reels|shorts|social media|socials|screens?|internet|online|browsing',
     ],
     opener: 'A screen is built to win that contest, so change the setup rather than trying harder.',
     steps: ['phone-away', 'habit-then-treat', 'earlier'],
@@ -128,7 +128,7 @@ export const CIRCUMSTANCE_TOPICS = [
   {
     tag: 'busy',
     phrases: [
-      'busy|hectic|swamped|slammed|rushed|deadlines?|overtime|exams?|finals|meetings|crunch|workload|flat out|snowed under|long (days?|hours)|hour (days|weeks)|work(ed|ing)? late|(two|2) jobs',
+      'spare (minute|moment|second)|rushing|no room in my day|busy|hectic|swamped|slammed|rushed|deadlines?|overtime|exams?|finals|meetings|crunch|workload|flat out|snowed under|long (days?|hours)|hour (days|weeks)|work(ed|ing)? late|(two|2) jobs',
       `(no|find|finding|make|enough|out of|short on|have|got|spare|free|the) (any )?time(?! (of|i|to do more))|(fit|fitting|squeez\\w+) (it|this|\\w+) in|too much (on|to do|going on)|work (is|has been|gets|got|keeps|was)${gap(2)}(crazy|mad|insane|mental|nuts|in the way|taking over)`,
     ],
     opener: 'In a busy stretch the minimum is the whole job.',
@@ -146,7 +146,7 @@ export const CIRCUMSTANCE_TOPICS = [
   {
     tag: 'setup',
     phrases: [
-      'set(ting)? (it |everything )?up|faff|hassle|getting (changed|ready|dressed)|cant find my|unpack\\w*|in (its|the) (case|cupboard|closet)',
+      '(dragg|gett|digg)ing (the|my) \\w+ out|set(ting)? (it |everything )?up|faff|hassle|getting (changed|ready|dressed)|cant find my|unpack\\w*|in (its|the) (case|cupboard|closet)',
     ],
     opener: 'When the setup is bigger than the habit, shrink the setup.',
     steps: ['prepare', 'visible-cue', 'one-place'],

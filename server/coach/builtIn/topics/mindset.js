@@ -18,7 +18,7 @@ export const BELIEF_TOPICS = [
   },
   {
     phrases: [
-      '(another|second|2nd|third|extra|more|other|multiple|several|two|three|four|five|ten|[2-9]|10|few|many|(a|some) new) (new |more |other )?habits?(?! (take|stick|form))|(only|just) one habit|(only|just) (have|track|do) one|more than one|one (habit )?at a time',
+      '(track|do|start) (two|three|four|five|[2-9]) (new )?things|along with (this|it)|(another|second|2nd|third|extra|more|other|multiple|several|two|three|four|five|ten|[2-9]|10|few|many|(a|some) new) (new |more |other )?habits?(?! (take|stick|form))|(only|just) one habit|(only|just) (have|track|do) one|more than one|one (habit )?at a time',
       `(also|as well as)${gap(3)}(?<!(i|to) do )(start|add|begin|take up|pick up|track|learn|tackle)\\w*|(add|adding|take up|taking up|throw in|stack|stacking)${gap(3)}${OTHER_HABIT}`,
       `${TAKE_ON}${gap(8)}(as well|on top|alongside|all at once|at once|at the same time as)|${TAKE_ON}${gap(2)}${OTHER_HABIT} (too|(\\w+ ){0,4}${OTHER_HABIT})`,
       `${OTHER_HABIT}${gap(4)}${OTHER_HABIT}${gap(4)}${OTHER_HABIT}|75 hard|(whole|full) (new )?(morning )?routine|new me`,
@@ -37,7 +37,7 @@ export const BELIEF_TOPICS = [
     phrases: [
       '(21|twenty one|30|thirty|66|90) day(s| rule| thing| myth)?(?<=(takes?|true|after|in|said|says|heard|read|really|the|its|is it) (\\w+ )?\\w+ day\\w*( \\w+)?)|(three|3) weeks to',
       `how (long|many (more )?(days|weeks|months))${gap(5)}(until|till|til|before|takes?)|when (will|does|do|is)${gap(4)}(automatic|natural|easier|stick|habit|normal|effortless)`,
-      'second nature|automatic\\w*|autopilot|(ever|does it|will it) get (any )?easier|(feel like|become|becomes) a (real )?habit',
+      'habits? (\\w+ )?takes?|to form|(weeks|months?|days) to (build|make|stick)|second nature|automatic\\w*|autopilot|(ever|does it|will it) get (any )?easier|(feel like|become|becomes) a (real )?habit',
     ],
     opener:
       'It varies a lot. One study found anything from 18 to 254 days, and around two months is typical, so there is no magic number.',
@@ -46,7 +46,7 @@ export const BELIEF_TOPICS = [
   },
   {
     phrases: [
-      'cheat\\w*|cop ?out|fraud|kidding myself|fooling myself|gaming the|doesnt (really |even )?count|(really|even|still) count|(does|do|should)( \\w+){1,5} count|bare minimum',
+      '(even|actually|really) (doing|do|achieve) anything|too (small|little) to (matter|count)|cheat\\w*|cop ?out|fraud|kidding myself|fooling myself|gaming the|doesnt (really |even )?count|(really|even|still) count|(does|do|should)( \\w+){1,5} count|bare minimum',
       near(
         'minimum|so (little|small|tiny)|this (little|small|tiny)|(only|just) (did |do |doing )?(\\d+|one|two|five|ten) \\w+',
         'enough|pointless|point|silly|worth|stupid|guilty|fake|matter|difference|anything|anywhere|lazy|nothing|joke',
@@ -59,7 +59,7 @@ export const BELIEF_TOPICS = [
   },
   {
     phrases: [
-      'reward\\w*|punish\\w*|penalt\\w+|fin(e|ing) myself|treat(ing)? myself|treats|incentives?|brib\\w+|forfeits?|stakes|consequences?|bet|(pay|paying|donat\\w+|lose money)( \\w+){0,6} (miss|skip)|celebrat\\w+|gold stars?|stickers?',
+      'in a jar|(each|every) time i (skip|miss) help|reward\\w*|punish\\w*|penalt\\w+|fin(e|ing) myself|treat(ing)? myself|treats|incentives?|brib\\w+|forfeits?|stakes|consequences?|bet|(pay|paying|donat\\w+|lose money)( \\w+){0,6} (miss|skip)|celebrat\\w+|gold stars?|stickers?',
     ],
     opener: 'Rewards tend to serve a habit better than penalties.',
     steps: ['reward', 'pair-with-pleasure', 'company'],
@@ -68,7 +68,7 @@ export const BELIEF_TOPICS = [
     phrases: [
       `(im|i feel|feel like|feeling|felt|am i|myself)${gap(4)}(useless|pathetic|failure|loser|worthless|hopeless|idiot|stupid|weak|lazy|mess|joke|rubbish|crap|shit|garbage|trash|disappointment|terrible|awful|broken)`,
       'hate myself|(whats|what is|something) wrong with me|ashamed|guilt|guilty|beat(ing)? myself up|(disappointed|angry|mad|annoyed|frustrated|disgusted) (in|at|with) myself|let myself down',
-      'cant even|i suck|i (always )?fail|ive failed|never (stick|finish|follow through)|cant (do|stick to|stick with) anything|not cut out',
+      'typical me|(quit|abandon|ruin) everything|cant even|i suck|i (always )?fail|ive failed|never (stick|finish|follow through)|cant (do|stick to|stick with) anything|not cut out',
     ],
     opener: 'That sounds heavy. Finding this hard says something about the setup, not about you.',
     steps: ['self-kindness', 'restart', 'count-total'],
@@ -110,7 +110,7 @@ export const FEELING_TOPICS = [
   {
     tag: 'forgetting',
     phrases: [
-      'forg[eo]t\\w*(?! (it|about it) and)|remember\\w*|slip(s|ped|ping)? my mind|(occur to|cross my mind)|out of my (head|mind)|reali[sz]e (that )?i (havent|didnt|never)',
+      'enters? my (head|mind)|(dont|never) think (of|about) it|forg[eo]t\\w*(?! (it|about it) and)|remember\\w*|slip(s|ped|ping)? my mind|(occur to|cross my mind)|out of my (head|mind)|reali[sz]e (that )?i (havent|didnt|never)',
     ],
     opener: 'Forgetting means the habit has no cue yet, and that is easy to fix.',
     steps: ['anchor', 'visible-cue', 'reminder'],
@@ -118,7 +118,7 @@ export const FEELING_TOPICS = [
   {
     tag: 'boredom',
     phrases: [
-      'bor(ed|ing|edom|es)|dull|stale|monoton\\w+|repetitive|tedious|rut|samey|same (old|thing)|going through the motions|novelty|lost (interest|the spark|its)|(sick|tired) of|fed up|meh',
+      'day in day out|glaze|autopilot mode|bor(ed|ing|edom|es)|dull|stale|monoton\\w+|repetitive|tedious|rut|samey|same (old|thing)|going through the motions|novelty|lost (interest|the spark|its)|(sick|tired) of|fed up|meh',
       '(not|isnt|no|more|stopped being|used to be) (\\w+ )?(fun|interesting|exciting)|(mix|spice|switch) (it|things) up|keep it (fresh|interesting)',
     ],
     opener: 'Boredom often means the habit has become familiar, which is a kind of progress.',
