@@ -11,7 +11,7 @@ const LIFE = [
     memory: 'Works night shifts',
     phrases: [
       `${I}(works?|working|on|do|doing|started) (the |permanent )?(nights|night ?shifts?|graveyard|overnights?)`,
-      'my night ?shifts?|im a night (shift )?\\w+(?<!owl|person)',
+      'im an? \\w+ on nights|my night ?shifts?|im a night (shift )?\\w+(?<!owl|person)',
     ],
     since: 'Since you work nights, go by your own day.',
     step: 'shift-anchor',
@@ -29,6 +29,13 @@ const LIFE = [
   },
   {
     memory: 'Has kids at home',
+    wordings: {
+      baby: 'Has a baby',
+      newborn: 'Has a newborn',
+      toddler: 'Has a toddler',
+      twins: 'Has twins',
+      child: 'Has children',
+    },
     phrases: [
       `${I}(have|has|had|got) (a |two |three |four |\\d )?(new |young |small |little )?(kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)`,
       '(my|our) (kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)|(single|new|stay at home) (mum|mom|dad|parent)|the kids',
@@ -46,8 +53,9 @@ const LIFE = [
   },
   {
     memory: 'Is not a morning person',
+    wordings: { owl: 'Is a night owl' },
     phrases: [
-      `${I}((is )?(not|never been) (really )?a morning person|a night (owl|person)|hate mornings)`,
+      `${I}((is )?(not|never been) (really )?a morning person|(is )?a night (owl|person)|hate mornings)`,
     ],
     since: 'You said that mornings are not your time.',
     step: 'not-mornings',
@@ -77,7 +85,7 @@ const LIFE = [
     step: 'anchor',
     unfit: ['before-sitting'],
   },
-].map((item) => ({ unfit: [], ...item, named: anyPhrase(item.phrases) }));
+].map((item) => ({ unfit: [], wordings: {}, ...item, named: anyPhrase(item.phrases) }));
 
 const NO_LONGER = /\b(anymore|no longer|used to|stopped|if i|dont work)\b/;
 const GENERAL_TIMING = ['anchor', 'same-slot', 'earlier'];
@@ -95,9 +103,11 @@ function lifeIn(text) {
 /** What a message tells about this person that is not remembered yet. */
 export function newMemories({ text, memories }) {
   const known = memories.flatMap(lifeIn);
+  // A memory is kept only if it is in the user's own words.
+  const isSaid = (word) => text.toLowerCase().includes(word);
   return lifeIn(text)
     .filter((item) => !known.includes(item))
-    .map(({ memory }) => memory)
+    .map(({ memory, wordings }) => wordings[Object.keys(wordings).find(isSaid)] ?? memory)
     .slice(0, MAX_COUNT.remember);
 }
 

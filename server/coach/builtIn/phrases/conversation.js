@@ -7,7 +7,7 @@ const PADDING =
 const only = (words) => [`^(${PADDING} )*(${words})( (${words}|${PADDING}))*$`];
 
 const SELF_OR_HABIT =
-  '(i|im|ive|my|we|it|this|that|habits?|streaks?|minimum|tips?|advice|else|next|now|people|motivation|point|routine|about|helps?|best)';
+  '(i|im|ive|me|my|we|it|this|that|habits?|streaks?|minimum|tips?|advice|else|next|now|people|motivation|point|routine|about|helps?|best)';
 
 export const CHAT = {
   hello: only(

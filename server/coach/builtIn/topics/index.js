@@ -4,7 +4,8 @@
 import { anyPhrase } from '../../../../utils/coach/safety/wording.js';
 import { meaningOf } from '../reading.js';
 import { CIRCUMSTANCE_TOPICS } from './circumstances.js';
-import { BELIEF_TOPICS, FEELING_TOPICS } from './mindset.js';
+import { FEELING_TOPICS } from './feelings.js';
+import { BELIEF_TOPICS } from './mindset.js';
 
 const compile = (topics) => topics.map((topic) => ({ ...topic, named: anyPhrase(topic.phrases) }));
 
