@@ -1,3 +1,1 @@
-import { lazyScreen } from '../components/shell/lazyScreen';
-
-export default lazyScreen(() => import('../components/account/Paywall'), 'Paywall');
+export { Paywall as default } from '../components/account/Paywall';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '../components/shell/lazyScreen';
-
-export default lazyScreen(() => import('../components/settings/Settings'), 'Settings');
+export { Settings as default } from '../components/settings/Settings';

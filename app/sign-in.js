@@ -1,3 +1,1 @@
-import { lazyScreen } from '../components/shell/lazyScreen';
-
-export default lazyScreen(() => import('../components/account/SignIn'), 'SignIn');
+export { SignIn as default } from '../components/account/SignIn';

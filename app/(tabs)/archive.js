@@ -1,3 +1,1 @@
-import { lazyScreen } from '../../components/shell/lazyScreen';
-
-export default lazyScreen(() => import('../../components/archive/ArchiveList'), 'ArchiveList');
+export { ArchiveList as default } from '../../components/archive/ArchiveList';

@@ -1,3 +1,4 @@
+import { Paywall } from '../../components/account/Paywall';
 import { lazyScreen } from '../../components/shell/lazyScreen';
 import { NoActiveHabit } from '../../components/shell/NoActiveHabit';
 import { useAccess } from '../../context/account';
@@ -6,7 +7,6 @@ import { hasCoachHistory } from '../../utils/coach/history';
 import { activeHabitOf } from '../../utils/records/select';
 
 const Coach = lazyScreen(() => import('../../components/coach/Coach'), 'Coach');
-const Paywall = lazyScreen(() => import('../../components/account/Paywall'), 'Paywall');
 
 export default function CoachRoute() {
   const { isPremium } = useAccess();

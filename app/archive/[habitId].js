@@ -1,10 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { lazyScreen } from '../../components/shell/lazyScreen';
-
-const ArchivedHabit = lazyScreen(
-  () => import('../../components/archive/ArchivedHabit'),
-  'ArchivedHabit',
-);
+import { ArchivedHabit } from '../../components/archive/ArchivedHabit';
 
 export default function ArchivedHabitRoute() {
   const { habitId } = useLocalSearchParams();

@@ -1,3 +1,1 @@
-import { lazyScreen } from '../../components/shell/lazyScreen';
-
-export default lazyScreen(() => import('../../components/archive/ArchiveStep'), 'ArchiveStep');
+export { ArchiveStep as default } from '../../components/archive/ArchiveStep';

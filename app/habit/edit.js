@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { LazyHabitEditor } from '../../components/editor/LazyHabitEditor';
+import { HabitEditor } from '../../components/editor/HabitEditor';
 import { NotFound } from '../../components/shell/NotFound';
 import { useRecords } from '../../context/records';
 import { activeHabitOf } from '../../utils/records/select';
@@ -9,5 +9,5 @@ export default function EditHabitRoute() {
   const { minimum, replyId } = useLocalSearchParams();
   const habit = useRecords(activeHabitOf);
   if (!habit) return <NotFound />;
-  return <LazyHabitEditor key={habit.id} habit={habit} minimum={minimum} replyId={replyId} />;
+  return <HabitEditor key={habit.id} habit={habit} minimum={minimum} replyId={replyId} />;
 }

@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { lazyScreen } from '../../components/shell/lazyScreen';
+import { VersionHistory } from '../../components/history/VersionHistory';
 import { NotFound } from '../../components/shell/NotFound';
 import { useRecords } from '../../context/records';
 import { habitById } from '../../utils/records/select';
-
-const VersionHistory = lazyScreen(
-  () => import('../../components/history/VersionHistory'),
-  'VersionHistory',
-);
 
 export default function HistoryRoute() {
   const { habitId } = useLocalSearchParams();

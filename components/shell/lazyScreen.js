@@ -5,7 +5,8 @@ import { Page } from '../ui/Page';
 import { Prompt } from '../ui/Prompt';
 
 /**
- * The component `name` from `load()`. The web build fetches its code when it is first shown.
+ * The component `name` from `load()`, for a screen that brings in a large library and needs the
+ * network anyway. The web build fetches its code when it is first shown.
  * It does without Suspense, which would hold the screen back for 300 ms once a fallback had shown.
  */
 export function lazyScreen(load, name) {

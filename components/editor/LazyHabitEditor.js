@@ -1,3 +1,0 @@
-import { lazyScreen } from '../shell/lazyScreen';
-
-export const LazyHabitEditor = lazyScreen(() => import('./HabitEditor'), 'HabitEditor');
