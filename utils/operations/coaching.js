@@ -1,21 +1,19 @@
-import { coachedAccount } from '../account/access.js';
-import { REQUEST_KINDS, requestFor } from '../account/queue.js';
 import { SAFETY_REPLIES, screenText } from '../coach/safety.js';
 import { withChanges, without } from '../records/change.js';
-import { checkInById, messagesOf, replyById } from '../records/select.js';
+import { messagesOf, preferenceOf } from '../records/select.js';
 import { answerMessage } from './answers.js';
 import { markForDeletion } from './deletions.js';
-import { requireActiveHabit, requireText } from './guards.js';
+import { requireActiveHabit, requireCoachedUser, requireText } from './guards.js';
 import { setPreference } from './preferences.js';
-import { Refusal } from './refusal.js';
 import { dropRequests, queueRequest } from './requests.js';
 
 const CRISIS_REPLY = { text: SAFETY_REPLIES.crisis, safety: 'crisis', source: 'built-in' };
 
-function requireCoachedUser(records, now) {
-  const account = coachedAccount(records, now);
-  if (!account) throw new Refusal('The coach needs premium, and your agreement to what is sent.');
-  return account.id;
+/** The draft goes when it is what was sent. Tapping an opening question leaves it alone. */
+function withoutDraft(records, { habitId, text }) {
+  const id = `coachDraft:${habitId}`;
+  const isSent = preferenceOf(records, id)?.trim() === text;
+  return isSent ? setPreference(records, { id, value: null }) : records;
 }
 
 export function sendMessage(records, { habitId, text }, env) {
@@ -28,31 +26,13 @@ export function sendMessage(records, { habitId, text }, env) {
     status: 'sending',
     createdAt: new Date(env.now).toISOString(),
   };
-  const stored = setPreference(
-    { ...records, coachMessages: [...records.coachMessages, message] },
-    { id: `coachDraft:${habitId}`, value: null },
-  );
+  const stored = {
+    ...withoutDraft(records, message),
+    coachMessages: [...records.coachMessages, message],
+  };
   const asked = { kind: 'chat', habitId, replyId: message.id };
   if (screenText(message.text) === 'crisis') return answerMessage(stored, asked, CRISIS_REPLY, env);
   return queueRequest(stored, { ...asked, userId: requireCoachedUser(records, env.now) }, env);
-}
-
-/** Asks again for a failed message, insight or review, with a full set of tries. */
-export function retryRequest(records, { replyId }, env) {
-  const { kind: list, reply } = replyById(records, replyId) ?? {};
-  if (reply?.status !== 'failed') return records;
-  const { habitId } = reply.checkInId ? checkInById(records, reply.checkInId) : reply;
-  requireActiveHabit(records, habitId);
-  const userId = requireCoachedUser(records, env.now);
-
-  const [kind, { waiting }] = Object.entries(REQUEST_KINDS).find(([, of]) => of.list === list);
-  const earlier = requestFor(records, replyId);
-  const { id, basis } = earlier?.userId === userId ? earlier : {};
-  return queueRequest(
-    { ...records, [list]: withChanges(records[list], replyId, { status: waiting, failure: null }) },
-    { id, basis, userId, kind, habitId, replyId },
-    env,
-  );
 }
 
 /** Deletes a habit's conversation, and the replies that the backend keeps for the habit. */

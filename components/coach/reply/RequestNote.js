@@ -3,12 +3,12 @@ import { FAILURE_MESSAGES } from '../../../constants/failures';
 import { useAccess, useRequestState } from '../../../context/account';
 import { useRun } from '../../../hooks/useRun';
 import { space } from '../../../src/design/metrics';
-import { retryRequest } from '../../../utils/operations/coaching';
+import { retryRequest } from '../../../utils/operations/retry';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 
 const DELAYS = {
-  offline: 'Waiting for a connection. It will go by itself.',
+  offline: 'Waiting for a connection. Nothing is lost.',
   waiting: 'The coach can’t be reached just now. Trying again shortly.',
   held: 'On hold until the account that asked is signed in, with premium.',
 };
