@@ -86,13 +86,13 @@ export function createSession(store) {
       const token = await readToken(userId);
       await store.run(endSession, { userId, session: 'closed' });
       if (token) callBackend('POST', '/auth/signout', { token }).catch(ignore);
-      await removeToken();
+      await removeToken().catch(ignore);
     },
 
     async deleteAccount(userId) {
       await callAs(userId, 'DELETE', '/account');
       await store.run(forgetAccount, { userId });
-      await Promise.all([removeToken(), billingFor(userId).erase()]);
+      await Promise.all([removeToken(), billingFor(userId).erase()]).catch(ignore);
     },
   };
 }

@@ -70,7 +70,7 @@ export function usePaywall({ inTabs }) {
     isSold: account?.sellsPremium !== false,
     isBusy,
     openSignIn,
-    subscribe: account ? () => perform('Premium has not started', subscribe) : openSignIn,
+    subscribe: () => perform('Premium has not started', subscribe),
     restore: account ? () => perform('Not restored', restore) : openSignIn,
   };
 }

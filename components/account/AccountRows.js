@@ -1,8 +1,9 @@
 import { useAccountRows } from '../../hooks/useAccountRows';
+import { deviceZone } from '../../platform/clock';
 import { CACHE_DAYS } from '../../utils/account/access';
+import { formatDay } from '../../utils/days/format';
+import { dayAt } from '../../utils/days/zones';
 import { Row, RowGroup, SwitchRow } from '../ui/Rows';
-
-const DATE_STYLE = { day: 'numeric', month: 'long', year: 'numeric' };
 
 function subscriptionDetail(account, standing) {
   if (standing === 'free') return 'Free. See what premium adds';
@@ -10,7 +11,7 @@ function subscriptionDetail(account, standing) {
     return `Free for now: premium could not be confirmed for ${CACHE_DAYS} days`;
   }
   if (!account.expiresAt) return 'Premium, granted by whoever runs the server';
-  return `Premium until ${new Date(account.expiresAt).toLocaleDateString('en-GB', DATE_STYLE)}`;
+  return `Premium until ${formatDay(dayAt(Date.parse(account.expiresAt), deviceZone()))}`;
 }
 
 export function AccountRows() {
@@ -50,7 +51,7 @@ export function AccountRows() {
         <SwitchRow
           testID="coach-consent"
           label="Share with the coach"
-          detail="Off, nothing is sent and anything waiting is cancelled"
+          detail="Turning this off also cancels anything waiting"
           value={hasConsent}
           onChange={actions.setConsent}
         />

@@ -35,10 +35,8 @@ export function Paywall({ inTabs = false }) {
           <View key={title} style={styles.feature}>
             <Icon name={icon} />
             <View style={styles.fill}>
-              <Text variant="strong">{title}</Text>
-              <Text variant="small" tone="muted">
-                {detail}
-              </Text>
+              <Text variant="section">{title}</Text>
+              <Text tone="muted">{detail}</Text>
             </View>
           </View>
         ))}
@@ -46,9 +44,11 @@ export function Paywall({ inTabs = false }) {
       {isSold ? (
         <View style={styles.offer}>
           <PlanPicker plans={plans} chosenId={planId} onChoose={choosePlan} />
-          <Text variant="small" tone="muted" centered>
-            No money is charged: this version takes no payment.
-          </Text>
+          {account && (
+            <Text variant="small" tone="muted" centered>
+              {`Signed in as ${account.email}`}
+            </Text>
+          )}
           <Button
             testID="restore-purchase"
             kind="plain"
@@ -74,25 +74,35 @@ function Notice({ text }) {
   );
 }
 
-function Actions({ account, isSold, isBusy, openSignIn, subscribe, restore }) {
-  if (!account)
-    return <Button testID="sign-in" label="Sign in to subscribe" onPress={openSignIn} />;
+/** The price sits by the button, as a small screen may not show the plans until it is scrolled. */
+function Actions({ account, isSold, isBusy, plans, planId, openSignIn, subscribe, restore }) {
+  if (!isSold) {
+    return (
+      <Button testID="check-premium" label="Check again" disabled={isBusy} onPress={restore} />
+    );
+  }
+  const plan = plans.find(({ id }) => id === planId);
   return (
     <>
-      {isSold ? (
-        <Button testID="subscribe" label="Subscribe" disabled={isBusy} onPress={subscribe} />
+      {account ? (
+        <Button
+          testID="subscribe"
+          label="Subscribe"
+          disabled={isBusy || !plan}
+          onPress={subscribe}
+        />
       ) : (
-        <Button testID="check-premium" label="Check again" disabled={isBusy} onPress={restore} />
+        <Button testID="sign-in" label="Sign in to subscribe" onPress={openSignIn} />
       )}
-      <Text variant="caption" tone="muted" numberOfLines={1} centered>
-        {`Signed in as ${account.email}`}
+      <Text variant="caption" tone="muted" centered>
+        {plan && `${plan.price}. `}No money is charged in this version.
       </Text>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  features: { flexGrow: 1, gap: space.lg, paddingTop: space.sm },
+  features: { flexGrow: 1, gap: space.xl, paddingTop: space.sm },
   feature: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
   offer: { gap: space.sm },

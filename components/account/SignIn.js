@@ -14,8 +14,8 @@ export function SignIn() {
   const { field, isBusy, needsPairingCode, generalProblem, signIn, signUp } = useSignIn();
   const password = useRef(null);
   return (
-    <Screen header={<Header back title="Your account" />}>
-      <Text tone="muted">Only the coach needs an account. Your habits stay on this device.</Text>
+    <Screen header={<Header back title="Account" />}>
+      <Text tone="muted">Only the coach needs an account. Tracking works without one.</Text>
       <Field
         testID="email-input"
         label="Email"
