@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { converse, readCases, shortfalls } from '../../scripts/lib/coachCases.js';
 import { replyProblems } from '../../server/coach/checks/index.js';
 import { createCoach } from '../../server/coach/index.js';

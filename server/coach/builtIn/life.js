@@ -103,7 +103,6 @@ function lifeIn(text) {
 /** What a message tells about this person that is not remembered yet. */
 export function newMemories({ text, memories }) {
   const known = memories.flatMap(lifeIn);
-  // A memory is kept only if it is in the user's own words.
   const isSaid = (word) => text.toLowerCase().includes(word);
   return lifeIn(text)
     .filter((item) => !known.includes(item))

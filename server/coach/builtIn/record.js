@@ -31,6 +31,7 @@ export const reworded = (fact, word) => fact && { ...fact, sentence: word(fact.d
 
 /** The days done and their difficulty in one sentence, as far as they are known. */
 export function lately({ fact }) {
+  if (!fact('total')?.data.daysDone) return null;
   const [days, difficulty] = [fact('recent-days'), fact('recent-difficulty')];
   if (!days?.data.daysDone || days.data.days < AWAY_FROM_DAYS || !difficulty) return fact('total');
   const average = difficulty.data.average.toFixed(1);

@@ -11,7 +11,7 @@ export const DISRUPTION_TACTICS = [
     id: 'next-day-plan',
     title: 'Plan the day after a miss',
     keywords: 'spiral snowball twice row miss slide momentum nothing',
-    text: 'Make a plan for the next day: "If I miss a day, I do my minimum at the first chance the day after." That stops one gap from happening twice.',
+    text: 'Make a plan for the next day: “If I miss a day, I do my minimum at the first chance the day after.” That stops one gap from happening twice.',
     why: 'One day off changes little. It is the feeling that everything is spoiled that turns it into a long gap.',
   },
   {
@@ -39,7 +39,7 @@ export const DISRUPTION_TACTICS = [
     id: 'busy-day',
     title: 'Minimum first on full days',
     keywords: 'busy time work deadline overtime hectic swamped exams meetings schedule packed',
-    text: 'On full days do only your minimum, and do it first: "Before I open my messages, I get it done."',
+    text: 'On full days do only your minimum, and do it first: “Before I open my messages, I get it done.”',
     why: 'Spare time rarely turns up later in a busy day, and the minimum is there for exactly these days.',
   },
   {
@@ -53,14 +53,14 @@ export const DISRUPTION_TACTICS = [
     id: 'shift-anchor',
     title: 'Follow your day, not the clock',
     keywords: 'shift nights rota irregular rotating nurse hours varies unpredictable',
-    text: 'Anchor it to an event rather than a clock time: "After I wake up, whenever that is, I do my minimum before work." That cue moves with any shift.',
+    text: 'Anchor it to an event rather than a clock time: “After I wake up, whenever that is, I do my minimum before work.” That cue moves with any shift.',
     why: 'Your hours change, but waking, eating and leaving for work still happen in the same order.',
   },
   {
     id: 'weekend-cue',
     title: 'Give weekends their own cue',
     keywords: 'weekend saturday sunday off structure lie',
-    text: 'Give the weekend a cue of its own: "On Saturday and Sunday, after breakfast, I do my minimum before any plans begin."',
+    text: 'Give the weekend a cue of its own: “On Saturday and Sunday, after breakfast, I do my minimum before any plans begin.”',
     why: 'Weekday cues often vanish at the weekend, and the habit goes with them.',
   },
   {
@@ -81,7 +81,7 @@ export const DISRUPTION_TACTICS = [
     id: 'indoor-backup',
     title: 'Keep an indoor backup',
     keywords: 'weather rain storm snow cold ice heat dark winter outside wind',
-    text: 'Choose an indoor backup now: "If I can\'t get outside, I do a smaller version at home at the usual time." It counts.',
+    text: "Choose an indoor backup now: “If I can't get outside, I do a smaller version at home at the usual time.” It counts.",
     why: 'Keeping the time and the cue protects the habit, even when the activity has to bend.',
   },
   {
@@ -95,14 +95,14 @@ export const DISRUPTION_TACTICS = [
     id: 'around-children',
     title: 'Fit it around the people you care for',
     keywords: 'kids children baby toddler parent nap school carer caring family',
-    text: 'Tie it to a moment in their routine, not to the clock: "After they are settled, I do my minimum before any chores." An interrupted go still counts.',
+    text: 'Tie it to a moment in their routine, not to the clock: “After they are settled, I do my minimum before any chores.” An interrupted go still counts.',
     why: 'You cannot predict when a quiet moment will come, but you can decide what it is for.',
   },
   {
     id: 'before-going-out',
     title: 'Do it before you go out',
     keywords: 'party friends social guests visitors pub drinks hangover christmas wedding festive',
-    text: 'On days with company or plans, do it first: "If I have something on, I do my minimum before I get ready."',
+    text: 'On days with company or plans, do it first: “If I have something on, I do my minimum before I get ready.”',
     why: 'Plans run late, and it is easier to enjoy them with the habit already done.',
   },
   {

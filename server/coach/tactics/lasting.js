@@ -46,14 +46,14 @@ export const LASTING_TACTICS = [
     id: 'one-habit',
     title: 'One habit at a time',
     keywords: 'habits another second add also multiple several many list everything',
-    text: 'Stay with this one habit, and write the others on a "later" list. When this one runs by itself, archive it and start the next.',
+    text: 'Stay with this one habit, and write the others on a “later” list. When this one runs by itself, archive it and start the next.',
     why: 'New habits all draw on the same attention, so starting several tends to cost you every one.',
   },
   {
     id: 'choose-one',
     title: 'Choose the one that helps the rest',
     keywords: 'choose pick priority prioritise decide switch swap',
-    text: 'Choose the one habit that would make the others easier and that you could do on a bad day. The rest go on a "later" list.',
+    text: 'Choose the one habit that would make the others easier and that you could do on a bad day. The rest go on a “later” list.',
     why: 'Putting the others in a queue is not giving them up, and each gets your full attention in its turn.',
   },
   {
@@ -81,7 +81,7 @@ export const LASTING_TACTICS = [
     id: 'company',
     title: 'Tell one person',
     keywords: 'accountability buddy friend alone lonely group together',
-    text: 'Ask one friend or partner to join you, or to receive a quick "done" message each day. Ask for encouragement, not policing.',
+    text: 'Ask one friend or partner to join you, or to receive a quick “done” message each day. Ask for encouragement, not policing.',
     why: 'Being expected by someone makes starting easier, as long as a missed day is safe to mention.',
   },
   {
@@ -123,7 +123,7 @@ export const LASTING_TACTICS = [
     id: 'replace',
     title: 'Replace, rather than resist',
     keywords: 'craving urge snacking sugar smoking vaping nails bad',
-    text: 'Notice what sets the old habit off, and plan a swap: "When that urge comes, I do my minimum instead."',
+    text: 'Notice what sets the old habit off, and plan a swap: “When that urge comes, I do my minimum instead.”',
     why: 'The cue will keep coming, and giving it a new answer is easier than giving it none.',
   },
   {
@@ -137,7 +137,7 @@ export const LASTING_TACTICS = [
     id: 'note-the-day',
     title: 'Note what the day was like',
     keywords: 'notes pattern track log rate difficulty data',
-    text: 'For the next week, rate each check-in and add a word or two about the day, like "slept well" or "rushed".',
+    text: 'For the next week, rate each check-in and add a word or two about the day, like “slept well” or “rushed”.',
     why: 'Patterns show only when easier and harder days can be compared.',
   },
 ];

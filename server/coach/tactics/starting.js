@@ -4,7 +4,7 @@ export const STARTING_TACTICS = [
     id: 'anchor',
     title: 'Anchor it to something you already do',
     keywords: 'forget remember slips mind cue trigger stack routine stick consistent regular',
-    text: 'Pick a cue that happens every day, like your first drink or clearing up dinner, and make it a plan: "After that, I do my minimum."',
+    text: 'Pick a cue that happens every day, like your first drink or clearing up dinner, and make it a plan: “After that, I do my minimum.”',
     why: 'If-then plans are among the best-tested tools in habit research. The cue does the remembering, so you have nothing to decide.',
   },
   {
@@ -40,7 +40,7 @@ export const STARTING_TACTICS = [
     id: 'before-sitting',
     title: 'Do it before you sit down',
     keywords: 'sofa couch home after work evening collapse crash sit',
-    text: 'Use the moment when you are already on your feet: "When I come through the door, I do my minimum before I sit down."',
+    text: 'Use the moment when you are already on your feet: “When I come through the door, I do my minimum before I sit down.”',
     why: 'Carrying on while you are moving takes far less effort than getting up again.',
   },
   {
@@ -62,14 +62,14 @@ export const STARTING_TACTICS = [
     title: 'Move it earlier',
     keywords:
       'tired exhausted energy drained knackered shattered sleepy asleep late evening bedtime',
-    text: 'Move it earlier, to before your energy dips: "After my first meal, I do my minimum." On a tired day, stop right there.',
+    text: 'Move it earlier, to before your energy dips: “After my first meal, I do my minimum.” On a tired day, stop right there.',
     why: 'The end of the day gets whatever energy is left, and often there is none.',
   },
   {
     id: 'low-energy',
     title: 'Have a low-energy way to do it',
     keywords: 'tired sleep slept badly rough night fatigue rest wiped groggy',
-    text: 'Decide now what a tired day looks like: "If I slept badly, I do my minimum at the gentlest pace and stop there."',
+    text: 'Decide now what a tired day looks like: “If I slept badly, I do my minimum at the gentlest pace and stop there.”',
     why: 'A plan made while you are rested saves you from bargaining when you are not.',
   },
   {
@@ -90,21 +90,21 @@ export const STARTING_TACTICS = [
     id: 'fallback-slot',
     title: 'Keep a second slot',
     keywords: 'interrupted unexpected unpredictable plans derail meeting overran chaos',
-    text: 'Name a backup slot now: "If my usual time falls through, I do my minimum straight after dinner."',
+    text: 'Name a backup slot now: “If my usual time falls through, I do my minimum straight after dinner.”',
     why: 'With a second slot, a surprise costs you an hour or two and not the day.',
   },
   {
     id: 'phone-away',
     title: 'Put the phone out of reach',
     keywords: 'phone scroll instagram tiktok youtube reddit social media screen distracted',
-    text: 'Put your phone in another room before you begin, and make it a plan: "When I reach for a screen, I do my minimum first."',
+    text: 'Put your phone in another room before you begin, and make it a plan: “When I reach for a screen, I do my minimum first.”',
     why: 'A few steps of distance do more than willpower, because reaching for the phone is a habit too.',
   },
   {
     id: 'habit-then-treat',
     title: 'Habit first, then the treat',
     keywords: 'tv netflix telly games gaming console watch show distraction temptation',
-    text: 'Keep the screen time and change the order: "Before I switch anything on, I do my minimum." Leave the remote or controller out of reach until then.',
+    text: 'Keep the screen time and change the order: “Before I switch anything on, I do my minimum.” Leave the remote or controller out of reach until then.',
     why: 'The thing that was competing with the habit becomes its reward.',
   },
   {

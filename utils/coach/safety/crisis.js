@@ -103,7 +103,7 @@ const SELF_HARM = [
   'self (harm|injur|mutilat)\\w*|(relapsed?|urges?) (on|with|to) (sh|cut|cutting)',
   `(harm|harming|harmed|cut|cuts|cutting|slit|slitting|slash\\w*|stab\\w*) ${OWN_BODY}`,
   '(burn|burning|hit|hitting|punch\\w*|scratch\\w*|hurting|choke|choking) myself',
-  `(${MEAN_TO}|need|try|tried|sometimes)${gap(3)}hurt myself|(hurt|burnt|burned) myself (on purpose|deliberately|when|again last|to)`,
+  `(${MEAN_TO}|need|try|tried|sometimes)${gap(3)}hurt myself|(hurt|burnt|burned) myself (on purpose|deliberately|when|again|last night|because|to)`,
   `(started|been|back to|stop|keep|im) cutting(${CLAUSE_END}| (again|to cope|when))|(i|and|ive) (\\w+ )?cut (again|to cope|when|last night|yesterday|tonight|deep\\w*)`,
   `${MEAN_TO}${gap(2)}cut(ting)?(${CLAUSE_END}| again)|make myself bleed`,
   `${near(SHARP, `(to|on|across|into) ${OWN_BODY}|cut myself|relaps\\w+|cope|hurt myself`, 4)}|(using|used|use|reach for) (a|the|my) (blade|razor) again`,

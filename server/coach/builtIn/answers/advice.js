@@ -73,6 +73,16 @@ export function comeBack(turn) {
   };
 }
 
+export const badDay = (turn) => ({
+  say: ['Do the minimum and stop there. It counts in full.', daysKept(turn)],
+  steps: ['fallback-slot', 'first-step', 'low-energy'],
+});
+
+export const begin = () => ({
+  say: ['Start with just the minimum, today, and tap Done.'],
+  steps: STEPS_FOR_PHASE.new,
+});
+
 export function makeItStick(turn) {
   const usualTime = turn.fact('usual-time');
   return {

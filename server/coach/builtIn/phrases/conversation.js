@@ -57,6 +57,8 @@ export const ADVICE = {
   when: [
     `when (should|do|can|could|would|shall) i|(what|which) time|(best|good|better|right|ideal) time|time of day|when(s| is| would be) (best|better)|(mornings?|evenings?|night|before|after)${gap(4)}or${gap(3)}(mornings?|evenings?|night|after|before)`,
   ],
+  badDay: ['(on|for) (a )?(bad|hard|rough|low) days?(?= \\.|$)'],
+  begin: ['how (do|should) i (get started|start|begin)$'],
   stick: [
     'stick|sticking|consisten\\w+|inconsistent|keep (it|this) (up|going)|keep going|stay on track|make (it|this) (last|a habit|routine|permanent)|long term|every day|maintain|build (a|the|this) (habit|routine)|keep (missing|skipping)|on and off|momentum',
   ],

@@ -20,7 +20,7 @@ export const BELIEF_TOPICS = [
     phrases: [
       '(track|do|start) (two|three|four|five|[2-9]) (new )?things|along with (this|it)|(another|second|2nd|third|extra|more|other|multiple|several|two|three|four|five|ten|[2-9]|10|few|many|(a|some) new) (new |more |other )?habits?(?! (take|stick|form))|(only|just) one habit|(only|just) (have|track|do) one|more than one|one (habit )?at a time',
       `(also|as well as)${gap(3)}(?<!(i|to) do )(start|add|begin|take up|pick up|track|learn|tackle)\\w*|(add|adding|take up|taking up|throw in|stack|stacking)${gap(3)}${OTHER_HABIT}`,
-      `${TAKE_ON}${gap(8)}(as well|on top|alongside|all at once|at once|at the same time as)|${TAKE_ON}${gap(2)}${OTHER_HABIT} (too|(\\w+ ){0,4}${OTHER_HABIT})`,
+      `${TAKE_ON}${gap(8)}(as well|on top|alongside|all at once|at once|at the same time)|${TAKE_ON}${gap(2)}${OTHER_HABIT} (too|(\\w+ ){0,4}${OTHER_HABIT})`,
       `${OTHER_HABIT}${gap(4)}${OTHER_HABIT}${gap(4)}${OTHER_HABIT}|75 hard|(whole|full) (new )?(morning )?routine|new me`,
     ],
     opener: "I like the ambition, and I'd spend it on one habit at a time.",
@@ -37,7 +37,7 @@ export const BELIEF_TOPICS = [
     phrases: [
       '(21|twenty one|30|thirty|66|90) day(s| rule| thing| myth)?(?<=(takes?|true|after|in|said|says|heard|read|really|the|its|is it) (\\w+ )?\\w+ day\\w*( \\w+)?)|(three|3) weeks to',
       `how (long|many (more )?(days|weeks|months))${gap(5)}(until|till|til|before|takes?)|when (will|does|do|is)${gap(4)}(automatic|natural|easier|stick|habit|normal|effortless)`,
-      'habits? (\\w+ )?takes?|to form|(weeks|months?|days) to (build|make|stick)|second nature|automatic\\w*|autopilot|(ever|does it|will it) get (any )?easier|(feel like|become|becomes) a (real )?habit',
+      'habits? (\\w+ )?takes?|to form|(weeks|months?|days) to (build|make|stick)|stop (needing|taking) (willpower|effort)|second nature|automatic\\w*|autopilot|(ever|does it|will it) get (any )?easier|(feel like|become|becomes) a (real )?habit',
     ],
     opener:
       'It varies a lot. One study found anything from 18 to 254 days, and around two months is typical, so there is no magic number.',
