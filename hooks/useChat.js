@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useRecords } from '../context/records';
 import { dayAt } from '../utils/days/zones';
 import { sendMessage } from '../utils/operations/coaching';
@@ -6,23 +6,37 @@ import { messagesOf } from '../utils/records/select';
 import { useToday } from './useClock';
 import { useRun } from './useRun';
 
+const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/** The thread, with a message that was just sent standing in until its stored record is there. */
+function withOutgoing(stored, outgoing) {
+  if (!outgoing || stored.slice(outgoing.position).some(({ role }) => role === 'user'))
+    return stored;
+  return [...stored, outgoing];
+}
+
 export function useChat(habit) {
   const run = useRun();
   const today = useToday(habit);
-  const messages = useRecords((records) => messagesOf(records, habit.id));
+  const stored = useRecords((records) => messagesOf(records, habit.id));
+  const [outgoing, setOutgoing] = useState(null);
+  const messages = useMemo(() => withOutgoing(stored, outgoing), [stored, outgoing]);
   const thread = useRef(null);
-  const [isSending, setIsSending] = useState(false);
 
   const last = messages.at(-1);
-  const unanswered = messages.findLast(({ status }) => status === 'sending');
+  const unanswered = stored.findLast(({ status }) => status === 'sending');
   const isNewDay = !last || dayAt(Date.parse(last.createdAt), habit.timezone) < today;
 
   async function send(text) {
+    const createdAt = new Date().toISOString();
+    const message = { role: 'user', text: text.trim(), createdAt, position: stored.length };
     thread.current?.showNewest();
-    setIsSending(true);
-    const stored = await run(sendMessage, { habitId: habit.id, text });
-    setIsSending(false);
-    return stored;
+    setOutgoing(message);
+    // Screening, storing and gathering the facts take longer than a frame, so the bubble goes first.
+    await afterPaint();
+    const records = await run(sendMessage, { habitId: habit.id, text });
+    setOutgoing((current) => (current === message ? null : current));
+    return records;
   }
 
   return {
@@ -30,9 +44,9 @@ export function useChat(habit) {
     messages,
     thread,
     unanswered,
-    latestProposalId: messages.findLast(({ proposal }) => proposal)?.id,
+    latestProposal: stored.findLast(({ proposal }) => proposal),
     // Small talk about the habit has no place straight after a safety reply.
-    showsOpeners: isNewDay && !unanswered && !isSending && !last?.safety,
+    showsOpeners: isNewDay && !unanswered && !last?.safety,
     send,
   };
 }

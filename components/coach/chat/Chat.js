@@ -17,7 +17,7 @@ import { TypingDots } from './TypingDots';
 
 const INVITATION = {
   title: 'What’s on your mind?',
-  message: 'The coach answers from your own check-ins, and shows what its advice rests on.',
+  message: 'The coach answers from your own record, and shows what its advice rests on.',
 };
 
 const NO_MESSAGES = {
@@ -28,20 +28,21 @@ const NO_MESSAGES = {
 export function Chat({ habit }) {
   const styles = useStyles();
   const { isSignedIn, isPremium, hasConsent } = useAccess();
-  const { today, messages, thread, unanswered, latestProposalId, showsOpeners, send } =
+  const { today, messages, thread, unanswered, latestProposal, showsOpeners, send } =
     useChat(habit);
   const isActive = habit.status === 'active';
   const canAsk = isActive && isPremium && hasConsent;
   const openers = canAsk && showsOpeners && <Openers habit={habit} onAsk={send} />;
 
+  // A thread only grows at its end, so a position stays with its message, stored yet or not.
   const renderMessage = (index) => (
     <Message
-      key={messages[index].id}
+      key={index}
       message={messages[index]}
       previous={messages[index - 1]}
       habit={habit}
       today={today}
-      hasLatestProposal={messages[index].id === latestProposalId}
+      hasLatestProposal={messages[index] === latestProposal}
     />
   );
 

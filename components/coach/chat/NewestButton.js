@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { themedStyles } from '../../../context/appearance';
 import { space } from '../../../src/design/metrics';
-import { View } from 'react-native';
 import { GlyphButton } from '../../ui/GlyphButton';
 
 /** How far from the newest message, in points, counts as reading back. */

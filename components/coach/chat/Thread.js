@@ -11,7 +11,7 @@ const HOLD_POSITION = { minIndexForVisible: 0 };
 
 /**
  * `messages`, oldest first, then `footer`, opening at the end. `renderMessage` takes an index, and
- * `ref` gets `showNewest()`. The list is inverted, so only the newest rows are ever laid out first.
+ * `ref` gets `showNewest()`. The list is inverted, so that opening it lays out only its end.
  */
 export function Thread({ ref, messages, renderMessage, footer }) {
   const list = useRef(null);
@@ -19,8 +19,25 @@ export function Thread({ ref, messages, renderMessage, footer }) {
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
   useAnnouncedReply(messages.at(-1));
 
+  const positionOf = (index) => messages.length - 1 - index;
   const showNewest = () => list.current.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showNewest }));
+
+  // A reply that is taller than the list is shown from its first line, once, as it arrives.
+  const listHeight = useRef(Infinity);
+  const revealedId = useRef(messages.at(-1).id);
+  function reveal({ id, role }, { height }) {
+    if (id === revealedId.current) return;
+    revealedId.current = id;
+    const offset = height - listHeight.current;
+    if (role === 'coach' && offset > 0 && !isReadingBack) list.current.scrollToOffset({ offset });
+  }
+
+  const renderRow = ({ item, index }) => (
+    <View onLayout={({ nativeEvent }) => index === 0 && reveal(item, nativeEvent.layout)}>
+      {renderMessage(positionOf(index))}
+    </View>
+  );
 
   return (
     <View style={styles.thread}>
@@ -29,7 +46,9 @@ export function Thread({ ref, messages, renderMessage, footer }) {
         testID="coach-thread"
         inverted
         data={newestFirst}
-        renderItem={({ index }) => renderMessage(messages.length - 1 - index)}
+        keyExtractor={(_, index) => String(positionOf(index))}
+        renderItem={renderRow}
+        onLayout={({ nativeEvent }) => (listHeight.current = nativeEvent.layout.height)}
         ListHeaderComponent={footer}
         initialNumToRender={FIRST_ROWS}
         windowSize={7}

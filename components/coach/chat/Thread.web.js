@@ -16,8 +16,7 @@ const DRAW_AHEAD = '600px';
 export function Thread({ ref, messages, renderMessage, footer }) {
   const scroller = useRef(null);
   const arrivals = useRef(null);
-  const [openedAt] = useState(messages.length);
-  const [first, setFirst] = useState(Math.max(0, openedAt - FIRST_ROWS));
+  const { first, setFirst, openedAt } = useDrawnRows(messages.length);
   const [isReadingBack, setIsReadingBack] = useState(false);
 
   function showNewest() {
@@ -65,6 +64,23 @@ export function Thread({ ref, messages, renderMessage, footer }) {
       {isReadingBack && <NewestButton onPress={showNewest} />}
     </View>
   );
+}
+
+/** Rows are drawn from `first` on. Those from `openedAt` on arrived while the thread was open. */
+function useDrawnRows(count) {
+  const start = Math.max(0, count - FIRST_ROWS);
+  const [first, setFirst] = useState(start);
+  const [openedAt, setOpenedAt] = useState(count);
+  const [lastCount, setLastCount] = useState(count);
+  if (count !== lastCount) {
+    setLastCount(count);
+    // A restore can swap the whole thread, which then opens afresh.
+    if (count < lastCount || count > lastCount + MORE_ROWS) {
+      setFirst(start);
+      setOpenedAt(count);
+    }
+  }
+  return { first, setFirst, openedAt };
 }
 
 /** Draws more rows when it comes near the screen, or when a screen reader presses it. */
