@@ -4,11 +4,7 @@ import { backendAddress } from './address';
 
 const TIMEOUT_MS = 30_000;
 
-const client = create({
-  timeout: TIMEOUT_MS,
-  validateStatus: null,
-  transitional: { clarifyTimeoutError: true },
-});
+const client = create({ validateStatus: null });
 
 /** A call that came to nothing. Its message is written for the user. */
 export class CallFailure extends Error {
@@ -31,16 +27,29 @@ function failureOf({ status, data }) {
   return isSignedOut ? new CallFailure('signed_out') : new CallFailure(problem.code, problem);
 }
 
+/** The limit is our own timer, as on Android axios reports its timeout as a lost connection. */
+async function sendInTime(request, signal) {
+  const control = new AbortController();
+  const abort = () => control.abort();
+  const timer = setTimeout(abort, TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    return await client.request({ ...request, signal: control.signal });
+  } catch {
+    throw new CallFailure(control.signal.aborted && !signal?.aborted ? 'timeout' : 'unreachable');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
 /** Resolves to the reply's body, or rejects with a CallFailure. */
 export async function callBackend(method, url, { token, body, params, signal } = {}) {
   const baseURL = backendAddress();
   if (!baseURL) throw new CallFailure('no_server');
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const response = await client
-    .request({ baseURL, method, url, headers, params, signal, data: body })
-    .catch(({ code }) => {
-      throw new CallFailure(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
-    });
+  const response = await sendInTime({ baseURL, method, url, headers, params, data: body }, signal);
   if (response.status >= 300) throw failureOf(response);
   return response.data;
 }
