@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { exportOf } from '../../utils/backup/exportFile.js';
+import { archivedRecords } from '../support/archives.js';
 import { startTestBackend } from '../support/backend.js';
 import {
   expect,
@@ -214,6 +215,17 @@ test.describe('with the built-in coach', () => {
     await expectInHistory(page, minimum);
   });
 
+  test('an archived habit keeps its conversation', async ({ page }) => {
+    const records = archivedRecords({ at: new Date().toISOString(), days: '33' });
+    await openWith(page, withThread(records, numberedMessages(2)));
+    await tap(page, 'tab-archive', 'archive-row', 'open-conversation');
+    await expect(lastReply(page)).toContainText('Answer 2');
+    await expectAccessible(page);
+    await tap(page, 'open-reviews');
+    await expect(page.getByText('No reviews yet')).toBeVisible();
+    await expectAccessible(page);
+  });
+
   test('a pattern shows the numbers that it rests on', async ({ page }) => {
     const days = '225'.repeat(12);
     const notes = Object.fromEntries(
@@ -309,6 +321,24 @@ test.describe('with a scripted model', () => {
     await tap(page, 'retry-request');
     await expect(lastReply(page)).toContainText('Keep it small');
     await expect(page.getByTestId('coach-message')).toHaveCount(1);
+  });
+
+  test('an insight fails on Today, and is retried from its day', async ({ page }) => {
+    await openModelChat(page);
+    model.script({ refusal: 'No.' });
+    await tap(page, 'tab-today', 'done', 'save-check-in');
+    await expect(page.getByTestId('request-failed')).toBeVisible();
+    await expect(page.getByTestId('longest-streak')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+
+    await tap(
+      page,
+      'tab-calendar',
+      `day-${new Date().toISOString().slice(0, 10)}`,
+      'retry-request',
+    );
+    await expect(page.getByTestId('insight-card').last()).toContainText('You showed up');
+    await expectAccessible(page);
   });
 
   test('a reply loads no image, and only its https link can be opened', async ({ page }) => {

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { CheckInSheet } from './CheckInSheet';
 
 export function DayDetail({ habit, day }) {
-  const { today, checkIn, version, closedReason, actions } = useDayDetail(habit, day);
+  const { today, checkIn, insight, version, closedReason, actions } = useDayDetail(habit, day);
   const editing = habit.status === 'active' && (
     <>
       <Button testID="edit-check-in" label="Edit" onPress={() => actions.edit(checkIn)} />
@@ -53,7 +53,7 @@ export function DayDetail({ habit, day }) {
       ) : (
         <Prompt title="No check-in" message={closedReason ?? 'If you did it, it still counts.'} />
       )}
-      {checkIn && <InsightCard habit={habit} checkIn={checkIn} />}
+      {insight && <InsightCard habit={habit} insight={insight} />}
       {actions.sheet && <CheckInSheet habit={habit} {...actions.sheet} />}
     </Screen>
   );

@@ -1,12 +1,8 @@
-import { useRecords } from '../../context/records';
-import { insightOf } from '../../utils/records/select';
 import { Text } from '../ui/Text';
 import { ReplyCard } from './reply/ReplyCard';
 
-/** What the coach made of a check-in. Nothing, when none was asked for. */
-export function InsightCard({ habit, checkIn }) {
-  const insight = useRecords((records) => insightOf(records, checkIn.id));
-  if (!insight) return null;
+/** What the coach made of a check-in. */
+export function InsightCard({ habit, insight }) {
   return (
     <ReplyCard
       testID="insight-card"

@@ -30,7 +30,7 @@ export function Reviews({ habit }) {
       ListEmptyComponent={
         <Prompt
           title="No reviews yet"
-          message={`Each Monday, the coach looks back on your week and suggests one adjustment. ${NEEDS}`}
+          message={`Once a week has ended, the coach looks back on it and suggests one adjustment. ${NEEDS}`}
         />
       }
       contentContainerStyle={styles.content}

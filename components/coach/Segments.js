@@ -20,7 +20,7 @@ export function Segments({ label, segments, current, onChange }) {
             onPress={() => onChange(segment)}
             style={[styles.segment, isCurrent && styles.current]}
           >
-            <Text variant="label" tone={isCurrent ? 'text' : 'muted'} maxFontSizeMultiplier={1.5}>
+            <Text variant="segment" tone={isCurrent ? 'text' : 'muted'}>
               {segment.label}
             </Text>
           </Tappable>

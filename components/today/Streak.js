@@ -4,11 +4,12 @@ import { space } from '../../src/design/metrics';
 import { currentStreak, longestStreak } from '../../utils/checkIns/streaks';
 import { Text } from '../ui/Text';
 
-export function Streak({ checkIns, today, isFreshStart }) {
+/** `isCompact` puts it on one line, to leave room for an insight. */
+export function Streak({ checkIns, today, isFreshStart, isCompact }) {
   const longest = useMemo(() => longestStreak(checkIns), [checkIns]);
   return (
-    <View accessible aria-live="polite" style={styles.streak}>
-      <Text testID="current-streak" variant="hero">
+    <View accessible aria-live="polite" style={[styles.streak, isCompact && styles.compact]}>
+      <Text testID="current-streak" variant={isCompact ? 'heading' : 'hero'}>
         {currentStreak(checkIns, today)}
       </Text>
       <Text>day streak</Text>
@@ -29,5 +30,12 @@ export function Streak({ checkIns, today, isFreshStart }) {
 
 const styles = StyleSheet.create({
   streak: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  compact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
   freshStart: { marginTop: space.lg },
 });

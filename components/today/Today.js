@@ -15,7 +15,8 @@ import { WeekStrip } from './WeekStrip';
 import { ZoneOffer } from './ZoneOffer';
 
 export function Today({ habit }) {
-  const { today, checkIns, checkIn, isFreshStart, lateDay, actions } = useTodayScreen(habit);
+  const { today, checkIns, checkIn, insight, isFreshStart, lateDay, actions } =
+    useTodayScreen(habit);
   const { openMenu } = useHabitMenu(habit);
   return (
     <Screen
@@ -35,9 +36,14 @@ export function Today({ habit }) {
       }
     >
       <MinimumCard habit={habit} />
-      {checkIn && <InsightCard habit={habit} checkIn={checkIn} />}
+      {insight && <InsightCard habit={habit} insight={insight} />}
       <ZoneOffer habit={habit} />
-      <Streak checkIns={checkIns} today={today} isFreshStart={isFreshStart} />
+      <Streak
+        checkIns={checkIns}
+        today={today}
+        isFreshStart={isFreshStart}
+        isCompact={Boolean(insight)}
+      />
       {lateDay && (
         <Button
           testID="count-for-yesterday"

@@ -17,7 +17,7 @@ import { TypingDots } from './TypingDots';
 
 const INVITATION = {
   title: 'What’s on your mind?',
-  message: 'The coach answers from your own record, and shows what its advice rests on.',
+  message: 'The coach knows your record, and shows what its advice rests on.',
 };
 
 const NO_MESSAGES = {
@@ -89,7 +89,7 @@ function Renewal({ isSignedIn }) {
   return (
     <>
       <Text variant="small" tone="muted" centered>
-        Everything here stays yours to read. New replies need premium.
+        This stays yours to read. New replies need premium.
       </Text>
       <Button
         testID="renew"
