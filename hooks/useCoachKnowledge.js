@@ -23,7 +23,7 @@ export function useCoachKnowledge({ id: habitId }) {
 
   return {
     access: useAccess(),
-    facts: useCoachReading(factsFor, habitId) ?? [],
+    facts: useCoachReading(factsFor, habitId),
     messageCount: useRecords((records) => messagesOf(records, habitId).length),
     forget: (memoryId) => run(forgetMemory, { habitId, memoryId }),
     clear,

@@ -224,6 +224,13 @@ describe('who sees what', () => {
     expect(screen.queryByTestId(/coach-input|renew/)).toBeNull();
   });
 
+  test('deleting the habit while the Coach tab waits behind Today breaks nothing', async () => {
+    await openChat();
+    await tap('open-patterns');
+    for (const step of ['tab-today', 'today-menu', 'delete-habit', 'confirm']) await tap(step);
+    expect(screen.getByTestId('create-habit')).toBeOnTheScreen();
+  });
+
   test('what the coach knows is what is sent, and can be taken back', async () => {
     await openChat();
     await ask('I work nights', { reply: { remember: ['works nights'] } });

@@ -15,13 +15,13 @@ export function Patterns({ habit }) {
   const patterns = useCoachReading(patternsFor, habit.id);
   return (
     <ScrollView testID="patterns" tabIndex={0} contentContainerStyle={styles.content}>
-      {patterns?.length === 0 && (
+      {patterns.length === 0 && (
         <Prompt
           title="Nothing clear yet"
           message="A pattern shows here once it stands out from chance, which often takes a few weeks. A difficulty and a few words with each check-in help it along."
         />
       )}
-      {patterns?.length > 0 && <Found patterns={patterns} />}
+      {patterns.length > 0 && <Found patterns={patterns} />}
     </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 
 /** Questions that are one tap from being asked, on the side where they will appear. */
 export function Openers({ habit, onAsk }) {
-  const openers = useCoachReading(openersFor, habit.id) ?? [];
+  const openers = useCoachReading(openersFor, habit.id);
   return (
     <View role="group" aria-label="Questions to ask" style={styles.openers}>
       {openers.map((question) => (

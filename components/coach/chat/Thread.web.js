@@ -11,7 +11,7 @@ const DRAW_AHEAD = '600px';
 /**
  * An inverted list would put the newest message first for a screen reader, the Tab key and a
  * selection. So rows are in order here, in a box that scrolls from its end. Earlier rows are drawn
- * as they come near, and dropped on a return to the end.
+ * as they come near, and dropped again by `showNewest`.
  */
 export function Thread({ ref, messages, renderMessage, footer }) {
   const scroller = useRef(null);
