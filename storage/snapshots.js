@@ -83,6 +83,14 @@ export async function readSnapshot(known) {
   return { index, revision, pages, records };
 }
 
+/** Pages with no index mean damage, so a new store gets an empty index before its first page. */
+async function createIndexIfNew() {
+  if ((await storedKeys()).length > 0) return null;
+  const index = indexText(0, NO_RECORDS);
+  await AsyncStorage.setItem(INDEX_KEY, index);
+  return index;
+}
+
 /** Stores `records` in place of the `current` snapshot's. */
 export async function writeSnapshot(current, records) {
   // Taking the time keeps new keys apart from those of a store whose index could not be read.
@@ -98,13 +106,16 @@ export async function writeSnapshot(current, records) {
     });
   });
 
-  // Pages with no index mean damage, so a new store gets an empty index before its first page.
-  if (current.index === null && (await storedKeys()).length === 0) {
-    await AsyncStorage.setItem(INDEX_KEY, indexText(0, NO_RECORDS));
-  }
+  const previous = current.index ?? (await createIndexIfNew());
   if (writes.length > 0) await AsyncStorage.multiSet(writes);
   const index = indexText(revision, pages);
-  await AsyncStorage.setItem(INDEX_KEY, index);
+  try {
+    await AsyncStorage.setItem(INDEX_KEY, index);
+  } catch (error) {
+    // iOS goes on reading back a value that never reached the disk, until it is set again.
+    if (previous) await AsyncStorage.setItem(INDEX_KEY, previous).catch(() => {});
+    throw error;
+  }
   return { index, revision, pages, records };
 }
 

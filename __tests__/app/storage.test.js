@@ -61,6 +61,24 @@ describe('stopping after any single write leaves the records as before or as aft
   });
 });
 
+test('an index that stays in memory but never reaches the disk changes nothing', async () => {
+  const records = history(3);
+  const store = await openStore(records);
+  const onDisk = disk.values.get('records:index');
+  disk.beforeWrite = (key, value) => {
+    if (key !== 'records:index') return;
+    disk.values.set(key, value);
+    throw new Error('No space left on device');
+  };
+  const input = { habitId: records.habits[0].id, localDate: '2027-01-06' };
+  await expect(store.run(addCheckIn, input)).rejects.toThrow(/wasn’t saved/);
+  await store.refresh();
+  expect(store.getState().records).toEqual(records);
+
+  disk.values.set('records:index', onDisk);
+  expect(await reopened()).toEqual({ status: 'ready', records });
+});
+
 test('with ten years stored, values stay small and a check-in writes one page', async () => {
   const records = history(3650);
   const store = await openStore(records);
