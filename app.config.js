@@ -35,7 +35,7 @@ export default {
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification.png', color: '#4F755B' }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {
@@ -45,6 +45,7 @@ export default {
         dark: { backgroundColor: PAGE.dark },
       },
     ],
+    './plugins/withRecordBackup.cjs',
     ['./plugins/withStorageLimit.cjs', { megabytes: 200 }],
   ],
   extra: { apiUrl: process.env.API_URL, apiPort: process.env.API_PORT },

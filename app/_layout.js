@@ -6,6 +6,8 @@ import { AccountProvider } from '../context/account';
 import { AppearanceProvider } from '../context/appearance';
 import { DialogsProvider } from '../context/dialogs';
 import { RecordsProvider } from '../context/records';
+// Holds the splash screen. Metro would otherwise run this only once the launch is over.
+import '../platform/launch';
 
 export { CrashPage as ErrorBoundary } from '../components/shell/CrashPage';
 

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { installIfStale } from './lib/install.js';
-import { EXPO_CLI, EXPO_ENV, ROOT, runCommand } from './lib/project.js';
+import { EXPO_CLI, ROOT, runCommand } from './lib/project.js';
 
 await runCommand(async () => {
   await installIfStale();
@@ -12,7 +12,8 @@ await runCommand(async () => {
   const args = ['start', '--clear', '--port', String(settings.devServerPort)];
   const expo = spawn(process.execPath, [EXPO_CLI, ...args, ...process.argv.slice(2)], {
     cwd: ROOT,
-    env: { ...EXPO_ENV, ...process.env, API_PORT: String(port) },
+    // Not offline: Expo Go on an iPhone opens only a project whose developer is signed in.
+    env: { EXPO_NO_TELEMETRY: '1', ...process.env, API_PORT: String(port) },
     stdio: 'inherit',
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());

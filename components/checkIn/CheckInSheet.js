@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   DIFFICULTIES,
@@ -51,15 +52,10 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
             />
           ))}
         </ChipGroup>
-        <Field
-          as={SheetInput}
-          testID="note-input"
-          label="Note"
+        <NoteField
+          opensWith={note ?? ''}
           placeholder={isToday ? 'What was today like?' : 'What was that day like?'}
-          multiline
-          limit={MAX_LENGTH.note}
-          value={note ?? ''}
-          onChangeText={(text) => change({ note: text })}
+          onChange={(text) => change({ note: text })}
         />
         <ChipGroup label="When">
           {TIMES_OF_DAY.map((time) => (
@@ -90,6 +86,27 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
         {error && <Button kind="plain" label="Close without these details" onPress={onClosed} />}
       </View>
     </Sheet>
+  );
+}
+
+// The phone's sheet gets its children a render late, which would reset the input on each key. So
+// the text is also held here, inside it.
+function NoteField({ opensWith, placeholder, onChange }) {
+  const [text, setText] = useState(opensWith);
+  return (
+    <Field
+      as={SheetInput}
+      testID="note-input"
+      label="Note"
+      placeholder={placeholder}
+      multiline
+      limit={MAX_LENGTH.note}
+      value={text}
+      onChangeText={(next) => {
+        setText(next);
+        onChange(next);
+      }}
+    />
   );
 }
 
