@@ -130,6 +130,26 @@ test('days and versions that a file leaves out are derived in the habit’s zone
   );
 });
 
+test('a shrink review with no proposal gets one for the minimum of its time', () => {
+  const file = sampleFile();
+  const review = {
+    id: 'r',
+    habitId: file.habits[0].id,
+    weekStart: '2026-12-28',
+    patterns: 'Hard days.',
+    frictionPoints: [],
+    adjustment: 'Try less.',
+    adjustmentType: 'shrink',
+    status: 'ready',
+    createdAt: AT,
+  };
+  assert.deepEqual(read({ ...file, weeklyReviews: [review] }).weeklyReviews[0].proposal, {
+    type: 'shrink',
+    minimumVersion: '5 pages',
+    versionId: file.habitVersions[0].id,
+  });
+});
+
 describe('a bad file is refused with its cause', () => {
   const text = JSON.stringify(sampleFile());
   for (const [name, bytes, cause] of [

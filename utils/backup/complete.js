@@ -1,7 +1,9 @@
 // Gives a file's records the order and the derived fields that the rest of the app relies on.
-import { versionForCheckIn } from '../checkIns/version.js';
+import { versionForCheckIn, versionInForceAt } from '../checkIns/version.js';
+import { PROPOSAL_TYPES } from '../coach/proposals.js';
 import { earlierDay, laterDay } from '../days/arithmetic.js';
 import { dayAt } from '../days/zones.js';
+import { smallerForms, largerForms } from '../minimum/resize.js';
 import { checkInsOf, versionsOf } from '../records/select.js';
 
 const sortedBy = (list, keyOf) => [...list].sort((a, b) => keyOf(a) - keyOf(b));
@@ -32,6 +34,29 @@ function completeVersions(habit, versions) {
   );
 }
 
+/** A shrink or expand that comes with no proposal gets one, so that it can be applied. */
+function withProposal(reply, type, versions) {
+  if (reply.proposal !== undefined || reply.status !== 'ready') return reply;
+  if (!PROPOSAL_TYPES.includes(type)) return reply;
+  const version = versionInForceAt(versions, reply.createdAt);
+  const resize = type === 'shrink' ? smallerForms : largerForms;
+  const [minimumVersion = null] = resize(version.minimumVersion);
+  return { ...reply, proposal: { type, minimumVersion, versionId: version.id } };
+}
+
+function completeReplies(records) {
+  const owners = new Map(records.checkIns.map(({ id, habitId }) => [id, habitId]));
+  return {
+    ...records,
+    insights: records.insights.map((insight) =>
+      withProposal(insight, insight.suggestion, versionsOf(records, owners.get(insight.checkInId))),
+    ),
+    weeklyReviews: records.weeklyReviews.map((review) =>
+      withProposal(review, review.adjustmentType, versionsOf(records, review.habitId)),
+    ),
+  };
+}
+
 export function completeRecords(records) {
   const parts = records.habits.map((stored) => {
     const days = sortedBy(checkInsOf(records, stored.id), (c) => Date.parse(c.localDate));
@@ -43,10 +68,10 @@ export function completeRecords(records) {
     }));
     return { habit, versions, checkIns };
   });
-  return {
+  return completeReplies({
     ...records,
     habits: parts.map(({ habit }) => habit),
     habitVersions: parts.flatMap(({ versions }) => versions),
     checkIns: parts.flatMap(({ checkIns }) => checkIns),
-  };
+  });
 }
