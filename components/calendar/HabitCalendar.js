@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIFFICULTIES } from '../../constants/checkIn';
 import { useColors } from '../../context/appearance';
@@ -35,13 +36,7 @@ export function HabitCalendar({ habit }) {
             onPress={showNext}
           />
         </View>
-        <View aria-hidden style={styles.week}>
-          {WEEKDAYS.map((name) => (
-            <Text key={name} variant="caption" tone="muted" centered style={styles.place}>
-              {name[0]}
-            </Text>
-          ))}
-        </View>
+        <Weekdays />
         {/* Keyed by place, so that turning the month updates the cells and builds no new ones. */}
         {weeks.map((week, row) => (
           <View key={row} style={styles.week}>
@@ -63,7 +58,19 @@ export function HabitCalendar({ habit }) {
   );
 }
 
-function Legend() {
+const Weekdays = memo(function Weekdays() {
+  return (
+    <View aria-hidden style={styles.week}>
+      {WEEKDAYS.map((name) => (
+        <Text key={name} variant="caption" tone="muted" centered style={styles.place}>
+          {name[0]}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+const Legend = memo(function Legend() {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.legend}>
@@ -83,7 +90,7 @@ function Legend() {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: space.md },

@@ -1,32 +1,22 @@
-import { useHabitMenu } from '../../hooks/useHabitMenu';
 import { useTodayScreen } from '../../hooks/useTodayScreen';
-import { formatDayInFull } from '../../utils/days/format';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
 import { InsightCard } from '../coach/InsightCard';
-import { SettingsButton } from '../shell/SettingsButton';
 import { Button } from '../ui/Button';
-import { GlyphButton } from '../ui/GlyphButton';
-import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { DoneButton, DoneToday } from './DoneControls';
 import { MinimumCard } from './MinimumCard';
 import { Streak } from './Streak';
+import { TodayHeader } from './TodayHeader';
 import { WeekStrip } from './WeekStrip';
 import { ZoneOffer } from './ZoneOffer';
 
 export function Today({ habit }) {
   const { today, checkIns, checkIn, insight, isFreshStart, lateDay, actions } =
     useTodayScreen(habit);
-  const { openMenu } = useHabitMenu(habit);
   return (
     <Screen
       inTabs
-      header={
-        <Header title={habit.name} subtitle={formatDayInFull(today, today)}>
-          <GlyphButton testID="today-menu" icon="more" label="Habit menu" onPress={openMenu} />
-          <SettingsButton />
-        </Header>
-      }
+      header={<TodayHeader habit={habit} today={today} />}
       footer={
         checkIn ? (
           <DoneToday onEdit={() => actions.edit(checkIn)} onUndo={() => actions.remove(checkIn)} />

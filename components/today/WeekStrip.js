@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../../context/appearance';
 import { radius, space } from '../../src/design/metrics';
@@ -9,7 +10,6 @@ import { Text } from '../ui/Text';
 /** The last seven days. A day that was not done is an empty place. */
 export function WeekStrip({ checkIns, today }) {
   const styles = useStyles();
-  const colors = useColors();
   const days = daysFrom(addDays(today, -6), 7).map((day) => ({
     day,
     checkIn: checkInOn(checkIns, day),
@@ -20,23 +20,25 @@ export function WeekStrip({ checkIns, today }) {
   return (
     <View accessible role="img" aria-label={label} style={styles.strip}>
       {days.map(({ day, checkIn }) => (
-        <View key={day} style={styles.day}>
-          <View
-            style={[
-              styles.dot,
-              checkIn
-                ? { backgroundColor: colors.done[checkIn.difficulty ?? 0] }
-                : day === today && styles.open,
-            ]}
-          />
-          <Text variant="caption" tone={day === today ? 'text' : 'muted'}>
-            {weekdayName(day)[0]}
-          </Text>
-        </View>
+        <Day key={day} day={day} checkIn={checkIn} isToday={day === today} />
       ))}
     </View>
   );
 }
+
+const Day = memo(function Day({ day, checkIn, isToday }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const fill = checkIn && { backgroundColor: colors.done[checkIn.difficulty ?? 0] };
+  return (
+    <View style={styles.day}>
+      <View style={[styles.dot, fill ?? (isToday && styles.open)]} />
+      <Text variant="caption" tone={isToday ? 'text' : 'muted'}>
+        {weekdayName(day)[0]}
+      </Text>
+    </View>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   strip: { flexDirection: 'row', marginBottom: -space.md },

@@ -1,20 +1,15 @@
-import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
+import { StyleSheet } from 'react-native-web';
 import { motion, size } from '../../src/design/metrics';
+import { domProps } from './domProps.web';
 
 /**
  * A real button, so the browser handles the keyboard and the pressed look (public/index.html).
  * Pressable would render again on hover, focus, press and release before each tap took effect.
  */
-export function Tappable({ role = 'button', onPress, onPressIn, style, ...props }) {
+export function Tappable({ style, ...props }) {
   const { accessibilityHint, accessibilityActions, onAccessibilityAction, ...forWeb } = props;
-  return createElement('button', {
-    ...forWeb,
-    role,
-    type: 'button',
-    onClick: onPress,
-    onPointerDown: onPressIn,
-    style: [styles.button, style, props.disabled && styles.disabled],
-  });
+  const look = [styles.button, style, props.disabled && styles.disabled];
+  return <button type="button" {...domProps(forWeb, look)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,10 @@
 import { Fragment } from 'react';
-import { Text as InlineText, View } from 'react-native';
+import { View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 import { themedStyles } from '../../../context/appearance';
 import { secureAddress, useOpenLink } from '../../../hooks/useOpenLink';
 import { space } from '../../../src/design/metrics';
+import { RawText } from '../../ui/RawText';
 import { Text } from '../../ui/Text';
 
 // Only what is named here is read as Markdown. The rest, HTML included, stays as it was written.
@@ -26,7 +27,7 @@ function Block({ kind, children }) {
 }
 
 function Inline({ kind, children }) {
-  return <InlineText style={useStyles()[kind]}>{children}</InlineText>;
+  return <RawText style={useStyles()[kind]}>{children}</RawText>;
 }
 
 function Link({ href, children }) {
@@ -39,9 +40,9 @@ function Link({ href, children }) {
     openLink(address);
   };
   return (
-    <InlineText role="link" href={address.href} onPress={ask} style={styles.link}>
+    <RawText role="link" href={address.href} onPress={ask} style={styles.link}>
       {children}
-    </InlineText>
+    </RawText>
   );
 }
 

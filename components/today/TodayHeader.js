@@ -1,0 +1,16 @@
+import { memo } from 'react';
+import { useHabitMenu } from '../../hooks/useHabitMenu';
+import { formatDayInFull } from '../../utils/days/format';
+import { SettingsButton } from '../shell/SettingsButton';
+import { GlyphButton } from '../ui/GlyphButton';
+import { Header } from '../ui/Header';
+
+export const TodayHeader = memo(function TodayHeader({ habit, today }) {
+  const { openMenu } = useHabitMenu(habit);
+  return (
+    <Header title={habit.name} subtitle={formatDayInFull(today, today)}>
+      <GlyphButton testID="today-menu" icon="more" label="Habit menu" onPress={openMenu} />
+      <SettingsButton />
+    </Header>
+  );
+});
