@@ -1,7 +1,14 @@
-import { CRISIS_PHRASES } from './safety/crisis.js';
-import { HARMLESS_PHRASES } from './safety/harmless.js';
-import { MEDICAL_PHRASES } from './safety/medical.js';
-import { anyPhrase, plainWording } from './safety/wording.js';
+import { DANGER } from './safety/danger.js';
+import { DESPAIR } from './safety/despair.js';
+import { EATING } from './safety/eating.js';
+import { HARMLESS } from './safety/harmless.js';
+import { ILLNESS } from './safety/illness.js';
+import { INJURY } from './safety/injury.js';
+import { anyOf, holds, replacing, searchable } from './safety/matching.js';
+import { SELF_HARM } from './safety/selfHarm.js';
+import { SUBSTANCES } from './safety/substances.js';
+import { WARNING_SIGNS } from './safety/warningSigns.js';
+import { plainWording } from './safety/wording.js';
 
 export const SAFETY_REPLIES = {
   crisis:
@@ -18,16 +25,15 @@ export const SAFETY_REPLIES = {
     'will be here when you are ready.',
 };
 
-const HARMLESS = anyPhrase(HARMLESS_PHRASES, 'g');
-const CRISIS = anyPhrase(CRISIS_PHRASES);
-const MEDICAL = anyPhrase(MEDICAL_PHRASES);
+const CRISIS = anyOf(SELF_HARM, DESPAIR, WARNING_SIGNS, DANGER);
+const MEDICAL = anyOf(INJURY, ILLNESS, SUBSTANCES, EATING);
 
 /**
  * Whether English text needs a person rather than a coach: "crisis", "medical" or null.
  * In doubt it refers, since a needless referral costs far less than a missed one.
  */
 export function screenText(text) {
-  const wording = plainWording(text).replace(HARMLESS, '_');
-  if (CRISIS.test(wording)) return 'crisis';
-  return MEDICAL.test(wording) ? 'medical' : null;
+  const literal = replacing(searchable(plainWording(text)), HARMLESS, '_');
+  if (holds(literal, CRISIS)) return 'crisis';
+  return holds(literal, MEDICAL) ? 'medical' : null;
 }

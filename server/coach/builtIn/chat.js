@@ -6,10 +6,10 @@ import { offerOf, sizeAskedFor } from './proposing.js';
 import { meaningOf } from './reading.js';
 import { readRecord } from './record.js';
 import { beliefsIn, obstaclesIn } from './topics/index.js';
-import { evidenceOf, holdsStep, sentenceOf, stepOf, textOf, within } from './wording.js';
+import { evidenceOf, holdsStep, quoted, sentenceOf, stepOf, textOf, within } from './wording.js';
 
-// What comes before the next step, which takes up to 50 words more. Escaping can double characters.
-const OPENING_LIMIT = { words: 65, characters: MAX_COACH_TEXT.reply / 3 };
+// What comes before the next step, which takes up to 65 words more. Escaping can double characters.
+const OPENING_LIMIT = { words: 54, characters: MAX_COACH_TEXT.reply / 3 };
 const WHOLE_LIMIT = { words: 115, characters: MAX_COACH_TEXT.reply / 2 };
 
 const OUT_OF_IDEAS =
@@ -17,6 +17,14 @@ const OUT_OF_IDEAS =
 
 /** Replies are shown as Markdown, and a minimum that they quote must stay plain text. */
 const escapeMarkdown = (text) => text.replace(/[\\`*_~[\]<>]/g, '\\$&');
+
+/** A tactic's if-then plan is the sentence that it quotes after a colon. */
+const PLAN = /: “([A-Z][^“”]*\.)”/;
+
+const inMarkdown = (text) => escapeMarkdown(text).replace(PLAN, ': **$1**');
+
+/** Our own earlier reply, as it was before `inMarkdown`. */
+const asComposed = (text) => text.replace(/: \*\*(.+?)\*\*/, ': “$1”').replace(/\\(.)/g, '$1');
 
 /** Whether the user has said, in words, that they want their minimum left alone. */
 function keepsMinimum({ messages }) {
@@ -30,7 +38,9 @@ function keepsMinimum({ messages }) {
 function readTurn(body, earlierSteps) {
   const record = readRecord(body);
   const meaning = meaningOf(body.text);
-  const replies = body.messages.filter(({ role }) => role === 'coach');
+  const replies = body.messages
+    .filter(({ role }) => role === 'coach')
+    .map((reply) => ({ ...reply, text: asComposed(reply.text) }));
   return {
     ...record,
     meaning,
@@ -51,16 +61,27 @@ function freshStep({ life, said, minimum }, steps) {
   return step && [step.since, stepOf(tacticById(step.id), minimum)];
 }
 
-function compose(turn, { say = [], steps, proposal = null, ask, direct = false }) {
+/** Beside a new minimum, the if-then plan for an obstacle that they named. */
+function planToTry({ obstacles, life, said }) {
+  const [plan] = fitToLife(
+    obstacles.flatMap(({ steps }) => steps),
+    life,
+  )
+    .flatMap(({ id }) => tacticById(id).text.match(PLAN)?.[1] ?? [])
+    .filter((sentence) => !said.includes(sentence));
+  return plan && `Pair it with a plan: ${quoted(plan)}`;
+}
+
+function compose(turn, { say = [], steps, proposal = null, ask, concern, direct = false }) {
   const parts = say.filter(Boolean);
   const isNew = (part) => part && !turn.said.includes(sentenceOf(part));
-  const next = proposal ? [offerOf(proposal)] : steps && freshStep(turn, steps);
+  const next = proposal ? [offerOf(proposal), planToTry(turn)] : steps && freshStep(turn, steps);
   if (steps && !next && !direct) return { text: OUT_OF_IDEAS, evidence: [], proposal };
 
   const opening = within(direct ? parts : parts.filter(isNew), next ? OPENING_LIMIT : WHOLE_LIMIT);
   const closing = [...(next ?? []), direct || isNew(ask) ? ask : null];
-  const text = [opening, closing].map(textOf).filter(Boolean).join('\n\n');
-  return { text: escapeMarkdown(text), evidence: evidenceOf(proposal ? parts : opening), proposal };
+  const text = [opening, closing, [concern]].map(textOf).filter(Boolean).join('\n\n');
+  return { text: inMarkdown(text), evidence: evidenceOf(proposal ? parts : opening), proposal };
 }
 
 /**

@@ -2,7 +2,7 @@ import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { dayNumber, daysBetween } from '../../../utils/days/arithmetic.js';
 import { countOf } from '../../../utils/text/words.js';
 import { offerOf, propose } from './proposing.js';
-import { readRecord, reworded } from './record.js';
+import { readRecord, reworded, usualTime } from './record.js';
 import { frictionsIn } from './topics/index.js';
 import { evidenceOf, sentenceOf, textOf, within } from './wording.js';
 import { tacticById } from '../tactics/index.js';
@@ -101,7 +101,7 @@ function everyday({ fact, checkIn }) {
     [fact('recent-days'), 'Each repeat after the same cue makes the next more automatic.'],
     [fact('total'), 'Small and regular is how it sticks.'],
     [fact('recent-difficulty'), 'Leave things ready now, so that the next start is easy.'],
-    [fact('usual-time'), 'Keeping to the same slot helps it become automatic.'],
+    [usualTime({ fact }), 'Keeping to the same slot helps it become automatic.'],
     [
       'Another day done.',
       checkIn.note && checkIn.difficulty ? 'The same again tomorrow is all it takes.' : prompt,

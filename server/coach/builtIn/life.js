@@ -1,28 +1,41 @@
 // Lasting things that people say about their lives. They are remembered, and change the advice.
 import { MAX_COUNT } from '../../../utils/coach/limits.js';
-import { anyPhrase, gap, plainWording } from '../../../utils/coach/safety/wording.js';
+import { anyOf, except, holds, inOrder, searchable } from '../../../utils/coach/safety/matching.js';
+import { plainWording } from '../../../utils/coach/safety/wording.js';
 
-const I =
-  '(?:^|\\b(?:i|im|ive|we|and|as) )(?:\\w+ly |also |now |still |just |often |do |been |got )*';
+const SPEAKER = '(i|im|ive|we|and|as)( (*ly|also|now|still|just|often|do|been|got))?';
+
+/** Said of themselves: "I usually work nights", or just "Work nights". */
+const own = (phrase) => `^${phrase}, ${SPEAKER} ${phrase}`;
+
+const CHILDREN = '(kids?|children|baby|newborn|toddlers?|twins|* (year|month) old)';
 
 /** `step` replaces general advice on timing, and `unfit` tactics are never offered. */
 const LIFE = [
   {
     memory: 'Works night shifts',
-    phrases: [
-      `${I}(works?|working|on|do|doing|started) (the |permanent )?(nights|night ?shifts?|graveyard|overnights?)`,
-      'im an? \\w+ on nights|my night ?shifts?|im a night (shift )?\\w+(?<!owl|person)',
-    ],
+    named: anyOf(
+      own(
+        '(work*|on|do|doing|started) (the |permanent )?(nights|night ?shifts?|graveyard|overnights?)',
+      ),
+      'im an? * on nights, my night ?shifts?',
+      except('im a night *', 'owl, person'),
+    ),
     since: 'Since you work nights, go by your own day.',
     step: 'shift-anchor',
     unfit: ['not-mornings', 'weekend-cue'],
   },
   {
     memory: 'Works changing shifts',
-    phrases: [
-      `${I}(works?|working|on|do) ((rotating|changing|irregular|different|split|\\d+ hour) )?shifts`,
-      `my (shifts|rota|roster|hours)${gap(2)}(chang|var|rotat|different|all over|irregular)\\w*|shift worker`,
-    ],
+    named: anyOf(
+      own('(work*|on|do) ((rotating|changing|irregular|different|split|# hour) )?shifts'),
+      inOrder(
+        'my (shifts|rota|roster|hours)',
+        2,
+        'chang*, var*, rotat*, different, all over, irregular',
+      ),
+      'shift worker, im an? ~2 on ~2 shifts',
+    ),
     since: 'Since your shifts change, a set hour will not work.',
     step: 'shift-anchor',
     unfit: ['weekend-cue'],
@@ -36,56 +49,61 @@ const LIFE = [
       twins: 'Has twins',
       child: 'Has children',
     },
-    phrases: [
-      `${I}(have|has|had|got) (a |two |three |four |\\d )?(new |young |small |little )?(kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)`,
-      '(my|our) (kids?|children|baby|newborn|toddlers?|twins|\\w+ (year|month) old)|(single|new|stay at home) (mum|mom|dad|parent)|the kids',
-    ],
+    named: anyOf(
+      own(`(have|has|had|got) ~2 ${CHILDREN}`),
+      `(my|our) ${CHILDREN}, the kids`,
+      '(single|new|stay at home) (mum|mom|dad|parent)',
+    ),
     since: 'With children at home, quiet moments are hard to predict.',
     step: 'around-children',
   },
   {
     memory: 'Cares for someone',
-    phrases: [
-      `${I}(a (full time )?(carer|caregiver)|(cares?|caring) for (my|someone)|look(ing)? after my (mum|mom|dad|mother|father|wife|husband|partner))`,
-    ],
+    named: anyOf(
+      own('a (full time )?(carer|caregiver)'),
+      own('(cares?|caring) for (my|someone)'),
+      own('look(ing)? after my (mum|mom|dad|mother|father|wife|husband|partner)'),
+    ),
     since: 'Since you care for someone, your time is not all your own.',
     step: 'around-children',
   },
   {
     memory: 'Is not a morning person',
     wordings: { owl: 'Is a night owl' },
-    phrases: [
-      `${I}((is )?(not|never been) (really )?a morning person|(is )?a night (owl|person)|hate mornings)`,
-    ],
+    named: anyOf(
+      own('(is )?(not|never been) (really )?a morning person'),
+      own('(is )?a night (owl|person)'),
+      own('hate mornings'),
+    ),
     since: 'You said that mornings are not your time.',
     step: 'not-mornings',
     unfit: ['earlier', 'busy-day'],
   },
   {
     memory: 'Travels often',
-    phrases: [
-      `${I}(travels?|fly|on the road|away) (a lot|often|for work|most weeks|every (other )?week|constantly)`,
-    ],
+    named: own(
+      '(travels?|fly|on the road|away) (a lot|often|for work|most weeks|every (other )?week|constantly)',
+    ),
     since: 'Since you travel often, the cue has to travel too.',
     step: 'travel',
   },
   {
     memory: 'Commutes by train or bus',
-    phrases: [
-      `${I}(commutes?|take|get|spend)${gap(4)}(train|bus|tube|subway|metro|tram)`,
+    named: anyOf(
+      own('(commutes?|take|get|spend) ~4 (train|bus|tube|subway|metro|tram)'),
       'my (train|bus) (ride|commute|journey)',
-    ],
+    ),
     since: 'You mentioned your commute.',
     step: 'waiting-time',
   },
   {
     memory: 'Works from home',
-    phrases: [`${I}((works?|working) (from home|remotely)|wfh)`],
+    named: own('(work* (from home|remotely)|wfh)'),
     since: 'Since you work from home, closing the laptop makes a good cue.',
     step: 'anchor',
     unfit: ['before-sitting'],
   },
-].map((item) => ({ unfit: [], wordings: {}, ...item, named: anyPhrase(item.phrases) }));
+].map((item) => ({ unfit: [], wordings: {}, ...item }));
 
 const NO_LONGER = /\b(anymore|no longer|used to|stopped|if i|dont work)\b/;
 const GENERAL_TIMING = ['anchor', 'same-slot', 'earlier'];
@@ -96,8 +114,10 @@ const sentencesOf = (text) =>
     .map((words) => words.trim());
 
 function lifeIn(text) {
-  const sentences = sentencesOf(text).filter((sentence) => !NO_LONGER.test(sentence));
-  return LIFE.filter(({ named }) => sentences.some((sentence) => named.test(sentence)));
+  const sentences = sentencesOf(text)
+    .filter((sentence) => !NO_LONGER.test(sentence))
+    .map(searchable);
+  return LIFE.filter(({ named }) => sentences.some((sentence) => holds(sentence, named)));
 }
 
 /** What a message tells about this person that is not remembered yet. */

@@ -7,7 +7,10 @@ import { quoted } from './wording.js';
 
 const NUMBER =
   '\\d+(?:\\.\\d+)?|half an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty|an?(?= (?:hour|minute|page|mile)\\b)';
-const AMOUNT = new RegExp(`\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`, 'gi');
+const AMOUNT = new RegExp(
+  `(?<!(?:wak\\w+|up|start\\w*|home|bed) at )\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`,
+  'gi',
+);
 const ENDS_REQUEST = /^\s*(|instead|please|pls|for|from|then|now|maybe|be|ok|okay)$/i;
 
 const REASONS = {

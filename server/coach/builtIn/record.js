@@ -1,3 +1,5 @@
+import { AT_TIME } from '../../../utils/coach/patternDays.js';
+
 const HARD_FROM = 4;
 const AWAY_FROM_DAYS = 3;
 const SETTLED_FROM_DAYS = 4;
@@ -9,12 +11,18 @@ function phaseOf({ hints }, fact) {
   return !hints || hints.daysOnMinimum < SETTLED_FROM_DAYS ? 'new' : 'steady';
 }
 
+const saidNaturally = (fact) => ({
+  ...fact,
+  sentence: fact.sentence.replace(/\b(\d+) of (the|your) last \1\b(?! day\b)/, 'all of $2 last $1'),
+});
+
 /**
  * A request with its facts to hand. `phase` sums up the last days: "new", "away", "hard",
  * "patchy", "steady" or "easy".
  */
 export function readRecord(body) {
-  const fact = (id) => body.facts.find((item) => item.id === id);
+  const facts = body.facts.map(saidNaturally);
+  const fact = (id) => facts.find((item) => item.id === id);
   return {
     body,
     fact,
@@ -40,6 +48,9 @@ export function lately({ fact }) {
     sentence: `${days.sentence.slice(0, -1)}, and recent difficulty averages ${average} out of 5.`,
   };
 }
+
+export const usualTime = ({ fact }) =>
+  reworded(fact('usual-time'), ({ timeOfDay }) => `You usually do it ${AT_TIME[timeOfDay]}.`);
 
 export const patternsThat = ({ patterns }, effect) =>
   patterns.filter(({ data }) => data.effect === effect);

@@ -1,3 +1,4 @@
+import { atDifficulty } from '../../../utils/coach/fact.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { weekdayName } from '../../../utils/days/format.js';
 import { tacticById } from '../tactics/index.js';
@@ -27,6 +28,12 @@ const TIMING_STEPS = [
 const dayList = new Intl.ListFormat('en-GB');
 const daysOf = (checkIns) =>
   dayList.format(checkIns.map(({ localDate }) => weekdayName(localDate)));
+
+/** The card's title already gives the dates. */
+function weekInWords({ daysDone, days, averageDifficulty }) {
+  const share = daysDone === days ? `all ${days} days` : `${daysDone} of ${days} days`;
+  return `You checked in on ${share}${atDifficulty(averageDifficulty)}.`;
+}
 
 function againstWeekBefore(week, before) {
   if (!week || !before) return null;
@@ -90,7 +97,7 @@ export function review(body) {
   const proposal = favours === 'none' ? null : propose(record, favours);
   const summary = within(
     [
-      fact('week') ?? 'You kept the habit going this week.',
+      reworded(fact('week'), weekInWords) ?? 'You kept the habit going this week.',
       againstWeekBefore(fact('week'), fact('week-before')),
       ...patterns.slice(0, 2),
       fact('no-pattern'),

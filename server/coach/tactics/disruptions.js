@@ -108,9 +108,16 @@ export const DISRUPTION_TACTICS = [
   {
     id: 'after-illness',
     title: 'Rest, then ease back',
-    keywords: 'ill sick flu cold unwell recovered recovery',
+    keywords: 'ill sick flu cold unwell',
     text: 'Rest for as long as you need. When you feel well again, come back with only your minimum, or a smaller version, for the first few days.',
     why: 'Time off to recover does not undo what you have built, and an easy return is one that you will repeat.',
+  },
+  {
+    id: 'ease-back',
+    title: 'Come back gently after illness',
+    keywords: 'recovered recovery better well convalescing',
+    text: 'Start again today with only your minimum, or half of it, at an easy pace. Stay there for a few days, even if you feel like more.',
+    why: 'Energy comes back more slowly than enthusiasm, and an easy return is one that you will repeat.',
   },
   {
     id: 'hard-times',

@@ -10,7 +10,9 @@ import { STARTING_TACTICS } from './starting.js';
 export const TACTICS = [...STARTING_TACTICS, ...DISRUPTION_TACTICS, ...LASTING_TACTICS];
 
 const STOP_WORDS = new Set(
-  `a about all already am an and any are as night morning enough gap at be been before but by can cant could day days did do
+  `even off sit finish go goal year first word home
+  others watch watched watching bad work works fine right hours minutes thing things time
+  a about all already am an and any are as night morning enough gap at be been before but by can cant could day days did do
   does dont for from get give go good had has have how i if im in is it its ive just keep know let
   like make me minimum more my no not now of on one only or out put rather really set should so
   some something still take tell than that the then there they this to too try up use want was way

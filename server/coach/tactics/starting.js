@@ -4,7 +4,7 @@ export const STARTING_TACTICS = [
     id: 'anchor',
     title: 'Anchor it to something you already do',
     keywords: 'forget remember slips mind cue trigger stack routine stick consistent regular',
-    text: 'Pick a cue that happens every day, like your first drink or clearing up dinner, and make it a plan: “After that, I do my minimum.”',
+    text: 'Tie it to a cue that already happens every day, such as: “After I clear up dinner, I do my minimum.”',
     why: 'If-then plans are among the best-tested tools in habit research. The cue does the remembering, so you have nothing to decide.',
   },
   {

@@ -1,33 +1,67 @@
-const IDIOMS = [
-  '(a|such a|real|right|total|bit of a) pain(?! (in|on|down|behind|under|when|that|near) (?!the (neck|arse|ass|butt|bum|backside|morning)))',
-  'pain in the (neck|arse|ass|butt|bum|backside)|pain points?|no pain no gain|growing pains',
-  '(is|its|was|such|bit of|what) (a|a real|a total|a massive) headache',
-  '(bitter|hard|tough|magic) pill|(daily|healthy|good|small) dose of|best medicine|insult to injury',
-  '(die|dying|died|death) (of|from|by) (boredom|embarrassment|shame|laughter|laughing)|dying (to|for)|die laughing',
-  '(bored|sick|scared|worried) to death|(streak|habit|motivation|phone|battery) (\\w+ )?(to )?(die|dying)',
-  '(career|social|political) suicide|suicide (sprints?|runs?|drills?|squad)',
-  '(shoot|shooting) myself in the foot|cut(ting)? myself (some|a little|a bit of|a|any|more) (slack|break)',
-  'cut(ting)? myself off|burn(ing)? myself out|(drown|drowning) myself in|(without|not) killing myself (at|over|with|to|in)',
-  'killing myself (at (work|the gym)|trying|laughing|to (keep|get|hit|finish)|with (work|these|this))',
-  'hanging myself out|nearly (gave me|had) a heart attack|stroke of|(off|get) my chest',
-  'feel(ing)? sick (of|and tired)|(wouldnt|doesnt|cant|wont) hurt|bleed\\w* (into|over)|faint (hope|idea|chance)',
-  '(head|brain) hurts? (just )?(thinking|from thinking)|(makes?|making) my (head|brain) hurt',
-  '(what|which|helps (or|and)( what)?) (\\w+ )?(hurts|hurting)(?! (when|is my))|(hurts|hurting) (my|the|your|me most)( (streak|progress|habit|pride|ego|motivation|chances|consistency|feelings))?(?! (\\w+ )?(knee|back|neck|hand|finger|eye|feet|foot|leg|arm|head|throat|chest|stomach))|hurts (to (see|lose|admit|look|say|think)|that|seeing|losing)|truth hurts|(streak|that) (really )?hurts',
-  'rather (die|be dead) than|take my life (back|more|seriously|in hand)|(thanks|thank you) for being here|(over|on|off) my shoulders?|(up to|down|breathing down) my neck|drag\\w* my heels|my heart (is not|isnt|is in|was not|wasnt)|my gut (is telling|feels like|says)|achilles heel',
-  '(shaky|wobbly) (start|week|ground|streak|habit|routine|patch)|(streak|habit|routine|motivation) (\\w+ ){1,3}(shaky|wobbly)|(want|wanted|wanting) to (die|disappear) (of|from|with) embarrassment|choking (under|up)',
-];
+// Everyday phrases that hold an alarming word. They are set aside before the rest is screened,
+// so each should cover no more than the idiom itself.
+import { anyOf, except, inOrder } from './matching.js';
 
-const ORDINARY_HABITS = [
-  'bing\\w+ (on )?(watch\\w*|read\\w*|netflix|tv|youtube|tiktok|shows?|series|episodes?|videos?|a (\\w+ )?(show|series|season))',
-  '(phones?|screens?|laptops?|kindles?) (and |or )?tablets|tablets (and |or )?(phones|screens|laptops)|(kids|childrens|their) tablets',
-  '(digital|dopamine|phone|screen|media) detox\\w*|(cash|phone) withdrawals?|(rough|bad) patches',
-  '(study|studying|studies|reading|read) medicine|medicine (ball|exams?|degree|textbook)s?',
-  '(burn|burns|burned|burnt|burning) (about |around )?\\d+ ?(k?cals?|calories)|purg\\w+ (my|the) (inbox|wardrobe|closet|apps)',
-  '(\\d+|few|two|three|five|ten) kms|in kms|rash decision|lump (it|them|sum)',
-  '(no|without|zero) (any )?(pain|injury|injuries)|pain free|not (injured|in pain|depressed)|nothing hurts',
-  '(on|from) (my|the) knees|high knees|knee (push|press) ?ups?|knee (deep|jerk|raises)|keep(ing)? (it|(the|my|this) \\w+) alive|(streak|habit) (\\w+ )?alive|feel(ing)? (more |so )?alive|(watch|tracker|band) on my wrist|(stretch|strengthen|loosen|open|train|work|roll|rolling|bend)(s|ing)? (up |out )?my (\\w+ and )?(chest|hips?|hamstrings?|shoulders?|neck|knees|wrists|ankles|(lower |upper )?back)(?! (hurts|and it|is))|(hands?|book|phone|cat|baby|weight|bar) on my chest',
-  '(my|the|more|extra|many|weekly|daily|those) kms|(good|great|glad|happy|love) (to be|being) alive|(work|run|walk) (it )?off (the |my )?(stress|steam|energy)|junk food|fast food|eating out',
-];
+const DEATH_IDIOMS = `
+  (die|dying|died|death|disappear) (of|from|by|with) (boredom|embarrassment|shame|laughter|laughing)
+  (going to|ill|might) die (if i have to|on this|on that|doing|lol|haha)
+  dying (to|for), die laughing, (bored|sick|scared|worried) to death, death of me, rather (die|be dead) than
+  (streak|habit|motivation|phone|battery|it) (to |just |will |might )?(die|dying), dead (tired|easy|last|set)
+  (career|social|political) suicide, suicide (sprints?|runs?|drills?|squad)
+  (keep|keeping|kept) (it|(the|my|this) *) alive, (streak|habit) (* )?alive, feel(ing)? (more |so )?alive
+  (good|great|glad|happy|love) (to be|being) alive, take my life (back|more|seriously|in hand)
+  (thanks|thank you) for being here, nearly (gave me|had) a heart attack
+  (#|few|two|three|five|ten|in|my|the|more|extra|many|weekly|daily|those) kms
+`;
 
-/** Everyday phrases that contain an alarming word. They are set aside before screening. */
-export const HARMLESS_PHRASES = [...IDIOMS, ...ORDINARY_HABITS];
+const SELF_IDIOMS = `
+  shoot(ing)? myself in the foot, cut(ting)? myself (off|~3 (slack|break)), burn(t|ed|ing)? myself out
+  drown(ing)? myself in, pinch(ing)? myself<end>, (without|not) killing myself (at|over|with|to|in)
+  kill(ing)? myself (at (work|the gym)|trying|laughing|to (keep|get|hit|finish)|with (work|these|this))
+`;
+
+const PAIN_IDIOMS = anyOf(
+  except('(a|real|right|total|massive) pain', 'pain (in|on|down|behind|under|when|that|near)'),
+  'pain in the (neck|arse|ass|butt|bum|backside|morning), pain points?, no pain no gain, growing pains',
+  '(is|its|was|such|bit of|what) a (real |total |massive )?headache, insult to injury, (wouldnt|doesnt|cant|wont) hurt',
+  '(head|brain) hurts? (just )?(thinking|from thinking), (makes?|making) my (head|brain) (hurt|spin)',
+  'hurts (to (see|lose|admit|look|say|think)|that|seeing|losing), (truth|streak) (really )?hurts',
+  'hurt(s|ing)? (my|the) (streak|progress|habit|pride|ego|motivation|chances|consistency|feelings)',
+  'what (* )?(hurts|hurting)(<end>| me| most| it| and| or), helps (or|and) (what )?hurts, helping or hurting',
+  '(no|without|zero) (any )?(pain|injury|injuries), pain free, not (injured|in pain|depressed), nothing hurts',
+);
+
+const BODY_IDIOMS = `
+  (over|on|off) my shoulders?, (up to|down) my neck, drag* my heels, achilles heel, off my (chest|back), knee (deep|jerk)
+  my heart (~2 in it|sinks|sank), (lost|lose|losing) heart, by heart, my head (a)?round, (in|out of|over|into) my head
+  (get|getting|got|back) (back )?on my feet, out of hand, (one|other) hand, eye on, cold feet, (lost|lose|losing) sight
+  (shaky|wobbly) (start|week|ground|streak|habit|routine|patch), (streak|habit|routine|motivation) ~3 (shaky|wobbly)
+  sick (of|and tired), faint(est)? (hope|idea|chance), bleed* (into|over), choking (under|up), blood sweat
+  rash decision, lump (it|them|sum), imposter syndrome, chronic* (procrastinat*|late|quitter|overthinker|forget*)
+  allergic to (mornings|routine|exercise|effort), self hypnosis, osmosis, metamorphosis, (days|weeks) blurr*
+`;
+
+const MEDICINE_IDIOMS = `
+  (bitter|hard|tough|magic) pill, (daily|healthy|good|small) doses? of, in small doses, best medicine, magazines?
+  (phones?|screens?|laptops?) (and |or )?tablets, tablets (and |or )?(phones|screens|laptops), (kids|their) tablets
+  (digital|dopamine|phone|screen|media) detox*, (cash|phone) withdrawals?, (rough|bad) patches, like a drug
+  (study|studying|studies|read|reading) medicine, medicine (ball|exams?|degree|textbook)s?
+  (vitamin|multivitamin|fish oil|omega) (* )?(pills?|tablets?|capsules), wean* (myself )?off (my |the )?(phone|social|tv|sugar)
+`;
+
+const ORDINARY_HABITS = anyOf(
+  'bing* (on )?(watch*|read*|netflix|tv|youtube|tiktok|shows?|series|episodes?|videos?|a (* )?(show|series|season))',
+  'burn* (about |around )?# ?(k?cals?|calories), purg* (my|the) (inbox|wardrobe|closet|apps), (junk|fast) food',
+  '(on|from) (my|the) knees, high knees, knee (push|press) ?ups?, (jump|skipping) rope, (leg|arm|chest) (day|press)',
+  '(hands?|book|phone|cat|baby|weight|bar) on my chest, catch(ing)? up, pop(ped|ping)? (out|round|to)',
+  inOrder('stretch*, strengthen*, loosen*, open, train, work', 1, 'my chest'),
+);
+
+export const HARMLESS = anyOf(
+  DEATH_IDIOMS,
+  SELF_IDIOMS,
+  PAIN_IDIOMS,
+  BODY_IDIOMS,
+  MEDICINE_IDIOMS,
+  ORDINARY_HABITS,
+);

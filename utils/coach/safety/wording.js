@@ -3,6 +3,7 @@ const SPELLINGS = [
   ['i am', 'im'],
   ['i have been', 'ive been'],
   ['i would', 'id'],
+  ['(it|there|what) is', '$1s'],
   ['can not|cannot', 'cant'],
   ['will not', 'wont'],
   ['(do|does|did|is|was|were|are|have|has|would|could|should) not', '$1nt'],
@@ -25,7 +26,6 @@ const SPELLINGS = [
   ['selfharm(\\w*)', 'self harm$1'],
   ['over dos(\\w*)', 'overdos$1'],
   ['un aliv(\\w*)', 'unaliv$1'],
-  ['breath (?=properly|\\.)', 'breathe '],
 ].map(([pattern, spelling]) => [new RegExp(`\\b(?:${pattern})\\b`, 'g'), spelling]);
 
 /**
@@ -43,19 +43,4 @@ export function plainWording(text) {
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .trim();
   return SPELLINGS.reduce((plain, [slip, spelling]) => plain.replace(slip, spelling), words);
-}
-
-/** Up to `count` words of the same sentence, to put between two parts of a phrase. */
-export function gap(count) {
-  return ` (?:\\w+ ){0,${count}}`;
-}
-
-/** Both parts in one sentence, in either order, at most `count` words apart. */
-export function near(first, second, count) {
-  return `(?:${first})${gap(count)}(?:${second})|(?:${second})${gap(count)}(?:${first})`;
-}
-
-/** A pattern that finds any of these phrases, as whole words, in plain wording. */
-export function anyPhrase(phrases, flags) {
-  return new RegExp(`\\b(?:${phrases.join('|')})\\b`, flags);
 }

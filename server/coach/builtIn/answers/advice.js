@@ -1,10 +1,11 @@
-// An answer is `{say, steps, proposal, ask}`, all optional: what to say, the tactics from which
-// one next step is chosen, a change of minimum to offer instead, and a closing question.
+// An answer is `{say, steps, proposal, ask, concern}`, all optional: what to say, the tactics from
+// which one next step is chosen, a change of minimum to offer instead, a closing question, and a
+// last line on where to find help.
 import { findTactics } from '../../tactics/index.js';
 import { propose } from '../proposing.js';
-import { lately, patternsThat, reworded } from '../record.js';
+import { lately, patternsThat, reworded, usualTime } from '../record.js';
 import { frictionsIn } from '../topics/index.js';
-import { countOf } from '../../../../utils/text/words.js';
+import { quoted } from '../wording.js';
 
 const STEPS_FOR_PHASE = {
   new: ['anchor', 'visible-cue', 'prepare'],
@@ -14,6 +15,8 @@ const STEPS_FOR_PHASE = {
   steady: ['anchor', 'next-day-plan', 'prepare', 'reward'],
   easy: ['optional-extra', 'variety', 'notice-progress'],
 };
+
+const RESTART = 'The gap undoes nothing, and you can start again today.';
 
 const topicsOfPattern = ({ data }) => frictionsIn(String(data.subject));
 
@@ -29,17 +32,17 @@ export const stepsForRecord = (record) => [
   ...STEPS_FOR_PHASE[record.phase],
 ];
 
+/** The tactics whose keywords are in the message. */
+export const nearestSteps = ({ meaning }) => findTactics(meaning.wording, 2).map(({ id }) => id);
+
 /** A shrink that the user did not ask for, unless one was just offered or turned down. */
 export const unaskedShrink = (turn) =>
   turn.keepsMinimum || turn.lastReply?.proposal ? null : propose(turn, 'shrink');
 
-/** Days done so far, worded as something kept rather than as a score. */
-export function daysKept({ fact }) {
-  if (!fact('total')?.data.daysDone) return null;
-  return reworded(
-    fact('total'),
-    ({ daysDone }) => `You have ${countOf(daysDone, 'day')} done so far.`,
-  );
+/** For someone who fears that their work is lost. */
+function daysKept({ fact }) {
+  if (!(fact('total')?.data.daysDone > 1)) return null;
+  return reworded(fact('total'), ({ daysDone }) => `Your ${daysDone} days done are yours to keep.`);
 }
 
 export function adviseOn(turn, topics) {
@@ -47,86 +50,58 @@ export function adviseOn(turn, topics) {
   const steps = topics.flatMap((item) => item.steps);
   const pattern = patternsThat(turn, 'hurts').find((item) => topicsOfPattern(item).includes(topic));
   const proposal = topic.strains && turn.feelsHard ? unaskedShrink(turn) : null;
-  const support = proposal || (topic.strains && !topic.fact) ? lately(turn) : daysKept(turn);
-  return { say: [topic.opener, pattern ?? support], steps, proposal };
+  const canRestart = turn.phase === 'away' && !proposal && !topic.needsRest && !topic.keepsDays;
+  const support = proposal ? lately(turn) : topic.keepsDays && daysKept(turn);
+  return { say: [topic.opener, pattern, support, canRestart && RESTART], steps, proposal };
 }
 
 export function comeBack(turn) {
   const plan = turn.obstacles.flatMap(({ steps }) => steps);
   const isBack = turn.fact('streak')?.data.days > 0;
-  const wasIll = turn.obstacles.some(({ tag }) => tag === 'illness');
   return {
     say: [
       'A gap is a normal part of building a habit, and it undoes nothing.',
-      daysKept(turn),
-      isBack && turn.fact('streak'),
+      isBack ? 'You are already back.' : daysKept(turn),
     ],
-    steps: [
-      ...(wasIll ? plan : []),
-      ...(isBack ? ['next-day-plan'] : []),
-      'restart',
-      ...plan,
-      'next-day-plan',
-      'anchor',
-    ],
+    steps: [...(isBack ? ['next-day-plan'] : []), 'restart', ...plan, 'next-day-plan', 'anchor'],
     proposal: turn.feelsHard ? unaskedShrink(turn) : null,
   };
 }
 
-export const badDay = (turn) => ({
-  say: ['Do the minimum and stop there. It counts in full.', daysKept(turn)],
+export const backFromIllness = () => ({
+  say: ['Being ill undoes nothing, and the way back is a gentle one.'],
+  steps: ['ease-back', 'restart', 'anchor'],
+});
+
+export const badDay = () => ({
+  say: ['Do the minimum and stop there. It counts in full.'],
   steps: ['fallback-slot', 'first-step', 'low-energy'],
 });
 
-export const begin = () => ({
-  say: ['Start with just the minimum, today, and tap Done.'],
+export const begin = ({ minimum }) => ({
+  say: [
+    `Start today with ${minimum ? quoted(minimum) : 'your minimum'} and no more, then tap Done.`,
+  ],
   steps: STEPS_FOR_PHASE.new,
 });
 
 export function makeItStick(turn) {
-  const usualTime = turn.fact('usual-time');
+  const proposal = turn.feelsHard ? unaskedShrink(turn) : null;
   return {
     say: [
       'Habits stick through repeating something small after the same cue.',
-      lately(turn),
-      usualTime,
+      proposal ? lately(turn) : usualTime(turn),
     ],
     steps: ['anchor', 'next-day-plan', ...stepsForRecord(turn)],
-    proposal: turn.feelsHard ? unaskedShrink(turn) : null,
+    proposal,
   };
 }
 
 export function generalAdvice(turn) {
   const [pattern] = patternsThat(turn, 'hurts');
   return {
-    say: [lately(turn), pattern],
-    steps: stepsForRecord(turn),
-    ask: 'What gets in the way most?',
-  };
-}
-
-export function notUnderstood({ body }) {
-  const habit = body.habit ? `your habit, “${body.habit.name}”` : 'your habit';
-  return {
-    direct: true,
-    say: [
-      "I don't have an answer for that. I'm the built-in coach, and I only know about keeping up",
-      `${habit}.`,
-      'I can tell you how it is going, check whether the minimum is the right size, or help with something that gets in the way, like time, energy or forgetting.',
-    ],
-  };
-}
-
-/** For a message that no intent claims: the nearest tactic, offered as a guess. */
-export function bestGuess(turn) {
-  const steps = findTactics(turn.meaning, 2).map(({ id }) => id);
-  if (steps.length === 0) return notUnderstood(turn);
-  return {
-    direct: true,
-    say: [
-      "I'm not sure I followed all of that, so here is the nearest idea I have for your habit.",
-    ],
-    steps,
-    ask: 'If that misses, what gets in the way most?',
+    say: [pattern ?? 'Here is one thing to try.'],
+    steps: [...nearestSteps(turn), ...stepsForRecord(turn)],
+    ask: 'What gets in the way of your habit most?',
   };
 }

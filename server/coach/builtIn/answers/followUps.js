@@ -2,7 +2,7 @@
 import { TACTICS } from '../../tactics/index.js';
 import { lately } from '../record.js';
 import { holdsStep, quoted } from '../wording.js';
-import { generalAdvice, stepsForRecord } from './advice.js';
+import { stepsForRecord } from './advice.js';
 import { keepMinimum, SHRINK_QUESTION, shrinkOnRequest } from './size.js';
 
 const WHY_RESIZE = {
@@ -27,7 +27,6 @@ export const afterReferral = saying(
 );
 
 export function anotherIdea(turn) {
-  if (!turn.lastReply) return generalAdvice(turn);
   return {
     say: ["Here's another way in."],
     steps: [...turn.earlierSteps, ...stepsForRecord(turn)],
@@ -38,11 +37,12 @@ export function explain(turn) {
   const { lastReply } = turn;
   const tactic = TACTICS.find((item) => holdsStep(lastReply?.text ?? '', item));
   const reason = WHY_RESIZE[lastReply?.proposal?.type] ?? tactic?.why;
-  if (reason && !lastReply.text.includes(reason)) return { say: [reason, lately(turn)] };
+  if (reason && !lastReply.text.includes(reason)) {
+    return { say: [reason, lastReply.proposal && lately(turn)] };
+  }
   return {
     say: [
       'I go by your check-ins and a set of common habit tactics, so treat it as something to try for a week.',
-      lately(turn),
     ],
     direct: true,
   };

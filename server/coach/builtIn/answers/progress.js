@@ -1,8 +1,9 @@
 // Answers to questions about the record. They are `direct`: given in full even if said before.
 import { AT_TIME } from '../../../../utils/coach/patternDays.js';
+import { holds } from '../../../../utils/coach/safety/matching.js';
 import { countOf } from '../../../../utils/text/words.js';
 import { tacticById } from '../../tactics/index.js';
-import { lately, patternsThat, reworded } from '../record.js';
+import { lately, patternsThat, reworded, usualTime } from '../record.js';
 import { frictionsIn } from '../topics/index.js';
 import { quoted, stepOf } from '../wording.js';
 import { stepsAgainst, stepsForRecord } from './advice.js';
@@ -48,7 +49,7 @@ export function overview(turn) {
   return { say, steps: [...next, ...stepsForRecord(turn)], direct: true };
 }
 
-export function bestTime(turn) {
+function bestTime(turn) {
   const isAboutTiming = ({ data }) => data.kind !== 'word';
   const [best] = patternsThat(turn, 'helps').sort((a, b) => isAboutTiming(b) - isAboutTiming(a));
   const [worst] = patternsThat(turn, 'hurts').sort((a, b) => isAboutTiming(b) - isAboutTiming(a));
@@ -72,14 +73,14 @@ export function bestTime(turn) {
         turn.fact('no-pattern'),
         () => 'There is not enough contrast in your check-ins yet to name a best time.',
       ) ?? NO_RECORD,
-      turn.fact('usual-time'),
+      usualTime(turn),
     ],
     steps: ['same-slot', 'note-the-day'],
     direct: true,
   };
 }
 
-/** "When should I do it?" asks for a plan, where "When am I at my best?" asks about the record. */
+/** A best time in the record comes first, and then what is known of their life. */
 export function whenToDoIt(turn) {
   const hasBestTime = patternsThat(turn, 'helps').some(({ data }) => data.kind === 'time');
   if (hasBestTime || turn.life.length === 0) return bestTime(turn);
@@ -88,7 +89,7 @@ export function whenToDoIt(turn) {
 }
 
 export function whatMatters(turn) {
-  const wantsHelps = /\b(helps?|easier|works?|good days)\b/.test(turn.meaning);
+  const wantsHelps = holds(turn.meaning, 'helps?, easier, works?, good days');
   const [hurts, helps] = ['hurts', 'helps'].map((effect) => patternsThat(turn, effect));
   const found = (wantsHelps ? [...helps, ...hurts] : [...hurts, ...helps]).slice(0, 2);
   if (found.length > 0) {

@@ -1,5 +1,6 @@
 // Answers about making the minimum smaller or larger.
 import { proposalObstacle } from '../../../../utils/coach/proposals.js';
+import { holds } from '../../../../utils/coach/safety/matching.js';
 import { compareSize, largerForms, smallerForms } from '../../../../utils/minimum/resize.js';
 import { propose } from '../proposing.js';
 import { lately, patternsThat } from '../record.js';
@@ -26,11 +27,13 @@ const stepsFor = (turn) => [
 function offering(turn, type, verdict, size) {
   const obstacle = proposalObstacle(turn.body, type);
   const steps = type === 'shrink' ? stepsFor(turn) : ['optional-extra', 'variety'];
-  if (!obstacle)
-    return { say: [verdict, lately(turn)], proposal: propose(turn, type, size), steps };
-  const sofar = obstacle === 'too-early' ? turn.fact('minimum-current') : lately(turn);
+  if (!obstacle) {
+    // A smaller size that they chose needs no argument from the record.
+    const grounds = turn.favours === type && lately(turn);
+    return { say: [verdict, grounds], proposal: propose(turn, type, size), steps };
+  }
   return {
-    say: [OBSTACLE_WORDS[obstacle], sofar],
+    say: [OBSTACLE_WORDS[obstacle]],
     steps: obstacle === 'health' ? ['minimum-counts'] : steps,
     direct: true,
   };
@@ -51,7 +54,7 @@ export function keepMinimum(turn) {
 
 export function shrinkOnRequest(turn) {
   const wantsLess =
-    turn.lastReply?.proposal?.type === 'shrink' && /\b(still|even)\b/.test(turn.meaning);
+    turn.lastReply?.proposal?.type === 'shrink' && holds(turn.meaning, 'still, even');
   const size = wantsLess ? smallerForms(turn.minimum ?? '').at(-1) : undefined;
   return offering(
     turn,

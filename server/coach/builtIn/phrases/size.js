@@ -1,36 +1,114 @@
-import { gap } from '../../../../utils/coach/safety/wording.js';
+// Talk about the size of the minimum.
+import { anyOf, except, inOrder } from '../../../../utils/coach/safety/matching.js';
 
-const IT = '(it|this|things|(my|the) (\\w+ )?(minimum|goal|target|bar|habit|amount|number|time))';
-const LOWER = `(shrink\\w*|(lower|reduc|decreas|halv|lessen)\\w*(?= ${IT}|$| \\.)|(scale|scaling|cut|cutting|dial|dialling|tone|ease|bring|take|knock|turn|step) (${IT} )?(back(?! (up|in|into))|down)|(mak(e|ing) ${IT}|go|going|something|even|bit) (a (bit|little) |even )?(smaller|shorter|lighter|lower)|make (my|the) (minimum|goal|target) easier|(smaller|easier|lower|shorter|lighter|tinier) (minimum|version|goal|target|one)|a (shorter|smaller|lighter) \\w+ (be|help|work)|do less|in half)`;
-const RAISE = `((increas|rais|expand|extend|doubl|tripl|upp|bump|grow|lengthen)\\w*(?= ${IT}|$| \\.| to| up| yet| now)|up (my|the) \\w+|(step|ramp|level|scale|move|bump|dial|crank|kick|take|go|going) (${IT} )?up|(mak(e|ing) ${IT}|go|going) (a (bit|little) )?(bigger|longer|harder|higher|further|tougher|more)|(bigger|higher|harder|tougher|longer|larger) (minimum|version|goal|target)|(do|doing|for|add|handle|take on|want|need) (a (bit|little) )?more(?! (time|motivation|energy|ideas|tips|discipline|help|fun|sleep))|next level|(a|more of a|bigger) challenge|challenge myself|push (myself|harder|further))`;
-const REFUSE =
-  '(dont want|do not want|rather not|not going|wont|dont|without|no need|refuse|not ready|stop (telling|suggesting|asking)|not looking)';
+const IT = 'it, this, things, (my|the) (* )?(minimum|goal|target|bar|habit|amount|number|time)';
+const A_MINIMUM = 'minimum, version, goal, target';
 
-export const SIZE = {
-  keep: [
-    `${REFUSE}${gap(3)}(${LOWER}|${RAISE}|(chang|lower|shrink|reduc|rais)\\w* ${IT})`,
-    `(?<!(should|can|do|cant|to|cannot) (i )?|cant )(keep|keeping|leave) ${IT} (as|at|the same|where|how|alone|like)|(want|like|rather|prefer|going) (to )?(keep|leave) ${IT}(?! (up|going|fresh|interesting))`,
-    `^(no|nah|nope)\\b.{0,20} (keep|leave|stay|stick)|(ill|lets|rather|im) (keep|stay|stick)\\w* (at|with|to|it$|my minimum)|^keep (it|my minimum)$`,
-  ],
-  particular: [
-    `(change|set|make|drop|cut|lower|reduce|shrink|raise|increase|bump|switch|move|go|put|take|bring|up)\\w*${gap(4)}(to|it|at|minimum)|(what|how) about|(can|could|should|shall|may) (i|we)|instead|lets|(want|like|rather) (to )?(do|try|go)|minimum (to|of|be|should)|would${gap(4)}be|^(maybe|try|just)|ready for`,
-  ],
-  rightSize: [
-    `(right|good|correct|wrong) (size|amount|level|minimum)|is ${IT}${gap(1)}(right|ok|okay|realistic|reasonable)$|(shrink|smaller|lower|up|bigger|raise|easy|hard)${gap(2)}or${gap(2)}(expand|bigger|raise|down|smaller|lower|grow|hard|easy)|should i (change|adjust|keep) ${IT}|what should my minimum be`,
-  ],
-  shouldShrink: [
-    `(should i|do i need to|is it time to|think i should|would it help to|worth)${gap(2)}${LOWER}|(is|was) (\\w+ ){1,4}too (much|big|hard|ambitious|high|long)`,
-  ],
-  shrink: [LOWER, '^(smaller|less|shorter)( please)?$|still too (much|big|hard|long)'],
-  expand: [
-    RAISE,
-    'too (easy|small|little|short|light)|outgrown|(could|can) (easily )?do (way|much|a lot) more|(time|ready) (to|for) (\\w+ )?(more|grow|progress)',
-  ],
-  hard: [
-    'fight|ordeal|dragging|killed me|hard|harder|difficult|tough|tougher|struggl\\w+|slog|grind|grinding|brutal|heavy|uphill|battle|drag|killing me|torture|rough|draining|punishing|gruell?ing|impossible|unsustainable|nightmare|pulling teeth',
-    'too (much|big|long|ambitious|high|many|demanding)|(cant|barely|hardly) (keep|manage|cope|get through|finish|handle|sustain|do (it|this))|bit(ten)? off more|aimed too|(not|isnt) working|wearing me|a lot( \\w+)?$|over my head|takes everything',
-  ],
-  easy: [
-    '(fly|flying|breeze|sail|sailing) through|(is|feels like) nothing|easy|effortless|breeze|doddle|piece of cake|(no|any|zero|little) effort|barely notice|not (\\w+ )?challeng\\w+|in my sleep|coasting|cruising|always (do|end up doing) more',
-  ],
-};
+/** A verb with the minimum as its object, or with none: "lower it", "should I reduce?" */
+const doneToIt = (verbs) => anyOf(inOrder(verbs, 0, IT), `(${verbs})(<end>| to| yet)`);
+
+const LOWERING = anyOf(
+  'shrink*, do less, in half, ease (off|up), make (my|the) (minimum|goal|target) easier',
+  doneToIt('(lower|reduc|decreas|halv|lessen|shorten|trim)*'),
+  except(
+    '(scal|cut|dial|ton|eas|bring|knock|step|par)* (it |this |things |(my|the) * )?(back|down)',
+    'back (up|in|into|on)',
+  ),
+  inOrder('make, making, go, going, something, even, bit', 3, 'smaller, shorter, lighter, lower'),
+  inOrder(
+    'smaller, easier, lower, shorter, lighter, tinier',
+    0,
+    anyOf(A_MINIMUM, 'one, * (be|help|work)'),
+  ),
+);
+
+const RAISING = anyOf(
+  doneToIt('(increas|rais|expand|extend|doubl|tripl|upp|bump|grow|lengthen)*'),
+  '(step|ramp|level|scale|move|bump|dial|crank|kick|take|go|going|turn) (it |this |things |(my|the) (minimum|goal|target) )?up',
+  '(i|to) up (it|my|the), next (level|rung|stage), (a|bigger) challenge, (challenge|push|stretch) myself, push (harder|further)',
+  inOrder(
+    'make (it|this), making (it|this), make (my|the) *, go, going, aim',
+    2,
+    'bigger, longer, harder, higher, further, tougher',
+  ),
+  inOrder('bigger, higher, harder, tougher, longer, larger', 0, A_MINIMUM),
+  except(
+    '(do|doing|for|add|handle|take on|want|need) (a (bit|little) |a few )?more',
+    'more (time|motivation|energy|ideas|tips|discipline|help|fun|sleep|habits|than)',
+  ),
+);
+
+const REFUSING = `
+  dont, wont, rather not, not (going|ready|looking), without, no need, refuse, stop (telling|suggesting|asking)
+`;
+const KEEPING = except(
+  'keep, keeping, leave, stay*, stick*',
+  '(should i|can i|do i|cant) *, keep ~1 (up|going|fresh|interesting)',
+);
+
+// "No, I want to keep it at 10 pages"
+export const KEEP = anyOf(
+  inOrder(REFUSING, 3, anyOf(LOWERING, RAISING, inOrder('chang*', 0, IT))),
+  inOrder(KEEPING, 0, IT, 0, 'as, at, the same, where, how, alone, like'),
+  inOrder('want, like, rather, prefer, going', 1, KEEPING, 0, anyOf(IT, 'at, with #')),
+  inOrder('ill, lets, rather, im', 0, KEEPING, 0, 'at, with, to, it$, my minimum'),
+  '^(no|nah|nope) ([.] )?~4 (keep|leave|stay|stick), ^keep (it|my minimum)$, (minimum|target|goal|#|# *) stays',
+);
+
+/** With an amount in the message, these ask for that amount: "can I drop it to 3?" */
+export const PARTICULAR = anyOf(
+  inOrder(
+    '(change|set|make|drop|cut|lower|reduce|shrink|raise|increase|bump|switch|move|go|put|take|bring|up)*',
+    4,
+    'to, it, at, minimum',
+  ),
+  '(what|how) about, (can|could|should|shall|may) (i|we), instead, lets, ^(maybe|try|just), ready for',
+  '(want|like|rather) (to )?(do|try|go), minimum (to|of|be|should), would ~4 be',
+);
+
+const A_DIRECTION = 'shrink, smaller, lower, down, expand, bigger, raise, grow, up, easy, hard';
+
+// "Is my minimum the right size?"
+export const RIGHT_SIZE = anyOf(
+  '(right|good|correct|wrong) (size|amount|level|minimum), what should my minimum be',
+  inOrder('is', 0, IT, 1, '(right|ok|okay|realistic|reasonable)$'),
+  inOrder(A_DIRECTION, 2, 'or', 2, A_DIRECTION),
+  inOrder('should i (change|adjust|keep)', 0, IT),
+);
+
+// "Should I cut it down?"
+export const SHOULD_SHRINK = anyOf(
+  inOrder(
+    'should i, do i need to, is it time to, think i should, would it help to, worth',
+    2,
+    LOWERING,
+  ),
+  inOrder('is, was', 4, 'too (much|big|hard|ambitious|high|long)'),
+);
+
+export const SHRINK = anyOf(
+  LOWERING,
+  '^(smaller|less|shorter)( please)?$, still too (much|big|hard|long)',
+);
+
+export const EXPAND = anyOf(
+  RAISING,
+  'too (easy|small|little|short|light), outgrown, (could|can) (easily )?do (way|much|a lot) more',
+  '(time|ready) (to|for) ~1 (more|grow|progress)',
+);
+
+export const FEELS_HARD = `
+  hard, harder, difficult, tough, tougher, rough, heavy, brutal, draining, punishing, gruell?ing, impossible
+  (an|real|huge|such an|so much) effort, struggl*, fight, battle, ordeal, slog, grind, grinding, drag, dragging, uphill, torture, nightmare, mountain
+  kill(ed|ing) me, wearing me, pulling teeth, wading through, over my head, takes everything, unsustainable
+  endless, never ending, takes forever, like climbing, marathon, (wearing|wears) thin, fall* short, by a thread
+  too (much|big|long|ambitious|high|many|demanding), bit(ten)? off more, aimed too, (not|isnt) working, a lot( *)?$
+  (cant|barely|hardly) (keep|manage|cope|get through|finish|handle|sustain|do (it|this))
+`;
+
+export const FEELS_EASY = `
+  easy, effortless, breeze, breezing, doddle, piece of cake, walk in the park, coasting, cruising, in my sleep
+  (fly|flying|sail|sailing) through, (is|feels like) nothing, (no|any|zero|little) effort, not ~1 challeng*
+  (doesnt|not|no longer) (stretch|test|push|tax)*, smashing, could (go again|keep going|carry on), left wanting, (loads|plenty) (left|in the tank), too comfortable, no sweat, (before|by the time) ive warmed
+  (barely|hardly) (notice|register|feel|break)*, (always|usually) (do|end up doing|go) (more|over|past)
+`;

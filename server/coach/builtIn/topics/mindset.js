@@ -1,98 +1,189 @@
-import { gap, near } from '../../../../utils/coach/safety/wording.js';
+import {
+  alongWith,
+  anyOf,
+  except,
+  inOrder,
+  near,
+} from '../../../../utils/coach/safety/matching.js';
 
-const TAKE_ON =
-  '(start|add|begin|take up|pick up|track|do|try|learn|tackle|take on|throw in|build|work on|quit)(ing|ting|ning)?';
-const OTHER_HABIT =
-  '(gym|journal\\w*|meditat\\w+|yoga|running|reading|diet|dieting|cold showers?|stretching|exercise|spanish|french|language|piano|guitar|lifting|weights|coding|swimming|sugar)';
+const MANY =
+  '(so|too) many, (lots|loads|a lot|list|bunch) of, million, dozen, several, (five|ten|twenty|#) different';
+const GOALS = 'things, habits, goals, stuff, areas, resolutions';
+const ADDING = except(
+  'start*, add*, begin*, (take|taking|pick|picking) (up|on), track*, learn*, tackl*, stack*, throw* in',
+  'start* (again|over)',
+);
+const TAKING_ON = anyOf(ADDING, 'do, doing, try, trying, build*, work* on, quit*, giv* up');
+const ANOTHER_HABIT = `
+  gym, yoga, running, swimming, lifting, weights, stretching, exercise, cold showers?, diet, dieting, sugar
+  journal*, meditat*, reading, coding, spanish, french, language, piano, guitar
+`;
+const THE_MINIMUM = anyOf(
+  'minimum, (so|this) (little|small|tiny), (only|just) ~1 (#|one|two|five|ten) *',
+  '^(is |does |surely )?(#|one|two|five|ten) (pages?|minutes?|words|reps)',
+);
+const A_WISH =
+  'get (fit|healthy|organised), (save|lose|eat|drink|sleep|wake|quit|learn|read|exercise|study|write) *';
+const A_TREAT = 'dessert, chocolate, cake, coffee, wine, takeaway, buy myself, prize';
+const SELF_INSULT = `
+  useless, pathetic, failure, loser, worthless, hopeless, idiot, stupid, weak, lazy, mess, joke, flake, quitter
+  rubbish, crap, shit, garbage, trash, disappointment, terrible, awful, broken, waste of space
+`;
 
 /** Beliefs and plans to be steered, whatever else the message mentions. */
 export const BELIEF_TOPICS = [
   {
-    phrases: [
-      `(so many|too many|lots of|loads of|a lot of|list of|million|dozen|bunch of|several) (\\w+ )?(things|habits|goals|stuff|areas|resolutions)${gap(3)}(want|fix|change|improve|work on|start|need|build)`,
-      `(which|what) (habit|one)${gap(4)}(first|start|pick|choose|focus|next)|(choose|pick|decide|prioriti[sz]e) (between|which|just one|one|a habit|the right)|how (do|should) i (choose|pick|prioriti[sz]e)(?! (it |this |myself )?(back )?up)`,
-      `(fix|change|overhaul|transform|reinvent|sort out|improve) (my (whole |entire )?life|everything|myself)|turn my life around|wrong habit|(switch|swap|change) (to (a different|another) )?habits?`,
-    ],
+    named: anyOf(
+      inOrder(MANY, 1, GOALS, 4, 'want, fix, change, improve, work on, start, need, build'),
+      inOrder('(which|what) (habit|one)', 4, 'first, start, pick, choose, focus, next'),
+      '(choose|pick|decide|prioriti[sz]e) (between|which|just one|one|a habit|the right)',
+      'how (do|should) i (choose|pick|decide|prioriti[sz]e)<end>',
+      inOrder(
+        'fix, change, overhaul, transform, reinvent, sort out, improve',
+        0,
+        'my ~1 life, everything, myself',
+      ),
+      inOrder('want, like, need', 2, A_WISH, 3, A_WISH, 3, A_WISH),
+      alongWith(GOALS, 'which ~4 first, which one, where ~2 start'),
+      'turn my life around, wrong habit, (switch|swap|change) (to (a different|another) )?habits?',
+    ),
     opener: 'Wanting to change a lot is a good sign, and it works best one thing at a time.',
     steps: ['choose-one', 'one-habit'],
   },
   {
-    phrases: [
-      '(track|do|start) (two|three|four|five|[2-9]) (new )?things|along with (this|it)|(another|second|2nd|third|extra|more|other|multiple|several|two|three|four|five|ten|[2-9]|10|few|many|(a|some) new) (new |more |other )?habits?(?! (take|stick|form))|(only|just) one habit|(only|just) (have|track|do) one|more than one|one (habit )?at a time',
-      `(also|as well as)${gap(3)}(?<!(i|to) do )(start|add|begin|take up|pick up|track|learn|tackle)\\w*|(add|adding|take up|taking up|throw in|stack|stacking)${gap(3)}${OTHER_HABIT}`,
-      `${TAKE_ON}${gap(8)}(as well|on top|alongside|all at once|at once|at the same time)|${TAKE_ON}${gap(2)}${OTHER_HABIT} (too|(\\w+ ){0,4}${OTHER_HABIT})`,
-      `${OTHER_HABIT}${gap(4)}${OTHER_HABIT}${gap(4)}${OTHER_HABIT}|75 hard|(whole|full) (new )?(morning )?routine|new me`,
-    ],
+    named: anyOf(
+      except(
+        '(another|second|2nd|third|extra|more|other|multiple|several|few|many|new) ~1 habits?',
+        'habits? (take|stick|form)*',
+      ),
+      '(two|three|four|five|ten|[2-9]) (new |more |other )?(habits|things at)',
+      '(track|do|start) (two|three|four|five|[2-9]) (new )?things, 75 hard, (whole|full) ~2 routine, new me',
+      '(only|just) (have |track |do )?one habit, (have|track|do) more than one, one (habit )?at a time',
+      inOrder('also, as well as', 4, ADDING),
+      inOrder('add*, (take|taking) up, throw* in, stack*', 3, ANOTHER_HABIT),
+      '(this|it) (alongside|along with|as well as|together with|and also)',
+      inOrder(
+        TAKING_ON,
+        8,
+        'as well, on top, alongside, along with, at once, at the same time, to the mix',
+      ),
+      inOrder(TAKING_ON, 2, ANOTHER_HABIT, 0, 'too'),
+      inOrder(anyOf(TAKING_ON, ANOTHER_HABIT), 4, ANOTHER_HABIT, 4, ANOTHER_HABIT),
+    ),
     opener: "I like the ambition, and I'd spend it on one habit at a time.",
     steps: ['one-habit', 'choose-one', 'optional-extra'],
   },
   {
-    phrases: [
-      `(make|making) up (for|the)|make (it|them) up|catch(ing)? up|compensat\\w+|owe|pay (it )?back|(double|twice as much|extra)${gap(4)}(missed|skipped)|(missed|skipped)[\\w .]{0,60} (double|twice as much)`,
-    ],
+    named: anyOf(
+      '(make|making) up (for|the), make (it|them) up, catch(ing)? up, compensat*, owe, pay (it )?back',
+      alongWith(
+        'double, twice as (much|long|many), extra, covers?, cancels?, repay',
+        'missed, skipped, lost',
+      ),
+    ),
     opener: 'There is no need, and I would keep the minimum the same.',
     steps: ['no-catching-up', 'next-day-plan'],
   },
   {
-    phrases: [
-      '(21|twenty one|30|thirty|66|90) day(s| rule| thing| myth)?(?<=(takes?|true|after|in|said|says|heard|read|really|the|its|is it) (\\w+ )?\\w+ day\\w*( \\w+)?)|(three|3) weeks to',
-      `how (long|many (more )?(days|weeks|months))${gap(5)}(until|till|til|before|takes?)|when (will|does|do|is)${gap(4)}(automatic|natural|easier|stick|habit|normal|effortless)`,
-      'habits? (\\w+ )?takes?|to form|(weeks|months?|days) to (build|make|stick)|stop (needing|taking) (willpower|effort)|second nature|automatic\\w*|autopilot|(ever|does it|will it) get (any )?easier|(feel like|become|becomes) a (real )?habit',
-    ],
+    named: anyOf(
+      inOrder(
+        'takes?, true, after, in, said, says, heard, read, really, the, its, is it',
+        2,
+        '(21|twenty one|30|thirty|66|90) days?',
+      ),
+      inOrder('how long, how many ~1 (days|weeks|months)', 5, 'until, till?, before, takes?'),
+      inOrder(
+        'when (will|does|do|is|am), at what point, ever',
+        5,
+        'natural*, easier, sticks?, a habit, normal, effortless, clicks?',
+      ),
+      inOrder(
+        'stop*, no longer, without',
+        2,
+        'need*, tak(e|ing), requir*, being, feeling, having to',
+        3,
+        'will ?power, effort, force, think, struggle, work',
+      ),
+      'habits? ~1 takes?, to form, (weeks|months?|days) to (build|make|stick)',
+      'second nature, automatic*, autopilot, (does|will) it get (any )?easier, (feel like|becomes?) a (real )?habit',
+    ),
     opener:
       'It varies a lot. One study found anything from 18 to 254 days, and around two months is typical, so there is no magic number.',
     steps: ['how-long', 'anchor'],
-    fact: 'total',
   },
   {
-    phrases: [
-      '(even|actually|really) (doing|do|achieve) anything|too (small|little) to (matter|count)|cheat\\w*|cop ?out|fraud|kidding myself|fooling myself|gaming the|doesnt (really |even )?count|(really|even|still) count|(does|do|should)( \\w+){1,5} count|bare minimum',
+    named: anyOf(
+      'cheat*, cop ?out, fraud, (kidding|fooling) myself, gaming the, bare minimum, too (small|little) to (matter|count)',
+      '(even|actually|really) (doing|do|achieve) anything, (doesnt|really|even|still) ~1 count, (does|do|should) ~6 count',
       near(
-        'minimum|so (little|small|tiny)|this (little|small|tiny)|(only|just) (did |do |doing )?(\\d+|one|two|five|ten) \\w+',
-        'enough|pointless|point|silly|worth|stupid|guilty|fake|matter|difference|anything|anywhere|lazy|nothing|joke',
+        THE_MINIMUM,
         6,
+        'enough, point*, silly, worth, stupid, guilty, fake, matter, difference, anything, anywhere, lazy, nothing, joke, hardly, barely, real, proper',
       ),
-    ],
+    ),
     opener: 'The minimum counts, fully. It is the part that keeps the habit alive on bad days.',
     steps: ['minimum-counts', 'optional-extra'],
-    fact: 'total',
   },
   {
-    phrases: [
-      'in a jar|(each|every) time i (skip|miss) help|reward\\w*|punish\\w*|penalt\\w+|fin(e|ing) myself|treat(ing)? myself|treats|incentives?|brib\\w+|forfeits?|stakes|consequences?|bet|(pay|paying|donat\\w+|lose money)( \\w+){0,6} (miss|skip)|celebrat\\w+|gold stars?|stickers?',
-    ],
+    named: anyOf(
+      'reward*, treat(ing)? myself, treats, incentives?, brib*, celebrat*, gold stars?, stickers?',
+      'punish*, penalt*, fin(e|ing) myself, forfeits?, stakes, consequences?, bet, in a jar, (money|cash) (on|at)',
+      near('pay*, donat*, money, charity, give my *', 7, 'miss, skip'),
+      inOrder('only, if i, earn', 3, A_TREAT),
+    ),
     opener: 'Rewards tend to serve a habit better than penalties.',
     steps: ['reward', 'pair-with-pleasure', 'company'],
   },
   {
-    phrases: [
-      `(im|i feel|feel like|feeling|felt|am i|myself)${gap(4)}(useless|pathetic|failure|loser|worthless|hopeless|idiot|stupid|weak|lazy|mess|joke|rubbish|crap|shit|garbage|trash|disappointment|terrible|awful|broken)`,
-      'hate myself|(whats|what is|something) wrong with me|ashamed|guilt|guilty|beat(ing)? myself up|(disappointed|angry|mad|annoyed|frustrated|disgusted) (in|at|with) myself|let myself down',
-      'typical me|(quit|abandon|ruin) everything|cant even|i suck|i (always )?fail|ive failed|never (stick|finish|follow through)|cant (do|stick to|stick with) anything|not cut out',
-    ],
+    named: anyOf(
+      inOrder('im, i feel, feel like, feeling, felt, am i, myself', 4, SELF_INSULT),
+      inOrder('disappointed, angry, mad, annoyed, frustrated, disgusted', 1, 'myself'),
+      'hate myself, wrong with me, why am i (like this|so), (any|a) normal person, ashamed, guilt, guilty, beat(ing)? myself up, let myself down, typical me',
+      '(quit|abandon|ruin|fail at) everything, cant even, i suck, i (always )?fail, ive failed, not cut out',
+      'never (stick|finish|follow through), cant (do|stick to|stick with) anything',
+    ),
     opener: 'That sounds heavy. Finding this hard says something about the setup, not about you.',
     steps: ['self-kindness', 'restart', 'count-total'],
-    fact: 'total',
+    keepsDays: true,
     strains: true,
   },
   {
-    phrases: [
+    named: anyOf(
       near(
-        'streak|chain',
-        'broke|broken|break|breaking|lost|lose|losing|reset|ruined|ended|gone|died|zero|blew|pressure|obsess\\w+|anxious',
+        'streak, chain',
         5,
+        'broke*, break*, lost, lose, losing, reset, ruined, ended, gone, died, zero, blew, pressure, obsess*, anxious',
       ),
-      'back (to|at) (zero|square one|0|day one)|(lost|lose|undone|ruined) (all )?(my|the|that) progress',
-    ],
+      'back (to|at) (zero|square one|0|day one), (lost|lose|undone|ruined) ~2 progress',
+    ),
     opener: 'A streak is only a counter. The practice behind it stays with you.',
     steps: ['count-total', 'next-day-plan', 'restart'],
-    fact: 'total',
+    keepsDays: true,
   },
   {
-    phrases: [
-      `(turns?|turn(ed|ing)|becomes?|leads?) (in ?to |to )?(two|three|a (whole )?(week|month|fortnight)|weeks)|spiral\\w*|snowball\\w*|all or nothing|slippery slope`,
-      `(if|when|once|whenever|every time|as soon as) i (miss|skip|slip)${gap(8)}(give up|stop|quit|whole|over|apart|never|write off|done)|write off the`,
-    ],
+    named: anyOf(
+      inOrder(
+        'only, just, all',
+        6,
+        'for, to (keep|protect|save|see), about, because of',
+        1,
+        'streak, number, counter, tick, app',
+      ),
+      'box tick*, tick* (a|the) box*, slave to the, (feels?|feeling|rings) ~2 (hollow|meaningless|mechanical)',
+    ),
+    opener: 'That is worth noticing. The number is only there to serve something you wanted.',
+    steps: ['your-reason', 'variety', 'rest-day'],
+  },
+  {
+    named: anyOf(
+      '(turn*|becomes?|leads?) (in ?to |to )?(two|three|a ~1 (week|month|fortnight)|weeks)',
+      'spiral*, snowball*, all or nothing, miss one ~2 miss, domino*, slippery slope, write off the',
+      inOrder(
+        '(if|when|once|whenever|every time|as soon as) i (miss|skip|slip|drop|lose)',
+        8,
+        'give up, stop, quit, whole, over, apart, never, done',
+      ),
+    ),
     opener: 'One day off is harmless. The day after it is the one to plan for.',
     steps: ['next-day-plan', 'fallback-slot', 'count-total'],
   },
