@@ -17,7 +17,8 @@ const impure = {
   group: [
     'react',
     'react-*',
-    'expo*',
+    'expo',
+    'expo-*',
     '@react-native*/*',
     '**/{storage,context,hooks,api,components,platform}/**',
   ],

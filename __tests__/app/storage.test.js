@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { repaginate } from '../../storage/pages';
 import { createRecordStore } from '../../storage/recordStore';
 import { addCheckIn, editCheckIn } from '../../utils/operations/checkIns';

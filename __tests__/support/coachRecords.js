@@ -4,7 +4,7 @@ import { recordsFrom } from './records.js';
 
 /** A Wednesday. The week before it began on `LAST_WEEK`. */
 export const NOW = Date.parse('2027-01-06T12:00:00Z');
-export const LAST_WEEK = '2026-12-28';
+const LAST_WEEK = '2026-12-28';
 
 export const HABIT_ID = 'habit';
 export const HARD_DAYS = '33443.45.4455.54';

@@ -28,8 +28,6 @@ jest.mock('axios', () => {
   axios.defaults.adapter = require('./fakeAdapter').fakeAdapter;
   return axios;
 });
-// It ships only as an ES module, which Node's own require can load and jest's cannot.
-jest.mock('stemmer', () => process.getBuiltinModule('module').createRequire(__filename)('stemmer'));
 // Metro builds this from its source. In the compiled copy, Babel cannot find the worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),

@@ -4,7 +4,7 @@ import { space } from '../../src/design/metrics';
 import { currentStreak, longestStreak } from '../../utils/checkIns/streaks';
 import { Text } from '../ui/Text';
 
-/** `isCompact` puts it on one line, to leave room for an insight. */
+/** `isCompact` puts it on one line, to leave room for an insight with a proposal. */
 export function Streak({ checkIns, today, isFreshStart, isCompact }) {
   const longest = useMemo(() => longestStreak(checkIns), [checkIns]);
   return (

@@ -32,7 +32,7 @@ export function Today({ habit }) {
         checkIns={checkIns}
         today={today}
         isFreshStart={isFreshStart}
-        isCompact={Boolean(insight)}
+        isCompact={Boolean(insight?.proposal)}
       />
       {lateDay && (
         <Button

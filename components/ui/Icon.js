@@ -18,7 +18,6 @@ const OUTLINES = {
   up: 'M12 19V5M6 11l6-6 6 6',
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
   info: `${circle(12, 12, 9)}M12 11v5M12 7.9v.2`,
-  trash: 'M4.5 7h15M9.5 7V4.5h5V7M6.5 7l.8 13h9.4l.8-13M10.3 11v5M13.7 11v5',
 };
 
 /** Decoration only: whatever holds an icon carries the label. */

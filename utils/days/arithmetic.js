@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 /** Days since 1970-01-01. */
 export const dayNumber = (day) => Date.parse(day) / DAY_MS;
 
-export const dayFromNumber = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
+const dayFromNumber = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
 export function isDay(value) {
   if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;

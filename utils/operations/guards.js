@@ -5,14 +5,9 @@ import { habitById } from '../records/select.js';
 import { storedText, textProblem } from '../text/fields.js';
 import { Refusal } from './refusal.js';
 
-export function requireHabit(records, habitId) {
+export function requireActiveHabit(records, habitId) {
   const habit = habitById(records, habitId);
   if (!habit) throw new Refusal('This habit is no longer here.');
-  return habit;
-}
-
-export function requireActiveHabit(records, habitId) {
-  const habit = requireHabit(records, habitId);
   if (habit.status !== 'active') throw new Refusal('An archived habit stays as it is.');
   return habit;
 }

@@ -6,7 +6,7 @@ const times = (factor, values) => values.map((value) => value * factor);
 
 const DECADE = [10, 12, 15, 20, 25, 30, 40, 50, 60, 75];
 
-export const ROUND_NUMBERS = [
+const ROUND_NUMBERS = [
   ...[1, 2, 3, 4, 5, 6, 8],
   ...[1, 10, 100, 1000].flatMap((factor) => times(factor, DECADE)),
 ];
