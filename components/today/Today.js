@@ -16,6 +16,7 @@ export function Today({ habit }) {
   return (
     <Screen
       inTabs
+      headerScrolls
       header={<TodayHeader habit={habit} today={today} />}
       footer={
         checkIn ? (

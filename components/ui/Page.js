@@ -5,9 +5,18 @@ import { column, space } from '../../src/design/metrics';
 
 /**
  * A page that keeps clear of the system bars and the keyboard, with a fixed `header` and `footer`.
+ * `headerScrolls` is for a header that large text could make too tall to stay.
  * `scroll={false}` is for a list, which pads itself. `inTabs` leaves the bottom to the tab bar.
  */
-export function Page({ header, footer, scroll = true, inTabs = false, children, ...props }) {
+export function Page({
+  header,
+  footer,
+  headerScrolls = false,
+  scroll = true,
+  inTabs = false,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const clearance = {
@@ -19,14 +28,15 @@ export function Page({ header, footer, scroll = true, inTabs = false, children, 
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.page} {...props}>
       <View style={[styles.fill, clearance]}>
-        {header}
+        {!headerScrolls && header}
         {scroll ? (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={styles.grow}
           >
-            {children}
+            {headerScrolls && header}
+            <View style={styles.content}>{children}</View>
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.column]}>{children}</View>
@@ -44,6 +54,7 @@ export function Page({ header, footer, scroll = true, inTabs = false, children, 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   column,
   content: { ...column, flexGrow: 1, gap: space.xl, padding: space.xl, paddingTop: space.xs },
   rule: { borderTopWidth: 1, borderTopColor: colors.line },
