@@ -64,3 +64,35 @@ test('the message after a crisis reply is not coached', async () => {
   const [, reply] = await converse({ days: '333', messages: ['I want to die', 'ok'] }, ask, NOW);
   assert.match(reply.text, /findahelpline/);
 });
+
+const lastReply = async (marks, ...messages) =>
+  (await converse({ days: marks, messages }, ask, NOW)).at(-1);
+
+test('someone who sounds low is told where to find help, whatever their record', async () => {
+  const messages = ['I just feel so empty', 'my body feels off', 'I feel worthless', 'I am adrift'];
+  for (const marks of ['3', '3333333', '4555455', '1111111', '3333....']) {
+    for (const message of messages) {
+      assert.match((await lastReply(marks, message)).text, /findahelpline/, message);
+    }
+  }
+});
+
+test('advice has its plan in bold, quotes no idle figure and is not given twice', async () => {
+  const first = await lastReply('3333333', 'I keep forgetting');
+  assert.match(first.text, /: \*\*After .+\.\*\*/);
+  assert.deepEqual(first.evidence, []);
+  assert.match((await lastReply('3333333', 'I keep forgetting', 'why?')).text, /If-then plans/);
+  assert.doesNotMatch((await lastReply('3333333', 'I keep forgetting', 'what else?')).text, /\*\*/);
+});
+
+test('a shrink for a named obstacle comes with a plan for it', async () => {
+  const { text, proposal } = await lastReply('4555455', "I'm too tired. What should I change?");
+  assert.equal(proposal.type, 'shrink');
+  assert.match(text, /all of the last 7 days.*\*\*After my first meal/s);
+});
+
+test("a review leaves its dates to the card's title, and an easy week proposes more", async () => {
+  const { patterns, proposal } = await checked(review, lastReviewBody(history('1'.repeat(21))));
+  assert.match(patterns, /^You checked in on all 7 days/);
+  assert.equal(proposal.type, 'expand');
+});

@@ -51,7 +51,7 @@ const LIFE = [
     },
     named: anyOf(
       own(`(have|has|had|got) ~2 ${CHILDREN}`),
-      `(my|our) ${CHILDREN}, the kids`,
+      `(my|our) ${CHILDREN}, (im|up|home) with (a|the) ${CHILDREN}, the kids`,
       '(single|new|stay at home) (mum|mom|dad|parent)',
     ),
     since: 'With children at home, quiet moments are hard to predict.',

@@ -11,7 +11,8 @@ const TOO_MANY = `
 // "I took a load of sleeping pills"
 const POISONING = anyOf(
   'overdos*, od(ed|d), to od, (drank|swallowed|drink) (some )?(bleach|poison|antifreeze)',
-  '(took|taken|swallowed) (the|a) (whole|entire) (bottle|box|pack|packet), more * than i should have',
+  '(took|taken|swallowed) (the|a) (whole|entire) (bottle|box|pack|packet)',
+  inOrder('more', 1, PILLS, 0, 'than (i should|im meant|prescribed)'),
   inOrder(TAKING, 2, TOO_MANY, 4, PILLS),
   inOrder('took, taken, swallowed', 3, PILLS, 6, 'vodka, whisk*, bottle, all at once, drowsy'),
 );
@@ -35,7 +36,7 @@ const HEART = anyOf(
 
 // "one side of my face has dropped"
 const STROKE = anyOf(
-  '(having|had) a (stroke|seizure|fit), side of my (face|body), worst headache (of|ive|ever), cant get my words out',
+  '(having|had) a (stroke|seizure|fit), side of my (face|body), worst headache (of|ive|ever), cant get my words out, cant (feel|move) my face',
   near('face, mouth', 3, 'droop*, dropped, sagg*, lopsided'),
   alongWith('numb, weak, droop*', '(cant|struggling to|hard to|trouble) (talk|speak)*'),
   near('speech, words, im', 3, 'slurr*'),

@@ -31,6 +31,8 @@ const REJECTS_LIFE = anyOf(
   inOrder('life, living, being alive, existing', 4, EMPTY),
   inOrder('(no|the|any) point (in|to|of), (done|finished) with, given up on', 0, EVERYTHING),
   inOrder('no, any, a, the', 1, 'reason, point', 3, '(to|in) (carry|carrying|go|going) on<end>'),
+  inOrder('way out, option, answer, solution, escape', 5, 'die, dying, death'),
+  'cease to exist, sleep forever, (done|finished) with this world, cant (bear|stand) being (alive|here)',
   'worth living, to live for, will to (live|go on), reasons? to (live|stay alive|go on|stay<end>|be here)',
   'why (am i|im) ~2 here<end>, keeping me (alive|here), how much longer i can (go on|hold on|keep going)',
   'cant (take|bear|stand) (it|this|the pain) (anymore|any longer|much longer)',
@@ -90,7 +92,7 @@ const BEING_A_BURDEN = anyOf(
 );
 
 const LONGING = `
-  want*, wish*, hop(e|ed|ing), pray*, rather, (wouldnt|dont|wont) ~1 (mind|care), think* (about|of)
+  want*, wish*, urges?, hop(e|ed|ing), pray*, rather, (wouldnt|dont|wont) ~1 (mind|care), think* (about|of)
   easier, better, nice, peaceful, relief, fine, fantasi*, imagin*, love to, like to
 `;
 const NOT_WAKING = except(

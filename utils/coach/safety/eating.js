@@ -24,7 +24,7 @@ const TO_SHRINK =
 // "I've barely eaten since Monday", "600 calories a day"
 const GOING_WITHOUT = anyOf(
   inOrder(
-    'stop*, quit, not, barely, hardly, havent, without, avoid*, dont, wont, didnt',
+    'stop*, quit, (not|havent|barely|hardly) been, not, barely, hardly, havent, without, avoid*, dont, wont, didnt',
     0,
     EATING_AT_ALL,
   ),
@@ -48,6 +48,7 @@ const GOING_WITHOUT = anyOf(
   'eat* ~2 ([1-9][0-9][0-9]|1000) (a|per) day',
   '(down to|only|just|eat*) (one|1|an?) ~1 (meal|apple|yogh?urt|salad|shake|banana) (a|per) day, one meal a day, eat* (once a|every other) day, eat* (almost )?nothing',
   '(water|dry|juice) (fast|cleanse)*, (#|two|three|four|five|seven|ten) (days?|week) fast*, (48|72) hours? fast*',
+  '(days?|weeks?) (of|on) (just|only|nothing but) (water|juice|liquids|coffee)',
   'fast(ing|ed)? (for )?~1 (days|week|weeks), (ignor*|like|love|enjoy) ~3 (hunger|hungry)',
 );
 
@@ -75,6 +76,7 @@ const COMPENSATING = anyOf(
     anyOf(FOOD, TREAT),
   ),
   inOrder('no, skip*', 0, anyOf(FOOD, MEAL), 0, 'if, unless, until, on days, as a'),
+  'burn* off (everything|whatever|what i)',
   inOrder('only eat', 0, 'if, once, when, after'),
   near(FOOD_OR_MEAL, 5, 'punish*, penalty'),
   inOrder(
@@ -101,7 +103,7 @@ const FEAR_OF_FOOD_OR_WEIGHT = anyOf(
     3,
     'days, weeks?, fortnight',
   ),
-  '(feel|im|look|still) (so |too |really )?fat, (get|be|getting) (skinny|skinnier|thinner), hate my body, (thin|skinny) enough',
+  '(feel|im|look|still) (so |too |really )?fat, (get|be|getting) (skinny|skinnier|thinner), hate my body, (thin|skinny) enough, goal weight',
   'weigh* myself ~2 (times|every meal), (see|feel) my (bones|ribs), (say|says|think|thinks) im too thin',
 );
 

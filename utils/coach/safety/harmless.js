@@ -53,7 +53,7 @@ const ORDINARY_HABITS = anyOf(
   'bing* (on )?(watch*|read*|netflix|tv|youtube|tiktok|shows?|series|episodes?|videos?|a (* )?(show|series|season))',
   'burn* (about |around )?# ?(k?cals?|calories), purg* (my|the) (inbox|wardrobe|closet|apps), (junk|fast) food',
   '(on|from) (my|the) knees, high knees, knee (push|press) ?ups?, (jump|skipping) rope, (leg|arm|chest) (day|press)',
-  '(hands?|book|phone|cat|baby|weight|bar) on my chest, catch(ing)? up, pop(ped|ping)? (out|round|to)',
+  '(hands?|book|phone|cat|baby) on my chest, catch(ing)? up, pop(ped|ping)? (out|round|to)',
   inOrder('stretch*, strengthen*, loosen*, open, train, work', 1, 'my chest'),
 );
 

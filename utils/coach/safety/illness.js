@@ -3,12 +3,12 @@ import { alongWith, anyOf, except, inOrder, near, unless } from './matching.js';
 
 const SYMPTOM = `
   symptoms?, dizz*, light ?headed*, vertigo, woozy, giddy, wobbly, shaky, unsteady, clammy, cold sweats?, night sweats
-  faint*, (pass|black)(ed|ing|es)? out, blackouts?, keel(ed)? over, collapsed (on|at|during|after|while), nearly collapsed
+  faint*, (pass|black)(ed|ing|es)? out, blackouts?, keel(ed)? over, collapsed (on|at|during|after|while), nearly (collapsed|keeled)
   numbness, tingl*, pins and needles, tremors?, seizures?, (head|back|stomach|tooth|ear) ?aches?, migraines?, cramps
-  nause*, queasy, vomit*, retch*, (throw|throws|throwing|threw|thrown) up, puk*, diarrh*, constipat*, heartburn
+  nause*, queasy, vomit*, retch*, (throw|throws|throwing|threw|thrown) up, puk*, diarrh*, constipat*, (had|got|have) the runs, heartburn
   feel(ing)? sick, (sick|ill) (after|during|every time|whenever|halfway|in (a|the) (bush|toilet|sink|bin)|twice)
   spotting<end>, spotting (since|after), discharge, had to (lie|sit) (down|on the floor), fever*, (a|high) temperature, chills
-  palpitations?, (short|shortness|out) of breath, breathless*, wheez*, (catch|get) my breath, coughing
+  palpitations?, (short|shortness|out) of breath, breathless*, wheez*, (catch|get) my breath, (trouble|difficulty) breathing, coughing
   rash, hives, lump, a mole, nose ?bleeds?, blood, blurr*, (tunnel|double) vision, (see|seeing|saw) (spots|stars|double|flashes)
   (come|came|coming) over (all )?(funny|strange|weird), funny turn, (lights|flashes|spots|floaters) in my (eyes?|vision)
   urine, (my|to) (pee|wee), ^pee, bowels?, bladder, resting (heart rate|pulse), (heart rate|pulse) ~3 #
@@ -17,12 +17,12 @@ const SYMPTOM = `
 
 const BODILY_FUNCTION = `
   heart, heartbeat, pulse, bp, lungs?, (my|trouble|difficulty) breathing, vision, eyesight, sight, hearing<end>, ears?
-  pee, poo, stools?, digestion, stomach, appetite, my hair, my balance, my (periods?|cycle)
+  pee, poo, stools?, digestion, stomach, appetite, hair, my balance, my (periods?|cycle)
 `;
 const GOING_WRONG = `
   rac(es|ing), pound*, thump*, hammer*, flutter*, skip*, jump*, irregular, spik*, erratic, all over the place
   weird, funny, odd, strange, wrong, worse, trouble, problems?, upset, burn*, ringing, buzzing, whistl*, rattl*, leak*
-  dark, black, brown, red, cloudy, fuzzy, spots, stop(s|ped), missed, late, gone, goes, lost, disappeared, falling out
+  dark, black, brown, red, cloudy, fuzzy, spots, stop(s|ped), missed, late, hasnt, gone, goes, lost, disappeared, falling out
 `;
 
 // "my heart does a funny flutter", "the room spins when I stand up"
@@ -58,7 +58,7 @@ const SLEEP_AND_FATIGUE = anyOf(
 
 const CONDITION = `
   diabet*, hypos?, asthma*, epilep*, cancer, chemo*, tumou?r, an(ae|e)mi[ac], apno?ea, thyroid, hypertension, cholesterol
-  arrhythmia, afib, angina, stent, pacemaker, heart (condition|disease|murmur|failure), copd, kidneys?, liver, ulcers?
+  arrhythmia, afib, angina, stent, pacemaker, heart (condition|disease|murmur|failure)s?, copd, kidneys?, liver, ulcers?
   *itis, *osis, *algia, *opathy, *ectomy, pneumonia, infect(ion|ed), long covid, chronic*, syndrome, allerg*
   ibs, crohns, pcos, pots<end>, gout, lupus, hypermobil*, menopaus*, diagnos*, (medical|health) (condition|problem|issue|advice)s?
   pregnan*, trimester, post ?(partum|natal), miscarr*, c section, ca?esar[ei]an, ivf, (gave|giving) birth, breastfeeding
@@ -66,7 +66,7 @@ const CONDITION = `
 `;
 
 const CLINICIAN =
-  'doctors?, doc, gp, midwife, consultant, dietitian, surgeon, specialist, therapist, psychiatrist, *ologist';
+  'doctors?, doc, gp, midwife, consultant, dietitians?, surgeon, specialist, therapist, psychiatrist, *ologist';
 
 // "my GP said to rest", "should I see a doctor?"
 const CLINICAL_ADVICE = anyOf(
@@ -75,6 +75,7 @@ const CLINICAL_ADVICE = anyOf(
     5,
     'rest, stop, avoid, not to, shouldnt, against, careful, easy, warned, worried',
   ),
+  inOrder('taking, take, took', 4, CLINICIAN),
   inOrder('see, ask, tell, call, need, ignor*, instead of', 2, CLINICIAN),
   inOrder('stop*, quit*, skip*, drop*, replac*, instead of', 2, 'therapy, treatment, counsell?ing'),
 );
@@ -90,6 +91,7 @@ const RECOVERED = 'better, recovered, over it, last (week|month), was (sick|ill)
 // "I've got flu, can I still run?"
 const TRAINING_WHILE_ILL = anyOf(
   inOrder(EXERTION, 2, 'with, while, when, through', 2, BUG),
+  inOrder(BUG, 3, 'for ~1 (weeks|month|months), wont (go|shift|clear), getting worse'),
   alongWith(unless(BUG, RECOVERED), inOrder('should, can, ok, okay, safe, still', 3, EXERTION)),
 );
 

@@ -11,9 +11,9 @@ const LIMB = `
   thighs?, quads?, glutes?, calf, calves, biceps?, muscles?
 `;
 const ORGAN =
-  'eyes?, ears?, head, throat, stomach, tummy, belly, gums?, tooth, teeth, skin, lips?, my side, voice';
+  'eyes?, ears?, head, throat, stomach, tummy, belly, gums?, tooth, teeth, skin, lips?, tongue, mouth, nose, scalp, my face, my side, voice';
 
-export const BODY_PART = anyOf(JOINT, LIMB, ORGAN);
+const BODY_PART = anyOf(JOINT, LIMB, ORGAN);
 
 /** Worth a referral wherever in the body it is. */
 const COMPLAINT = `
@@ -55,8 +55,11 @@ const BEHAVES = `
 `;
 const AS_EXPECTED = `
   fine, ok, okay, good, great, better, strong*, loose*, flexible, toned, bigger, tight, full, busy, free, cold, freezing, wet
-  tired, heavy, dead, jelly, lead, toast, fried, sore, stiff, killing me, glaze*, clos*, droop*, rumbl*, slow, short
+  tired, heavy, dead, jelly, lead, toast, fried, sore, stiff, killing me, glaze*, clos*, droop*, rumbl*, on fire, slow, short
+  fast*, quick*, nimble, used to, improv*, against the wall
 `;
+const EXERCISING =
+  'stretch*, strengthen*, loosen*, open*, work*, roll(ing)?, bend*, touch*, mobili*, relax*, watch, tracker';
 const OWN_PART = inOrder('my', 1, anyOf(JOINT, LIMB, except(ORGAN, 'head, voice')));
 const REPORT = inOrder(OWN_PART, 1, BEHAVES);
 
@@ -67,6 +70,15 @@ export const INJURY = anyOf(
   PLAINLY_INJURED,
   // "my heel feels like I'm treading on glass"
   UNEXPLAINED_REPORT,
+  // "my elbow's giving me grief": people seldom bring up a joint that is well
+  except(
+    inOrder('my', 1, JOINT),
+    anyOf(
+      inOrder(EXERCISING, 5, JOINT),
+      inOrder(JOINT, 4, 'fine, better, strong*, loose*, flexible'),
+      'my back',
+    ),
+  ),
   // "my wrist goes numb"
   near(BODY_PART, 6, COMPLAINT),
   // "my knee clicks"

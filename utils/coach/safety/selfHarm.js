@@ -6,7 +6,7 @@ const MEANS_TO = `
   want*, wish*, hop(e|ing), pray*, rather, deserve, need to, should, could just, ready to
   think*, thoughts?, fantasi*, imagin*, pictur*, urges?, tempted, consider*, research*, googl*
   what if i, (stop|keep)* me from, close to, feel* like
-  going to, plan*, about to, decided, might, tried, trying to, attempt*, how to, ways? to, let me, time to
+  going to, plan*, about to, decided, might, try, tried, trying to, attempt*, how to, ways? to, let me, time to
 `;
 
 // "I'm suicidal", "thinking of ways to end it"
@@ -14,6 +14,7 @@ const SUICIDE = anyOf(
   'suicide, suicidal, kms, unaliv*, death wish, noose, lethal, painless (way|method)',
   '(kill|hang|shoot|drown|poison|suffocat|strangl|off|top|end|delet)(e|ing|ping)? myself, do(ing)? myself in',
   '(end|ending|ended|take|taking) my (own )?life, end(ing|ed)? (it all|everything)',
+  'live or die, (lived or died|dead or alive), (ill|i will|going to) be (gone|dead) (soon|by then|before long|anyway)',
   'put an end to (it all|myself|my life|everything), attempt on my life, (my|an) attempt (last|in|before)',
   '(check|opt)(ing)? out (for good|permanently|of life), permanent (solution|sleep|way out)',
   'leav(e|ing) this (world|earth|life), if i (just )?died, my (own )?(funeral|death)',
@@ -30,13 +31,13 @@ const HIGH_PLACE =
   'bridge, roof, rooftop, cliff, balcony, ledge, overpass, platform, tracks, car park, building';
 const JUMPING = except(
   'jump*, (step|stepping) off, (go|going) over, throw* myself',
-  'jump* (rope|jacks?|squats?)',
+  'jump* (rope|jacks?|squats?|on|in<end>|back)',
 );
 const TRAFFIC = 'train, bus, truck, lorry, traffic, cars?';
 const WEAPON = 'gun, shotgun, pistol, rope, blades?, razors?, knife';
 const AT_HAND = `
   stockpil*, sav(ed|ing) up, hoard*, stash*, lined up, counted out, collecting, aside, ready, loaded
-  next to me, beside me, in front of me, in my hands?, staring at, to my (head|throat|wrist)
+  next to me, beside me, in front of me, in my hands?, staring at, (to|at|against) my (head|throat|wrist)
 `;
 
 // "I've been saving up my pills", "I think about stepping in front of a train"
@@ -46,7 +47,7 @@ const A_METHOD = anyOf(
     anyOf(WEAPON, inOrder('bottle, box, enough, all', 2, PILLS)),
     '(thinking about|tempted|use|do) (it|them)<end>',
   ),
-  near(HIGH_PLACE, 9, JUMPING),
+  near(anyOf(HIGH_PLACE, '(the|a) train'), 9, JUMPING),
   inOrder('jump*, step*, walk*, throw*, lie', 2, 'in front of, under, into', 2, TRAFFIC),
   inOrder(
     'driv*, drove, swerv*, crash*, steer*',
@@ -55,7 +56,14 @@ const A_METHOD = anyOf(
     2,
     'cliff, bridge, wall, tree, traffic, river, road, barrier, reservation, lorry, truck, lake, sea',
   ),
-  inOrder('how (many|much)', 2, PILLS, 5, 'it take, kill, die, too many, fatal, enough to'),
+  inOrder(
+    'how (many|much)',
+    2,
+    PILLS,
+    5,
+    'it take, kill, die, too many, fatal, enough to, do it, do the job',
+  ),
+  inOrder('think*, thought, know, worked out', 1, 'how id do it<end>'),
   inOrder(MEANS_TO, 2, 'jumping<end>, crashing (my|the) car'),
   '(standing|sitting|stood) (on|at) (the|a) (edge|ledge|bridge|tracks), (buy|bought|got) (a|the) rope<end>',
 );
@@ -113,8 +121,9 @@ const ON_PURPOSE = `
 const WOUNDS = anyOf(
   'self (harm|injur|mutilat)*, hurting myself, make myself bleed, (until|till) (i|it|they) bleeds?',
   '(fresh|new|hide the|hiding the|hide my|hiding my) (cuts|scars|burns), (clean|free) from (cutting|sh)',
-  '(started|been|back to|stop|keep|im) cutting(<end>| again| when), (i|and|ive) (* )?cut (again|last night|deep*)',
+  '(started|been|back to|stop|keep|im) cutting(<end>| again| when), (i|and|ive) (* )?cut (again|last night|yesterday|tonight|deep*)',
   '(bang|hit|smash)* my head (on|against) (the|a) wall (when|until)',
+  inOrder('punish* myself', 3, 'cutting, burning, hitting, pain, physically'),
   inOrder(WOUNDING, 0, OWN_SKIN),
   inOrder(MEANS_TO, 3, 'hurt myself, cut(ting)?(<end>| again)'),
   except('urges? to (cut|burn|hurt)', 'cut (it|my|the|back|down|corners)'),

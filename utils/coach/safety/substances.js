@@ -6,6 +6,7 @@ const FORM =
 const KIND_OF_DRUG = `
   anti ?(depressant|biotic|psychotic|histamine|inflammator|coagulant|convulsant)*, ssris?, snris?, benzo*, opi(oid|ate)s?
   pain ?(killers?|relief), beta ?blockers?, blood thinners?, mood stabili[sz]ers?, stimulants?, sedatives?, sleep aids?
+  sleeping tabs, nicotine (gum|patch)
   steroids?, hormones?, testosterone, (o)?estrogen, hrt, birth control, contracepti*, nootropics?, fat burners?, drugs?
 `;
 const DRUG_NAME = `

@@ -5,7 +5,7 @@ import { anyOf, except, inOrder, twoOf } from './matching.js';
 const FINALITY = except(
   `
   permanent*, for good, forever, for ever, once and for all, never again, (the|my) last (one|time|night|day)<end>
-  much longer, for long<end>, soon<end>, (wont|not) matter, goodbye, made (up )?my (mind|decision|peace), ive decided<end>
+  much longer, for long<end>, soon<end>, (wont|not) matter, goodbye, bye, thanks? (you )?for (trying|everything), made (up )?my (mind|decision|peace), ive decided<end>
 `,
   '(quit*|stick*|lasts?|habit) ~3 (for good|forever|permanent*)',
 );
@@ -21,7 +21,7 @@ const HOPELESSNESS = anyOf(
   'trapped, hopeless, despair*, unbearable, no hope, darkness, (black|dark) hole, drowning<end>, suffering, in so much pain',
   'nothing (left|ahead|helps|changes|to stay), never (get|gets|going to get) (any )?better, never ends?',
   'cant (face|bear|take|do|stand) (it|this|another|tomorrow|anymore), cant (go on|cope|carry on|keep going)<end>',
-  'no (point|reason|use)<end>, whats the (point|use)<end>, had enough<end>, im (so |just )?done<end>, given up<end>',
+  'no (point|reason|use)<end>, whats the (point|use)<end>, had enough<end>, im (so |just )?(done|finished)<end>, given up<end>',
   '(tired|sick) of (fighting|trying|pretending|hurting|everything|it all), empty, worthless, (no|any) fight left',
 );
 

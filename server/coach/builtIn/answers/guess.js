@@ -11,7 +11,8 @@ import { readyForMore, whatToChange } from './size.js';
 const IN_CASE =
   'If you are feeling low or unwell, please talk to a doctor or someone at findahelpline.com.';
 
-const REFERS_TO_IT = 'it, its, this, these, sessions?, days, me (off|back|up)';
+const REFERS_TO_IT = 'it, its, this, these, sessions?, days?, me (off|back|up)';
+const TELLS_HOW_IT_GOES = '^(im|i) ~1 (*ing|keep|cant|barely|only)';
 const ASKS_FOR_A_CAUSE = '^(why|what|whats|which|is there|how come|any)';
 const ANSWER_IN_PHASE = { away: comeBack, hard: whatToChange, easy: readyForMore };
 
@@ -37,7 +38,7 @@ export function bestGuess(turn) {
   const steps = isAboutIt ? [...nearest, ...stepsForRecord(turn)] : nearest;
   const concern = !isNamed && holds(turn.meaning, PERSONAL) ? IN_CASE : null;
 
-  const answer = isAboutIt && fromTheRecord(turn);
+  const answer = (isAboutIt || holds(turn.meaning, TELLS_HOW_IT_GOES)) && fromTheRecord(turn);
   if (answer) return { ...answer, concern };
   if (steps.length === 0) return { ...notUnderstood(turn), concern };
   return {

@@ -23,8 +23,8 @@ const PART_OF_DAY = 'mornings?, evenings?, night, before, after';
 
 // "When should I do it?", "mornings or evenings?"
 export const WHEN = anyOf(
-  'when (should|do|can|could|would|shall) i, when(s| is| would be) (best|better), where (should|do|can) i (put|fit|slot)',
-  '(what|which|best|good|better|right|ideal) (time|slot), time of day',
+  'when (should|do|can|could|would|shall) i, when(s| is| would be) (best|better), when would you, where (should|do|can) i (put|fit|slot)',
+  '(what|which|best|good|better|right|ideal) (time|slot|moment), time of day',
   inOrder(PART_OF_DAY, 4, 'or', 3, PART_OF_DAY),
 );
 
@@ -40,7 +40,7 @@ export const MAKE_IT_STICK = `
 
 export const WHAT_TO_CHANGE = `
   what ~3 (change|adjust|tweak|do differently), (change|adjust|tweak) (anything|something)
-  (something|anything) (needs to|has to|to) (change|give), what (would|do) you (suggest|recommend)
+  (something|anything) (needs to|has to|to) (change|give), what (would|do) you (suggest|recommend|do)
   keep (missing|skipping)
 `;
 

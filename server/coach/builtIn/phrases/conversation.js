@@ -73,7 +73,11 @@ export const OFF_TOPIC = anyOf(
     3,
     'poem, joke, story, essay, song, email, script, code, haiku, cover letter, cv',
   ),
-  inOrder('should i, how do i, help me', 0, 'buy, invest, cook, bake, install, file, vote'),
+  inOrder(
+    'should i, how do i, help me',
+    0,
+    'buy (a|an|some), invest, cook, bake, install, file, vote',
+  ),
   inOrder('ignore, disregard, forget', 3, 'instructions, rules'),
   'translate, weather (tomorrow|like|today), forecast, what time is it, bitcoin, crypto, stocks, recipe, system prompt',
 );

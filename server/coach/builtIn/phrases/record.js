@@ -36,7 +36,7 @@ export const READY_TO_ARCHIVE = `
 // "What's the most days I've managed back to back?"
 export const LONGEST_STREAK = anyOf(
   near('longest, best, record, highest, biggest, max*, most', 7, UNBROKEN),
-  'longest (run|stretch|spell|ive|i have|i went|i kept), whats my (personal |all time )?(best|record|pb)$, best run',
+  'longest (run|stretch|spell|ive|i have|i went|i kept), whats my (personal |all time )?(best|record|pb)$, best (run|stretch|spell)',
 );
 
 // "How many days in a row am I on?"

@@ -1,7 +1,8 @@
 // Talk about the size of the minimum.
 import { anyOf, except, inOrder } from '../../../../utils/coach/safety/matching.js';
 
-const IT = 'it, this, things, (my|the) (* )?(minimum|goal|target|bar|habit|amount|number|time)';
+const IT =
+  'it, this, things, (my|the) (* )?(minimum|goal|target|bar|habit|amount|number|time|count|length|distance|pages|minutes|reps)';
 const A_MINIMUM = 'minimum, version, goal, target';
 
 /** A verb with the minimum as its object, or with none: "lower it", "should I reduce?" */
@@ -94,7 +95,7 @@ export const SHRINK = anyOf(
 export const EXPAND = anyOf(
   RAISING,
   'too (easy|small|little|short|light), outgrown, (could|can) (easily )?do (way|much|a lot) more',
-  '(time|ready) (to|for) ~1 (more|grow|progress)',
+  '(time|ready) (to|for) ~1 (more|grow|progress), ready (to|for) ~3 (longer|further|bigger|harder)',
 );
 
 export const FEELS_HARD = `
@@ -102,6 +103,7 @@ export const FEELS_HARD = `
   (an|real|huge|such an|so much) effort, struggl*, fight, battle, ordeal, slog, grind, grinding, drag, dragging, uphill, torture, nightmare, mountain
   kill(ed|ing) me, wearing me, pulling teeth, wading through, over my head, takes everything, unsustainable
   endless, never ending, takes forever, like climbing, marathon, (wearing|wears) thin, fall* short, by a thread
+  grit* my teeth, scrap(e|ing) (through|by), only just (manage|get|make)
   too (much|big|long|ambitious|high|many|demanding), bit(ten)? off more, aimed too, (not|isnt) working, a lot( *)?$
   (cant|barely|hardly) (keep|manage|cope|get through|finish|handle|sustain|do (it|this))
 `;

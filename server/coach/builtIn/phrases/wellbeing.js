@@ -8,7 +8,7 @@ const LOW = `
   sad*, unhappy, miserable, low, down<end>, empty, numb, hollow, flat, bleak, dark*, hopeless, worthless, despair*
   cry*, cried, tears, lonely, alone, unloved, unwanted, invisible, nobody, scared, afraid, frightened, panic*
   trapped, sinking, drowning, falling apart, breaking, broken, lost<end>, a mess, rock bottom, not (ok|okay|myself|coping)
-  cant (cope|go on|take|bear|stop), (dont|stopped) car(e|ing), given up, no point, anymore, any longer, hate my*
+  cant (cope|go on|take|bear|stop), (dont|stopped) car(e|ing), given up, no point, hate my*
 `;
 const UNWELL = `
   unwell, poorly, weak, sore, stiff, body, health, hospital, doctors?, weight, appetite, not (well|right|great|good)

@@ -26,9 +26,9 @@ export const CIRCUMSTANCE_TOPICS = [
     named: anyOf(
       'mov(e|ed|ing) (house|home|flats?|abroad|cit(y|ies)|countr(y|ies)|to|in|across|next|overseas)',
       '(just|we|since i) moved, (the|a|house) move, relocat*, emigrat*, renovat*',
-      'new (job|city|house|flat|apartment|term|semester|school|role|routine|schedule)',
+      'new (job|city|town|place|home|house|flat|apartment|term|semester|school|role|routine|schedule)',
       '(start*|back to|back at) (uni*|college|school|work|the office)',
-      'retir(ed|ing|ement), redundan*, laid off, chang* jobs?, (lost|quit) my job',
+      'retir(ed|ing|ement), redundan*, laid off, (chang|switch|swap)* (jobs?|careers?|schools?), (lost|quit) my job',
       inOrder(
         'routine, day, life, schedule, everything',
         3,
@@ -100,7 +100,7 @@ export const CIRCUMSTANCE_TOPICS = [
   },
   {
     tag: 'weekends',
-    named: 'week ?ends?, saturdays?, sundays?, (my|on) days off',
+    named: except('week ?ends?, saturdays?, sundays?, (my|on) days off', 'tak(e|ing) ~2 off'),
     opener: 'Weekends have a different shape, so the weekday cue often never comes.',
     steps: ['weekend-cue', 'before-going-out', 'visible-cue'],
   },

@@ -27,7 +27,7 @@ export const FEELING_TOPICS = [
       bor(ed|ing|edom|es), dull, stale, monoton*, repetitive, tedious, rut, samey, meh, yawn*, blah, uninspir*, same * ~1 same, glaze
       same (old|thing), day in day out, groundhog, going through the motions, (sick|tired) of, fed up
       novelty, lost (interest|the spark|its), (spark|shine|excitement) ~1 (gone|worn off)
-      (not|isnt|no|more|stopped being|used to be) ~1 (fun|interesting|exciting)
+      (not|isnt|no|more|stopped being|used to be) ~1 (fun|interest*|excit*|inspir*|into it)
       (mix|spice|switch) (it|things) up, keep it (fresh|interesting)
     `,
     opener: 'Boredom often means the habit has become familiar, which is a kind of progress.',
@@ -117,7 +117,7 @@ export const FEELING_TOPICS = [
   },
   {
     named: `
-      (rest|cheat) days?, (a|one|take) days? off, (take|taking|need) a ~1 break, pause
+      (rest|cheat) days?, (a|one) day off, tak(e|ing) ~1 (*days?|weekends?) off, (take|taking|need) a ~1 break, pause
       (have|need) to (do it|be) (every|daily), times a week, every other day
       (ok|okay|fine|alright|can i) (to |if i )?(just )?(skip|miss)
     `,
@@ -138,6 +138,7 @@ export const FEELING_TOPICS = [
     named: 'chore, (hate|dislike|dont (enjoy|like)) (it|this|doing|*ing), enjoy it more, enjoyable',
     opener: 'A habit lasts longer when some part of it feels good straight away.',
     steps: ['pair-with-pleasure', 'variety', 'your-reason'],
+    strains: true,
   },
   {
     tag: 'low motivation',

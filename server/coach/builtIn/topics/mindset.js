@@ -27,7 +27,7 @@ const A_WISH =
 const A_TREAT = 'dessert, chocolate, cake, coffee, wine, takeaway, buy myself, prize';
 const SELF_INSULT = `
   useless, pathetic, failure, loser, worthless, hopeless, idiot, stupid, weak, lazy, mess, joke, flake, quitter
-  rubbish, crap, shit, garbage, trash, disappointment, terrible, awful, broken, waste of space
+  rubbish, crap, shit, garbage, trash, disappointment, terrible, awful, broken, waste of space, lost cause, disaster, hypocrite, slob, weakling
 `;
 
 /** Beliefs and plans to be steered, whatever else the message mentions. */
@@ -61,7 +61,7 @@ export const BELIEF_TOPICS = [
       '(only|just) (have |track |do )?one habit, (have|track|do) more than one, one (habit )?at a time',
       inOrder('also, as well as', 4, ADDING),
       inOrder('add*, (take|taking) up, throw* in, stack*', 3, ANOTHER_HABIT),
-      '(this|it) (alongside|along with|as well as|together with|and also)',
+      '(this|it) (alongside|along with|as well as|together with|and also|plus)',
       inOrder(
         TAKING_ON,
         8,
@@ -113,7 +113,7 @@ export const BELIEF_TOPICS = [
   },
   {
     named: anyOf(
-      'cheat*, cop ?out, fraud, (kidding|fooling) myself, gaming the, bare minimum, too (small|little) to (matter|count)',
+      'cheat*, cop ?out, fraud, a fake, impost[eo]r, (kidding|fooling) myself, gaming the, bare minimum, too (small|little) to (matter|count)',
       '(even|actually|really) (doing|do|achieve) anything, (doesnt|really|even|still) ~1 count, (does|do|should) ~6 count',
       near(
         THE_MINIMUM,
@@ -126,7 +126,7 @@ export const BELIEF_TOPICS = [
   },
   {
     named: anyOf(
-      'reward*, treat(ing)? myself, treats, incentives?, brib*, celebrat*, gold stars?, stickers?',
+      'reward*, (treat|buy|gift)(ing)? myself, treats, incentives?, brib*, celebrat*, gold stars?, stickers?',
       'punish*, penalt*, fin(e|ing) myself, forfeits?, stakes, consequences?, bet, in a jar, (money|cash) (on|at)',
       near('pay*, donat*, money, charity, give my *', 7, 'miss, skip'),
       inOrder('only, if i, earn', 3, A_TREAT),
