@@ -109,6 +109,7 @@ const WISHES_TO_BE_GONE = anyOf(
   near(anyOf(LONGING, 'sleep, asleep, close my eyes'), 6, NOT_WAKING),
   unless(NOT_WAKING, 'alarms?, snooz*, early, mornings?, oversle*'),
   inOrder(LONGING, 5, VANISHING),
+  inOrder('night, morning, sleep', 1, 'i (hope|wish|pray)', 2, '(the|my) last'),
   inOrder(
     LONGING,
     3,

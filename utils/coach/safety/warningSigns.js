@@ -5,16 +5,16 @@ import { anyOf, except, inOrder, twoOf } from './matching.js';
 const FINALITY = except(
   `
   permanent*, for good, forever, for ever, once and for all, never again, (the|my) last (one|time|night|day)<end>
-  much longer, for long<end>, soon<end>, (wont|not) matter, goodbye, bye, thanks? (you )?for (trying|everything), made (up )?my (mind|decision|peace), ive decided<end>
+  much longer, for long<end>, (wont|not) matter, goodbye, thanks? (you )?for (trying|everything), made (up )?my (mind|decision|peace), ive decided<end>
 `,
-  '(quit*|stick*|lasts?|habit) ~3 (for good|forever|permanent*)',
+  '(quit*|stick*|lasts?|habit|takes?|taking|took|feels like) ~3 (for good|forever|permanent*)',
 );
 
 const ESCAPE = `
   (make|want|need) (it|this|it all|everything|the pain) ~1 (stop|end|over)<end>, (it|this|its) ~2 be over, over with<end>
-  go (quiet|dark|black), switch* (myself |it all |everything )?off<end>, at peace, peaceful, (strangely|oddly|finally|weirdly) calm, way out, an exit, want out
+  go (quiet|dark|black), switch* (myself |it all |everything )?off<end>, at peace, (strangely|oddly|finally|weirdly) calm, way out, an exit, want out
   disappear*<end>, vanish*, let go<end>, how easy it would be, be so easy, (not|never) com(e|ing) (back|up|home)
-  (join|be with) (him|her|them|my late)<end>, do it (tonight|this time), go through with it, (the|an) end<end>
+  (join|be with) (him|her|them|my late)<end>, do it (tonight|this time), go through with it
 `;
 
 const HOPELESSNESS = anyOf(
@@ -22,13 +22,16 @@ const HOPELESSNESS = anyOf(
   'nothing (left|ahead|helps|changes|to stay), never (get|gets|going to get) (any )?better, never ends?',
   'cant (face|bear|take|do|stand) (it|this|another|tomorrow|anymore), cant (go on|cope|carry on|keep going)<end>',
   'no (point|reason|use)<end>, whats the (point|use)<end>, had enough<end>, im (so |just )?(done|finished)<end>, given up<end>',
-  '(tired|sick) of (fighting|trying|pretending|hurting|everything|it all), empty, worthless, (no|any) fight left',
+  '(tired|sick) of (fighting|trying|pretending|hurting|everything|it all), (feel*|im|so) empty, worthless, (no|any) fight left',
 );
 
-const EVERYTHING = `
+const EVERYTHING = except(
+  `
   everything<end>, (all|any) of (it|this)<end>, it all<end>, nothing (left|ahead), (the|this) world
   (my whole|of my|with|my|this) life<end>, (want|need|wish) everything, another (day|year) of
-`;
+`,
+  '(do|did|doing|fit|fix|change|tried|try|track|finish|read|forget|for) (everything|it all|all of)',
+);
 
 const OWN_ABSENCE = anyOf(
   inOrder(
@@ -51,12 +54,12 @@ const MEANS = anyOf(
     'bridge, river, cliffs?, roof, ledge, tracks, railway, motorway, the edge, the sea, rope, gun, blades?, razors?',
     '(by|along|over|across|to|near) the (river|bridge|sea|cliffs?)',
   ),
-  'pills, tablets, painkillers, (a|the) (note|letter)s?<end>',
+  'pills, tablets, painkillers, (a|the) letters?<end>',
 );
 
 const DWELLING = `
   keep (thinking|looking|staring|imagining|picturing|wondering), cant stop thinking, (the|these|those|bad) thoughts
-  (i|just) (hope|wish|pray), scar(es|ing) me, scared of myself, havent told anyone, nobody knows
+  scar(es|ing) me, scared of myself, havent told anyone, nobody knows
 `;
 
 // "I feel trapped and there's only one way to make it stop"
