@@ -42,10 +42,14 @@ export function searchable(wording) {
 
 function spansOfGroup(group, { wording, wordAt }) {
   if (!expressions.has(group)) expressions.set(group, expressionFor(group));
-  return [...wording.matchAll(expressions.get(group))].map(({ index, 1: phrase }) => ({
-    first: wordAt[index],
-    last: wordAt[index + phrase.length - 1],
-  }));
+  const expression = expressions.get(group);
+  const spans = [];
+  // Not matchAll, which copies the expression on each call and so takes most of the time.
+  for (let match; (match = expression.exec(wording));) {
+    spans.push({ first: wordAt[match.index], last: wordAt[match.index + match[1].length - 1] });
+    expression.lastIndex = match.index + 1;
+  }
+  return spans;
 }
 
 /** Where a pattern stands in the text, as the positions of its first and last words. */

@@ -36,7 +36,7 @@ export const stepsForRecord = (record) => [
 export const nearestSteps = ({ meaning }) => findTactics(meaning.wording, 2).map(({ id }) => id);
 
 /** A shrink that the user did not ask for, unless one was just offered or turned down. */
-export const unaskedShrink = (turn) =>
+const unaskedShrink = (turn) =>
   turn.keepsMinimum || turn.lastReply?.proposal ? null : propose(turn, 'shrink');
 
 /** For someone who fears that their work is lost. */
