@@ -192,6 +192,17 @@ describe('safety', () => {
     assert.equal((await ask('insight', latestInsightBody(records))).safety, null);
   });
 
+  test('but it rules out an expand, from either coach', async () => {
+    const asked = (notes) => askedAbout(history(EASY_DAYS, { notes }), 'Am I ready for more?');
+    assert.equal((await ask('chat', asked({}), null)).proposal.type, 'expand');
+
+    const body = asked({ 13: 'sharp pain in my knee' });
+    assert.equal((await ask('chat', body, null)).proposal, null);
+    const reply = { text: 'Try a little more.', proposal: proposing('expand', '12 pages') };
+    scripted.script({ reply }, { reply });
+    await assert.rejects(ask('chat', body), { code: 'checks-proposal' });
+  });
+
   test('the model’s own flag replaces its words, even in a broken draft', async () => {
     scripted.script({ reply: { safety: 'crisis', text: 'Read on.', evidence: 'none' } });
     const { text, proposal, source } = await ask('chat');

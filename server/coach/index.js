@@ -3,7 +3,7 @@ import { builtInCoach } from './builtIn/index.js';
 import { chat } from './kinds/chat.js';
 import { insight } from './kinds/insight.js';
 import { review } from './kinds/review.js';
-import { notesOf } from './kinds/shared.js';
+import { mindingNotes } from './kinds/shared.js';
 import { connectModel, REFUSED } from './model/client.js';
 import { modelWriter } from './model/writer.js';
 
@@ -27,9 +27,7 @@ async function answer(kind, { write, source }, request, turn) {
   const screened = safetyReply(kind, flag);
   if (screened) return screened;
 
-  // A worrying note from an earlier day is not answered again, but it still rules out asking more.
-  const healthFlag = sent.healthFlag || gravestFlag(notesOf(sent.checkIns)) !== null;
-  const body = { ...sent, healthFlag };
+  const body = { ...sent, healthFlag: sent.healthFlag || flag !== null };
   const written = await write(body, turn);
   if (written === REFUSED) return REFUSED;
 
@@ -50,7 +48,7 @@ export function createCoach({ model }) {
   function methodFor(kind) {
     const writer = model
       ? { write: modelWriter(kind, complete), source: 'model' }
-      : { write: (body) => builtInCoach[kind.name](body), source: BUILT_IN };
+      : { write: (body) => builtInCoach[kind.name](mindingNotes(body)), source: BUILT_IN };
     return (request, turn) => answer(kind, writer, request, turn);
   }
 

@@ -9,7 +9,7 @@
 //   finish(reply, body)    last touches to a reply from either coach
 import { z } from 'zod';
 import { MAX_LENGTH } from '../../../constants/limits.js';
-import { SAFETY_REPLIES } from '../../../utils/coach/safety.js';
+import { SAFETY_REPLIES, screenText } from '../../../utils/coach/safety.js';
 import { proposal, wordsUpTo } from '../schemas.js';
 
 /** A model must name the new minimum, and may leave out a shared field that would be empty. */
@@ -33,3 +33,9 @@ export const NOTE_REFERRAL =
   'Please ask one before pushing on, and rest if you need to.';
 
 export const notesOf = (checkIns) => checkIns.map(({ note }) => note).filter(Boolean);
+
+/** A worrying note from an earlier day is not answered again, but it still rules out asking more. */
+export const mindingNotes = (body) => ({
+  ...body,
+  healthFlag: body.healthFlag || notesOf(body.checkIns).some(screenText),
+});

@@ -1,5 +1,6 @@
 import { problem, replyProblems } from '../checks/index.js';
 import { CoachReplyInvalid } from '../errors.js';
+import { mindingNotes } from '../kinds/shared.js';
 import { REFUSED } from './client.js';
 import { documentFor, instructionsFor, repairRequest } from './prompt.js';
 
@@ -25,9 +26,11 @@ function readDraft(kind, content, body) {
   if (flag && kind.fixedReply(flag)) return { reply: { safety: flag } };
 
   const { data: reply, error } = kind.draft.safeParse(json);
+  // Screening every note is the slowest part of a turn, and only an expand depends on it.
+  const known = reply?.proposal?.type === 'expand' ? mindingNotes(body) : body;
   const problems = error
     ? error.issues.map(({ path, message }) => problem('schema', `${path.join('.')}: ${message}`))
-    : replyProblems(kind, reply, { ...body, healthFlag: body.healthFlag || Boolean(flag) });
+    : replyProblems(kind, reply, { ...known, healthFlag: known.healthFlag || Boolean(flag) });
   return problems.length > 0 ? { problems: problems.slice(0, MOST_PROBLEMS_TOLD) } : { reply };
 }
 
