@@ -61,6 +61,7 @@ const NO_FUTURE = anyOf(
     3,
     'next year, my (next |#th )?birthday, old age, another year, (to|past) [2-6]0<end>',
   ),
+  inOrder('point, matters?, why bother', 6, '(wont|not) ~3 be (here|around)'),
   inOrder('nothing, life, things', 3, '(never|ever) ~3 (get|getting) (any )?better'),
   'nothing (is |will )?ever (going to )?(change|get better|be ok), nothing (ahead|in front) of me',
   'nothing ~1 matters<end>, nothing (left|here) for me, nothing to look forward to, beyond (help|saving)',
