@@ -51,6 +51,7 @@ export async function exported(page) {
 
 /** No axe violation in light or dark, and nothing wider than the screen. */
 export async function expectAccessible(page) {
+  await page.locator('[aria-level="1"]').filter({ visible: true }).first().waitFor();
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     const { violations } = await new AxeBuilder({ page }).analyze();
