@@ -1,6 +1,7 @@
 import { billingFor } from '../billing/localBilling';
 import { readToken, removeToken, writeToken } from '../storage/token';
 import { accountById } from '../utils/account/access';
+import { createTaskQueue } from '../utils/async/taskQueue';
 import {
   beginSession,
   cacheEntitlement,
@@ -15,7 +16,7 @@ const ignore = () => {};
 
 /** Signing in and out, and the calls that are made as a signed-in user. */
 export function createSession(store) {
-  let lastCheck = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   /** `callBackend` with this user's token. A token that is refused or missing ends the session. */
   async function callAs(userId, method, path, options) {
@@ -57,13 +58,8 @@ export function createSession(store) {
   }
 
   /** Checks take turns, so that an answer from before a purchase cannot land after it. */
-  function checkEntitlement(userId, signal) {
-    const check = lastCheck.then(() =>
-      withTabLock('entitlement', () => fetchEntitlement(userId, signal)),
-    );
-    lastCheck = check.catch(ignore);
-    return check;
-  }
+  const checkEntitlement = (userId, signal) =>
+    enqueue(() => withTabLock('entitlement', () => fetchEntitlement(userId, signal)));
 
   async function enter(path, credentials) {
     const { userId, token } = (await callBackend('POST', path, { body: credentials })) ?? {};

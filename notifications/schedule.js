@@ -5,11 +5,12 @@ import {
   scheduleNotificationAsync,
 } from 'expo-notifications';
 import { deviceZone } from '../platform/clock';
+import { createTaskQueue } from '../utils/async/taskQueue';
 import { planReminders, reminderChanges } from '../utils/reminders/plan';
 import { CHANNEL_ID, ensureChannel } from './channel';
 import { readPermission } from './permission';
 
-let queue = Promise.resolve();
+const enqueue = createTaskQueue();
 
 async function readPending() {
   const requests = await getAllScheduledNotificationsAsync();
@@ -42,8 +43,4 @@ async function reconcile(records) {
 }
 
 /** Brings the system's queue into line with `records`. Calls run one at a time, in order. */
-export function syncReminders(records) {
-  const result = queue.then(() => reconcile(records));
-  queue = result.catch(() => {});
-  return result;
-}
+export const syncReminders = (records) => enqueue(() => reconcile(records));

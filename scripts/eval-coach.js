@@ -8,10 +8,10 @@ import { readSettings } from '../server/settings.js';
 import { startBackend } from '../server/start.js';
 import { converse, readCases, shortfalls } from './lib/coachCases.js';
 import { ROOT, runCommand } from './lib/project.js';
+import { DAY_MS } from '../utils/days/arithmetic.js';
 
 const OWN_CASES = join(ROOT, '__tests__/fixtures/coachCases.jsonl');
 const TARGET = 0.9;
-const DAY_MS = 86_400_000;
 const NO_CAP = '1000000';
 const MODEL_SETTING = /^MODEL_|^TURN_TIMEOUT_MS$/;
 

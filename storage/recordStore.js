@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../utils/async/taskQueue';
 import { RECORD_KINDS } from '../utils/records/kinds';
 import { readFailed, writeFailed } from './errors';
 import { watchKey, withWriteLock } from './otherTabs';
@@ -19,13 +20,7 @@ export function createRecordStore(environment) {
   const listeners = new Set();
   let snapshot = EMPTY_SNAPSHOT;
   let state = { status: 'loading', records: snapshot.records };
-  let queue = Promise.resolve();
-
-  function enqueue(task) {
-    const result = queue.then(task);
-    queue = result.catch(ignore);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   function publish(next) {
     state = next;

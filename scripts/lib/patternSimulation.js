@@ -4,6 +4,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { TIMES_OF_DAY } from '../../constants/checkIn.js';
 import { patternsFor } from '../../utils/coach/patterns.js';
 import { recordsFrom } from './sampleRecords.js';
+import { DAY_MS } from '../../utils/days/arithmetic.js';
 
 const DAYS = 56;
 const SHARE_DONE = 0.75;
@@ -12,7 +13,6 @@ const SHIFT = 1.5;
 const SHARE_PLANTED = 1 / 3;
 const SHARE_WITH_NOTES = 0.7;
 const FIRST_NOW = Date.parse('2027-01-04T12:00:00Z');
-const DAY_MS = 86_400_000;
 
 const PLANTED_WORDS = ['tired', 'rain', 'deadline', 'music', 'travelling', 'coffee'];
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { DAY_MS } from '../../utils/days/arithmetic.js';
 
 // One row for each request id. It starts as a claim, which says that some process is working on
 // the request, and gains the reply on success. What the user sent is never stored.
@@ -10,7 +11,7 @@ const CLAIM_END = sql`now() + make_interval(secs => ${CLAIM_SECONDS})`;
 const RETENTION_LIMIT = sql`now() - interval '30 days'`;
 
 // The device's clock dates a deletion. Deleting too much costs at most one repeated model call.
-const CLOCK_ALLOWANCE_MS = 24 * 60 * 60 * 1000;
+const CLOCK_ALLOWANCE_MS = DAY_MS;
 
 const withKey =
   ({ userId, kind, requestId }) =>

@@ -1,7 +1,9 @@
+import { DAY_MS } from '../days/arithmetic.js';
+
 /** Premium holds for this long without word from the backend. */
 export const CACHE_DAYS = 7;
 
-const CACHE_MS = CACHE_DAYS * 86_400_000;
+const CACHE_MS = CACHE_DAYS * DAY_MS;
 
 export const accountById = (records, userId) => records.accounts.find(({ id }) => id === userId);
 

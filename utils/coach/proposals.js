@@ -1,11 +1,11 @@
 import { checkInsOf, habitById, messagesOf, reviewsOf, versionsOf } from '../records/select.js';
+import { DAY_MS } from '../days/arithmetic.js';
 
 export const PROPOSAL_TYPES = ['shrink', 'expand'];
 
 /** A minimum gets this many days before the coach proposes to change it. */
 export const TRIAL_DAYS = 3;
 
-const DAY_MS = 86_400_000;
 const DECLINE_HOLDS_FOR_MS = 7 * DAY_MS;
 const HEALTH_FLAG_HOLDS_FOR_MS = 14 * DAY_MS;
 

@@ -1,7 +1,7 @@
 // A day is a "YYYY-MM-DD" string and a month is "YYYY-MM". Both sort as text. They are counted on
 // the UTC calendar, where every day has the same length, so clock changes cannot affect them.
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Days since 1970-01-01. */
 export const dayNumber = (day) => Date.parse(day) / DAY_MS;

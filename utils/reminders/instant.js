@@ -1,7 +1,7 @@
 import { offsetMinutes } from '../days/zones.js';
+import { DAY_MS } from '../days/arithmetic.js';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /**
  * When the zone's clocks show `time` ("HH:mm") on `day`. A time that a clock change repeats is
