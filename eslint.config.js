@@ -5,8 +5,33 @@ import globals from 'globals';
 const RULE_FOLDERS = ['utils/**', 'constants/**'];
 const APP_FOLDERS = ['{app,components,hooks,context,api,billing,notifications,platform,src}/**'];
 
+/** Each top-level folder, and the others that it may import. */
+const SHARED = ['utils', 'constants'];
+const LAYERS = {
+  app: ['components', 'hooks', 'context', 'platform', ...SHARED],
+  components: ['hooks', 'context', 'notifications', 'platform', 'src', ...SHARED],
+  hooks: ['context', 'billing', 'notifications', 'platform', ...SHARED],
+  context: ['api', 'platform', 'storage', 'src', ...SHARED],
+  api: ['billing', 'platform', 'storage', ...SHARED],
+  billing: ['storage', ...SHARED],
+  notifications: ['platform', ...SHARED],
+  platform: ['storage', ...SHARED],
+  storage: SHARED,
+  utils: ['constants'],
+  constants: [],
+  src: [],
+  server: SHARED,
+  scripts: ['server', ...SHARED],
+};
+
+const layerZones = Object.entries(LAYERS).map(([folder, allowed]) => ({
+  target: folder,
+  from: Object.keys(LAYERS).filter((other) => other !== folder && !allowed.includes(other)),
+  message: `${folder}/ may import ${allowed.join(', ') || 'no other folder'}.`,
+}));
+
 const backend = {
-  group: ['**/server/**', 'pg', 'kysely', '@electric-sql/*', 'fastify', 'openai', 'node:*'],
+  group: ['pg', 'kysely', '@electric-sql/*', 'fastify', 'openai', 'node:*'],
   message: 'The app reaches the backend over HTTP only.',
 };
 const asyncStorage = {
@@ -14,14 +39,7 @@ const asyncStorage = {
   message: 'Only storage/ touches AsyncStorage.',
 };
 const impure = {
-  group: [
-    'react',
-    'react-*',
-    'expo',
-    'expo-*',
-    '@react-native*/*',
-    '**/{storage,context,hooks,api,components,platform}/**',
-  ],
+  group: ['react', 'react-*', 'expo', 'expo-*', '@react-native*/*'],
   message: 'Rules are pure: no React and no I/O.',
 };
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
@@ -42,6 +60,7 @@ export default defineConfig([
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },

@@ -1,9 +1,9 @@
 import { FAILURE_MESSAGES } from '../constants/failures';
 import { accountById } from '../utils/account/access';
-import { questionFor } from '../utils/account/questions';
-import { BACK_OFF_MS } from '../utils/account/queue';
 import { storeAnswer } from '../utils/operations/answers';
 import { failRequest, failTry, startTry } from '../utils/operations/requests';
+import { questionFor } from '../utils/requests/questions';
+import { BACK_OFF_MS } from '../utils/requests/queue';
 import { CallFailure } from './client';
 
 const PATHS = { chat: '/coach/messages', insight: '/insights', review: '/reviews' };

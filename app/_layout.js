@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { DialogHost } from '../components/shell/DialogHost';
 import { RecordsGate } from '../components/shell/RecordsGate';
 import { SheetHost } from '../components/ui/Sheet';
 import { AccountProvider } from '../context/account';
@@ -26,6 +27,7 @@ export default function AppLayout() {
               </SheetHost>
             </AccountProvider>
           </RecordsGate>
+          <DialogHost />
         </DialogsProvider>
       </RecordsProvider>
     </AppearanceProvider>

@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { FAILURE_MESSAGES } from '../constants/failures';
-import { useClock } from '../hooks/useClock';
 import { hasConsented, signedInAccount, standingOf } from '../utils/account/access';
-import { isOpen, requestFor } from '../utils/account/queue';
+import { isOpen, requestFor } from '../utils/requests/queue';
+import { useClock } from './clock';
 import { useRecords, useStore } from './records';
 
 const RELOAD_MS = 15_000;

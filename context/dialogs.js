@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
-import { Dialog } from '../components/ui/Dialog';
 
 const DialogsContext = createContext(null);
+const ShownContext = createContext(null);
 
 function createDialogs(setShown) {
   /** Resolves to the chosen option's `id`, or null when dismissed. */
@@ -35,11 +35,13 @@ export function DialogsProvider({ children }) {
   const [dialogs] = useState(() => createDialogs(setShown));
   return (
     <DialogsContext value={dialogs}>
-      {children}
-      {shown && <Dialog {...shown} />}
+      <ShownContext value={shown}>{children}</ShownContext>
     </DialogsContext>
   );
 }
 
 /** `{ choose, confirm, tell }` */
 export const useDialogs = () => useContext(DialogsContext);
+
+/** The props of the dialog that is waiting for an answer, or null. */
+export const useShownDialog = () => useContext(ShownContext);

@@ -3,11 +3,11 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { CallFailure } from '../../api/client';
 import { StorageError } from '../../storage/errors';
-import { isOpen, REQUEST_KINDS } from '../../utils/account/queue';
 import { contradictionsIn } from '../../utils/backup/consistency';
 import { RECORD_SCHEMAS } from '../../utils/backup/schema';
 import { addDays } from '../../utils/days/arithmetic';
 import { todayFor } from '../../utils/days/habitDays';
+import { isOpen, REQUEST_KINDS } from '../../utils/requests/queue';
 
 import { addCheckIn } from '../../utils/operations/checkIns';
 import { clearThread, sendMessage } from '../../utils/operations/coaching';
@@ -15,8 +15,8 @@ import { archiveHabit, createHabit, editHabit } from '../../utils/operations/hab
 import { closeSheet, editInSheet } from '../../utils/operations/insights';
 import { Refusal } from '../../utils/operations/refusal';
 import { removeCheckIn, removeHabit } from '../../utils/operations/removal';
-import { activeHabitOf, checkInsOf } from '../../utils/records/select';
 import { retryRequest } from '../../utils/operations/retry';
+import { activeHabitOf, checkInsOf } from '../../utils/records/select';
 import { resetScripts, scriptCoach } from '../support/fakeAdapter';
 import { backend, callsTo, problem } from '../support/fakeBackend';
 import { launch, pass } from '../support/headless';

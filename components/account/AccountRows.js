@@ -1,4 +1,4 @@
-import { useAccountRows } from '../../hooks/useAccountRows';
+import { useAccountRows } from '../../hooks/account/useAccountRows';
 import { deviceZone } from '../../platform/clock';
 import { CACHE_DAYS } from '../../utils/account/access';
 import { formatDay } from '../../utils/days/format';

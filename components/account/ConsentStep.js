@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAccess } from '../../context/account';
-import { useConsent } from '../../hooks/useConsent';
+import { useConsent } from '../../hooks/account/useConsent';
 import { space } from '../../src/design/metrics';
 import { consentStatement } from '../../utils/account/wording';
 import { Button } from '../ui/Button';

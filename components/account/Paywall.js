@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { usePaywall } from '../../hooks/usePaywall';
+import { usePaywall } from '../../hooks/account/usePaywall';
 import { space } from '../../src/design/metrics';
 import { CACHE_DAYS } from '../../utils/account/access';
 import { Button } from '../ui/Button';

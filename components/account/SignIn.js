@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { space } from '../../src/design/metrics';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { useArchiveList } from '../../hooks/useArchiveList';
+import { useArchiveList } from '../../hooks/archive/useArchiveList';
 import { space } from '../../src/design/metrics';
 import { Header } from '../ui/Header';
 import { Prompt } from '../ui/Prompt';

@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '../../constants/limits';
-import { goBack } from '../../hooks/navigation';
-import { useArchiveStep } from '../../hooks/useArchiveStep';
+import { useArchiveStep } from '../../hooks/archive/useArchiveStep';
+import { goBack } from '../../hooks/shell/navigation';
 import { NotFound } from '../shell/NotFound';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,4 +1,4 @@
-import { useArchivedHabit } from '../../hooks/useArchivedHabit';
+import { useArchivedHabit } from '../../hooks/archive/useArchivedHabit';
 import { HabitCalendar } from '../calendar/HabitCalendar';
 import { NotFound } from '../shell/NotFound';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useClock } from '../../context/clock';
 import { useRecords } from '../../context/records';
-import { useClock } from '../../hooks/useClock';
 import { space } from '../../src/design/metrics';
 import { longestStreak } from '../../utils/checkIns/streaks';
 import { formatDayRange } from '../../utils/days/format';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIFFICULTIES } from '../../constants/checkIn';
 import { useColors } from '../../context/appearance';
-import { useCalendar } from '../../hooks/useCalendar';
+import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { space } from '../../src/design/metrics';
 import { formatMonth, monthName, WEEKDAYS } from '../../utils/days/format';
 import { countOf } from '../../utils/text/words';

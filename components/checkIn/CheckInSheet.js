@@ -7,8 +7,8 @@ import {
   TIMES_OF_DAY,
 } from '../../constants/checkIn';
 import { MAX_LENGTH } from '../../constants/limits';
-import { useCheckInDraft } from '../../hooks/useCheckInDraft';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../context/clock';
+import { useCheckInDraft } from '../../hooks/checkIn/useCheckInDraft';
 import { space } from '../../src/design/metrics';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay } from '../../utils/days/format';

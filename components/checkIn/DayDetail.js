@@ -1,5 +1,5 @@
 import { DIFFICULTY_LABELS, TIME_OF_DAY_LABELS } from '../../constants/checkIn';
-import { useDayDetail } from '../../hooks/useDayDetail';
+import { useDayDetail } from '../../hooks/checkIn/useDayDetail';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay, weekdayName } from '../../utils/days/format';
 import { InsightCard } from '../coach/InsightCard';

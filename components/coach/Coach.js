@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useKeyboardShown } from '../../hooks/ui/useKeyboardShown';
 import { space } from '../../src/design/metrics';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Header } from '../ui/Header';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useCoachKnowledge } from '../../hooks/useCoachKnowledge';
+import { useCoachKnowledge } from '../../hooks/coach/useCoachKnowledge';
 import { space } from '../../src/design/metrics';
 import { recipientSentence } from '../../utils/account/wording';
 import { MAX_COUNT } from '../../utils/coach/limits';

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCoachReading } from '../../hooks/useCoachReading';
+import { useCoachReading } from '../../hooks/coach/useCoachReading';
 import { space } from '../../src/design/metrics';
 import { PATTERN_WEEKS, patternsFor } from '../../utils/coach/patterns';
 import { Prompt } from '../ui/Prompt';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useToday } from '../../context/clock';
 import { useRecords } from '../../context/records';
-import { useToday } from '../../hooks/useClock';
 import { space } from '../../src/design/metrics';
 import { CHECK_INS_FOR_A_REVIEW } from '../../utils/coach/reviewWeeks';
 import { addDays } from '../../utils/days/arithmetic';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_LENGTH } from '../../constants/limits';
-import { useHabitEditor } from '../../hooks/useHabitEditor';
+import { useHabitEditor } from '../../hooks/editor/useHabitEditor';
 import { space } from '../../src/design/metrics';
 import { ReminderRows } from '../reminders/ReminderRows';
 import { Button } from '../ui/Button';

@@ -1,4 +1,4 @@
-import { useHabitMenu } from '../../hooks/useHabitMenu';
+import { useHabitMenu } from '../../hooks/today/useHabitMenu';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Prompt } from '../ui/Prompt';

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { useVersionHistory } from '../../hooks/useVersionHistory';
+import { useVersionHistory } from '../../hooks/history/useVersionHistory';
 import { space } from '../../src/design/metrics';
 import { isSameMinimum } from '../../utils/operations/habits';
 import { Button } from '../ui/Button';

@@ -1,4 +1,4 @@
-import { useReminderSwitch } from '../../hooks/useReminderSwitch';
+import { useReminderSwitch } from '../../hooks/reminders/useReminderSwitch';
 import { REMINDER_NOTE } from '../../notifications/permission';
 import { Row, RowGroup, SwitchRow } from '../ui/Rows';
 import { TimeRow } from './TimeRow';

@@ -1,4 +1,4 @@
-import { useBackup } from '../../hooks/useBackup';
+import { useBackup } from '../../hooks/settings/useBackup';
 import { Row, RowGroup } from '../ui/Rows';
 
 export function DataRows() {

@@ -1,4 +1,4 @@
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings } from '../../hooks/settings/useSettings';
 import { AccountRows } from '../account/AccountRows';
 import { ReminderRows } from '../reminders/ReminderRows';
 import { Header } from '../ui/Header';

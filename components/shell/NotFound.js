@@ -1,4 +1,4 @@
-import { goHome } from '../../hooks/navigation';
+import { goHome } from '../../hooks/shell/navigation';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
 import { Screen } from '../ui/Screen';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore, useStoreState } from '../../context/records';
-import { useBackup } from '../../hooks/useBackup';
+import { useBackup } from '../../hooks/settings/useBackup';
 import { finishLaunch } from '../../platform/launch';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';

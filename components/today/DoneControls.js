@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/useTouchGuard';
+import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { radius, size, space } from '../../src/design/metrics';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -1,4 +1,4 @@
-import { useTodayScreen } from '../../hooks/useTodayScreen';
+import { useTodayScreen } from '../../hooks/today/useTodayScreen';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
 import { InsightCard } from '../coach/InsightCard';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useHabitMenu } from '../../hooks/useHabitMenu';
+import { useHabitMenu } from '../../hooks/today/useHabitMenu';
 import { formatDayInFull } from '../../utils/days/format';
 import { SettingsButton } from '../shell/SettingsButton';
 import { GlyphButton } from '../ui/GlyphButton';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useZoneOffer } from '../../hooks/useZoneOffer';
+import { useZoneOffer } from '../../hooks/today/useZoneOffer';
 import { space } from '../../src/design/metrics';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/useTouchGuard';
+import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { cover } from '../../src/design/metrics';
 
 /** Dims what is behind a sheet or dialog. It is not a control: each of those has its own way out. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '../../hooks/navigation';
+import { goBack } from '../../hooks/shell/navigation';
 import { column, space } from '../../src/design/metrics';
 import { GlyphButton } from './GlyphButton';
 import { Text } from './Text';

@@ -8,7 +8,7 @@ import { BackHandler, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/useTouchGuard';
+import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { column, radius, space } from '../../src/design/metrics';
 import { Backdrop } from './Backdrop';
 

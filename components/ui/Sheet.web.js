@@ -1,6 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/useTouchGuard';
+import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { column, motion, radius, space } from '../../src/design/metrics';
 import { Backdrop } from './Backdrop';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/appearance';
-import { useBackup } from '../../hooks/useBackup';
+import { useBackup } from '../../hooks/settings/useBackup';
 import { column, radius, space } from '../../src/design/metrics';
 import { SettingsButton } from '../shell/SettingsButton';
 import { Button } from '../ui/Button';

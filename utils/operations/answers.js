@@ -1,8 +1,8 @@
-import { openRequestById, REQUEST_KINDS } from '../account/queue.js';
 import { replyFailure, replyFields } from '../account/replies.js';
 import { MAX_COUNT } from '../coach/limits.js';
 import { withChanges } from '../records/change.js';
 import { habitById, replyById } from '../records/select.js';
+import { openRequestById, REQUEST_KINDS } from '../requests/queue.js';
 import { tidyLine } from '../text/words.js';
 import { dropRequests, failRequest } from './requests.js';
 

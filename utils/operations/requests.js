@@ -1,7 +1,7 @@
 // A request is stored in the same write as the record that it answers, so neither is ever alone.
 import { accountById } from '../account/access.js';
-import { BACK_OFF_MS, openRequestById, REQUEST_KINDS, requestFor } from '../account/queue.js';
 import { withChanges, without } from '../records/change.js';
+import { BACK_OFF_MS, openRequestById, REQUEST_KINDS, requestFor } from '../requests/queue.js';
 
 export const dropRequests = (records, isDropped) => ({
   ...records,

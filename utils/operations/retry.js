@@ -1,6 +1,6 @@
-import { REQUEST_KINDS, requestFor } from '../account/queue.js';
 import { withChanges } from '../records/change.js';
 import { checkInById, replyById } from '../records/select.js';
+import { REQUEST_KINDS, requestFor } from '../requests/queue.js';
 import { requireActiveHabit, requireCoachedUser } from './guards.js';
 import { queueRequest } from './requests.js';
 

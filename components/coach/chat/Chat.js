@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { useAccess } from '../../../context/account';
 import { themedStyles } from '../../../context/appearance';
-import { useChat } from '../../../hooks/useChat';
+import { useChat } from '../../../hooks/coach/useChat';
 import { space } from '../../../src/design/metrics';
 import { ConsentStep } from '../../account/ConsentStep';
 import { Button } from '../../ui/Button';

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { MAX_LENGTH } from '../../../constants/limits';
 import { themedStyles } from '../../../context/appearance';
-import { useMessageDraft } from '../../../hooks/useMessageDraft';
+import { useMessageDraft } from '../../../hooks/coach/useMessageDraft';
 import { lightTap } from '../../../platform/haptics';
 import { messageInputProps } from '../../../platform/keyboard';
 import { size, space } from '../../../src/design/metrics';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useCoachReading } from '../../../hooks/useCoachReading';
+import { useCoachReading } from '../../../hooks/coach/useCoachReading';
 import { space } from '../../../src/design/metrics';
 import { openersFor } from '../../../utils/coach/openers';
 import { Chip } from '../../ui/Chip';

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 import { themedStyles } from '../../../context/appearance';
-import { secureAddress, useOpenLink } from '../../../hooks/useOpenLink';
+import { secureAddress, useOpenLink } from '../../../hooks/coach/useOpenLink';
 import { space } from '../../../src/design/metrics';
 import { RawText } from '../../ui/RawText';
 import { Text } from '../../ui/Text';

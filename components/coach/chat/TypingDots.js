@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform, View } from 'react-native';
 import { themedStyles } from '../../../context/appearance';
-import { useLessMotion } from '../../../hooks/useLessMotion';
+import { useLessMotion } from '../../../hooks/ui/useLessMotion';
 import { radius, space } from '../../../src/design/metrics';
 
 const CYCLE_MS = 1200;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useProposal } from '../../../hooks/useProposal';
+import { useProposal } from '../../../hooks/coach/useProposal';
 import { space } from '../../../src/design/metrics';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';

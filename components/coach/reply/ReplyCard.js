@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../context/appearance';
-import { secureAddress, useOpenLink } from '../../../hooks/useOpenLink';
+import { secureAddress, useOpenLink } from '../../../hooks/coach/useOpenLink';
 import { space } from '../../../src/design/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

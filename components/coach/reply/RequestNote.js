@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FAILURE_MESSAGES } from '../../../constants/failures';
 import { useAccess, useRequestState } from '../../../context/account';
-import { useRun } from '../../../hooks/useRun';
+import { useRun } from '../../../hooks/shell/useRun';
 import { space } from '../../../src/design/metrics';
 import { retryRequest } from '../../../utils/operations/retry';
 import { Chip } from '../../ui/Chip';

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useStore } from '../../context/records';
+import { archiveHabit } from '../../utils/operations/habits';
+import { activeHabitOf } from '../../utils/records/select';
+import { useRun } from '../shell/useRun';
+import { useStoredDraft } from '../ui/useStoredDraft';
+
+export function useArchiveStep() {
+  const store = useStore();
+  const run = useRun();
+  // Held from the start, so that the page keeps its content while it slides away.
+  const [habit] = useState(() => activeHabitOf(store.getState().records));
+  const draft = useStoredDraft('reflectionDraft', habit?.id);
+  const isSaving = useRef(false);
+
+  async function archive() {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const saved = await run(archiveHabit, { habitId: habit.id, reflection: draft.text });
+    isSaving.current = Boolean(saved);
+    if (!saved) return;
+    draft.forget();
+    // Goes back to that route if its one-habit prompt led here, and otherwise replaces this page.
+    router.dismissTo('/habit/new');
+  }
+
+  return { habit, reflection: draft.text, setReflection: draft.change, archive };
+}

@@ -1,0 +1,26 @@
+import { useToday } from '../../context/clock';
+import { useRecords } from '../../context/records';
+import { checkInOn } from '../../utils/checkIns/lookup';
+import { versionAtEndOf } from '../../utils/checkIns/version';
+import { closedDayReason } from '../../utils/days/habitDays';
+import { checkInsOf, insightOf, versionsOf } from '../../utils/records/select';
+import { useCheckInActions } from './useCheckInActions';
+
+export function useDayDetail(habit, day) {
+  const today = useToday(habit);
+  const checkIn = useRecords((records) => checkInOn(checkInsOf(records, habit.id), day));
+  const insight = useRecords((records) => checkIn && insightOf(records, checkIn.id));
+  const versions = useRecords((records) => versionsOf(records, habit.id));
+  const isInRecord = day >= habit.startDate && day <= (habit.endDate ?? today);
+
+  return {
+    today,
+    checkIn,
+    insight,
+    version: checkIn
+      ? versions.find(({ id }) => id === checkIn.versionId)
+      : isInRecord && versionAtEndOf(versions, day),
+    closedReason: closedDayReason(habit, day, today),
+    actions: useCheckInActions(habit),
+  };
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useRecords } from '../../context/records';
+import { isOffered } from '../../utils/coach/proposals';
+import { decideProposal } from '../../utils/operations/proposals';
+import { versionsOf } from '../../utils/records/select';
+import { useRun } from '../shell/useRun';
+
+/** The proposal on a message, insight or review, and the two answers to it. */
+export function useProposal({ id: replyId, proposal }, habitId) {
+  const run = useRun();
+  const versions = useRecords((records) => versionsOf(records, habitId));
+  const index = versions.findLastIndex(({ id }) => id === proposal.versionId);
+  // The user may have reworded it in the editor, so what was saved is what is shown.
+  const saved = proposal.outcome === 'applied' && index >= 0 ? versions[index + 1] : undefined;
+
+  return {
+    from: versions[index]?.minimumVersion,
+    to: (saved ?? proposal).minimumVersion,
+    isOpen: useRecords((records) => isOffered(proposal, records, habitId)),
+    apply: () => router.navigate({ pathname: '/habit/edit', params: { replyId } }),
+    decline: () => run(decideProposal, { replyId, outcome: 'declined' }),
+  };
+}

@@ -1,0 +1,59 @@
+import { useDialogs } from '../../context/dialogs';
+import { useStore } from '../../context/records';
+import { pickExport, shareExport, shareRawData } from '../../platform/backupFiles';
+import { removeEverything } from '../../utils/operations/removal';
+import { restoreRecords } from '../../utils/operations/restore';
+import { countOf } from '../../utils/text/words';
+import { goHome } from '../shell/navigation';
+
+const summaryOf = ({ habits, checkIns }) =>
+  `${countOf(habits.length, 'habit')} and ${countOf(checkIns.length, 'check-in')}`;
+
+/** Export and restore. These also work while what is stored cannot be read. */
+export function useBackup() {
+  const store = useStore();
+  const { confirm, tell } = useDialogs();
+  const reporting = (title, task) => () => task().catch(({ message }) => tell({ title, message }));
+
+  const confirmReplacing = (restored, current) =>
+    confirm({
+      title: 'Replace what is on this device?',
+      message: `The file holds ${summaryOf(restored)}. It will replace ${current}.`,
+      action: 'Replace',
+      destructive: true,
+    });
+
+  async function restoreFromFile() {
+    const restored = await pickExport();
+    if (!restored) return;
+    const { status, records } = store.getState();
+    if (status !== 'ready') {
+      if (await confirmReplacing(restored, 'the data that can’t be opened')) {
+        await store.overwrite(restoreRecords, restored);
+      }
+    } else if (
+      records.habits.length === 0 ||
+      (await confirmReplacing(restored, `the ${summaryOf(records)} here`))
+    ) {
+      await store.run(restoreRecords, restored);
+      goHome();
+    }
+  }
+
+  async function startOver() {
+    const isAgreed = await confirm({
+      title: 'Delete the data that can’t be opened?',
+      message: 'Export the raw data first if you may want it repaired. This can’t be undone.',
+      action: 'Delete and start over',
+      destructive: true,
+    });
+    if (isAgreed) await store.overwrite(removeEverything);
+  }
+
+  return {
+    exportRecords: reporting('Not exported', () => shareExport(store.getState().records)),
+    exportRaw: reporting('Not exported', shareRawData),
+    restoreFromFile: reporting('Not restored', restoreFromFile),
+    startOver: reporting('Not deleted', startOver),
+  };
+}
