@@ -31,8 +31,8 @@ export async function ask({ store, session }, request, signal) {
     if (!(error instanceof CallFailure)) throw error;
 
     const failure = error.code in FAILURE_MESSAGES ? error.code : 'rejected';
-    await store.run(error.isPassing ? failTry : failRequest, { id, failure });
+    await store.run(error.isWorthRetrying ? failTry : failRequest, { id, failure });
     if (STALE_ENTITLEMENT.includes(failure)) await session.checkEntitlement(userId);
-    return error.isPassing ? BACK_OFF_MS[failedTries] : 0;
+    return error.isWorthRetrying ? BACK_OFF_MS[failedTries] : 0;
   }
 }

@@ -14,8 +14,7 @@ export class CallFailure extends Error {
     super(message ?? FAILURE_MESSAGES[code] ?? FAILURE_MESSAGES.rejected);
     this.code = code;
     this.field = field;
-    /** Whether the same call may work a little later. */
-    this.isPassing = code === 'unreachable' || code === 'unavailable';
+    this.isWorthRetrying = code === 'unreachable' || code === 'unavailable';
   }
 }
 

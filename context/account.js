@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { FAILURE_MESSAGES } from '../constants/failures';
-import { hasConsented, signedInAccount, standingOf } from '../utils/account/access';
+import { hasConsented, mayAskCoach, signedInAccount, standingOf } from '../utils/account/access';
 import { isOpen, requestFor } from '../utils/requests/queue';
 import { useClock } from './clock';
 import { useRecords, useStore } from './records';
@@ -61,12 +61,15 @@ export function useAccount() {
   return { account, standing: useClock((now) => standingOf(account, now)) };
 }
 
+const useMayAsk = (account) => useClock((now) => mayAskCoach(account, now));
+
 export function useAccess() {
   const { account, standing } = useAccount();
   return {
     isSignedIn: Boolean(account),
     isPremium: standing === 'premium',
     hasConsent: hasConsented(account),
+    mayAsk: useMayAsk(account),
     recipient: account?.recipient ?? null,
   };
 }
@@ -77,11 +80,11 @@ export function useAccess() {
  */
 export function useRequestState(replyId) {
   const request = useRecords((records) => requestFor(records, replyId));
-  const { account, standing } = useAccount();
+  const account = useRecords(signedInAccount);
+  const mayAsk = useMayAsk(account);
   const isOnline = useContext(OnlineContext);
   if (!request || !isOpen(request)) return null;
-  const mayGo = account?.id === request.userId && standing === 'premium' && hasConsented(account);
-  if (!mayGo) return 'held';
+  if (!mayAsk || account.id !== request.userId) return 'held';
   if (!isOnline) return 'offline';
   return request.state === 'backing-off' ? 'waiting' : 'running';
 }

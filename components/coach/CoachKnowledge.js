@@ -33,9 +33,7 @@ export function CoachKnowledge({ habit }) {
       <RowGroup title="Who receives it">
         <Row
           testID="recipient"
-          label={
-            access.isPremium && access.hasConsent ? recipientSentence(access.recipient) : NOBODY
-          }
+          label={access.mayAsk ? recipientSentence(access.recipient) : NOBODY}
         />
       </RowGroup>
 

@@ -27,8 +27,12 @@ export function standingOf(account, now) {
 export const hasConsented = (account) =>
   Boolean(account?.recipient) && account.agreedRecipient === account.recipient;
 
-/** The account that may send to the coach now: signed in, premium and agreed. */
+/** The coach hears only from an account that has premium and has agreed to what is sent. */
+export const mayAskCoach = (account, now) =>
+  hasConsented(account) && standingOf(account, now) === 'premium';
+
+/** The signed-in account, if it may ask the coach now. */
 export function coachedAccount(records, now) {
   const account = signedInAccount(records);
-  return hasConsented(account) && standingOf(account, now) === 'premium' ? account : undefined;
+  return mayAskCoach(account, now) ? account : undefined;
 }

@@ -1,4 +1,4 @@
-import { averageDifficulty } from '../checkIns/difficulty.js';
+import { averageDifficulty, isEasy, isHard } from '../checkIns/difficulty.js';
 import { checkInOn, checkInsBetween, countBefore } from '../checkIns/lookup.js';
 import { currentStreak } from '../checkIns/streaks.js';
 import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
@@ -6,9 +6,7 @@ import { lastDayOf } from '../days/habitDays.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 
 const WINDOW = 7;
-const SHRINK_FROM_DIFFICULTY = 4;
 const SHRINK_FROM_MISSED_DAYS = 3;
-const EXPAND_UP_TO_DIFFICULTY = 2;
 const EXPAND_FROM_STREAK = 7;
 
 function figuresOf(checkIns, firstDay, lastDay) {
@@ -25,10 +23,8 @@ function figuresOf(checkIns, firstDay, lastDay) {
 }
 
 function favouredBy({ averageDifficulty: average, missedDays, streak }) {
-  if (missedDays >= SHRINK_FROM_MISSED_DAYS) return 'shrink';
-  if (average === null) return 'none';
-  if (average >= SHRINK_FROM_DIFFICULTY) return 'shrink';
-  return average <= EXPAND_UP_TO_DIFFICULTY && streak >= EXPAND_FROM_STREAK ? 'expand' : 'none';
+  if (missedDays >= SHRINK_FROM_MISSED_DAYS || isHard(average)) return 'shrink';
+  return isEasy(average) && streak >= EXPAND_FROM_STREAK ? 'expand' : 'none';
 }
 
 /** The hints as they stood when `lastDay` was over. */

@@ -1,9 +1,9 @@
+import { isHard } from '../checkIns/difficulty.js';
 import { checkInsOf, versionsOf } from '../records/select.js';
 import { hintsFor } from './hints.js';
 import { TRIAL_DAYS } from './proposals.js';
 
 const MOST_OPENERS = 3;
-const HARD_FROM_DIFFICULTY = 3.5;
 const NEW_MINIMUM_FOR_DAYS = 21;
 const CHECK_INS_TO_LOOK_BACK_ON = 7;
 
@@ -19,7 +19,7 @@ export function openersFor(records, habitId, now) {
   const isNewMinimum =
     versionsOf(records, habitId).length > 1 && daysOnMinimum <= NEW_MINIMUM_FOR_DAYS;
   // Missed days alone favour a smaller minimum too, but they do not say that it felt hard.
-  const feelsHard = favours === 'shrink' && averageDifficulty >= HARD_FROM_DIFFICULTY;
+  const feelsHard = favours === 'shrink' && isHard(averageDifficulty);
 
   return [
     checkIns === 0 && 'How do I get started?',

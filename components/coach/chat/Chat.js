@@ -27,11 +27,11 @@ const NO_MESSAGES = {
 
 export function Chat({ habit }) {
   const styles = useStyles();
-  const { isSignedIn, isPremium, hasConsent } = useAccess();
+  const { isSignedIn, isPremium, mayAsk } = useAccess();
   const { today, messages, thread, unanswered, latestProposal, showsOpeners, send } =
     useChat(habit);
   const isActive = habit.status === 'active';
-  const canAsk = isActive && isPremium && hasConsent;
+  const canAsk = isActive && mayAsk;
   const openers = canAsk && showsOpeners && <Openers habit={habit} onAsk={send} />;
 
   // A thread only grows at its end, so a position stays with its message, stored yet or not.

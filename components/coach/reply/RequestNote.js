@@ -27,13 +27,13 @@ export function PendingNote({ replyId, children }) {
 /** Why a message, insight or review failed, with Retry for as long as the coach can be asked. */
 export function FailureNote({ record, habit }) {
   const run = useRun();
-  const { isPremium, hasConsent } = useAccess();
+  const { mayAsk } = useAccess();
   return (
     <View testID="request-failed" style={styles.failure}>
       <Text variant="small" tone="muted" style={styles.words}>
         {FAILURE_MESSAGES[record.failure] ?? 'The coach did not answer.'}
       </Text>
-      {isPremium && hasConsent && habit.status === 'active' && (
+      {mayAsk && habit.status === 'active' && (
         <Chip
           testID="retry-request"
           label="Retry"

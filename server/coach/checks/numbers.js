@@ -1,17 +1,16 @@
-const SMALL = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-  fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+import { NUMBER_WORDS, TENS_WORDS, UNIT_WORDS } from '../../../utils/text/numberWords.js';
+
+const VALUES = new Map([['zero', 0], ...NUMBER_WORDS]);
 
 const SPELT = new RegExp(
-  `\\b(?:(${TENS.join('|')})(?:[- ](${SMALL.slice(1, 10).join('|')}))?|(${SMALL.join('|')}))\\b`,
+  `\\b(?:(${TENS_WORDS.join('|')})[- ](${UNIT_WORDS.join('|')})|${[...VALUES.keys()].join('|')})\\b`,
   'g',
 );
 
-function valueOf(word, tens, units, small) {
+function valueOf(word, tens, units) {
   // "One" is far more often a pronoun or a figure of speech than a count.
-  if (small === 'one') return word;
-  if (small) return SMALL.indexOf(small);
-  return (TENS.indexOf(tens) + 2) * 10 + (units ? SMALL.indexOf(units) : 0);
+  if (word === 'one') return word;
+  return tens ? VALUES.get(tens) + VALUES.get(units) : VALUES.get(word);
 }
 
 /** Lower case, without Markdown's emphasis or list numbers, and with numbers as plain digits. */

@@ -1,18 +1,11 @@
 // Reads the number at the start of a text, however it is typed, and writes another in its style.
+import { NUMBER_WORDS } from '../../text/numberWords.js';
 
-const wordValues = (words, first, step) =>
-  words.split(' ').map((word, index) => [word, first + index * step]);
-
-const WORD_VALUES = new Map([
-  ...wordValues('one two three four five six seven eight nine ten eleven twelve', 1, 1),
-  ...wordValues('thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 13, 1),
-  ...wordValues('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
-]);
 const MULTIPLIERS = { dozen: 12, hundred: 100, thousand: 1000 };
 const FRACTIONS = { '¼': 0.25, '½': 0.5, '¾': 0.75, '1/4': 0.25, '1/2': 0.5, '3/4': 0.75 };
 
-const WORD = `(${[...WORD_VALUES.keys()].join('|')})\\b`;
-const valueOfWord = (word) => WORD_VALUES.get(word?.toLowerCase()) ?? 0;
+const WORD = `(${[...NUMBER_WORDS.keys()].join('|')})\\b`;
+const valueOfWord = (word) => NUMBER_WORDS.get(word?.toLowerCase()) ?? 0;
 const withFraction = ([, whole = 0, fraction]) => ({ value: Number(whole) + FRACTIONS[fraction] });
 const grouped = ([digits, groupMark]) => ({ value: Number(digits.replace(/\D/g, '')), groupMark });
 
