@@ -30,6 +30,10 @@ const layerZones = Object.entries(LAYERS).map(([folder, allowed]) => ({
   message: `${folder}/ may import ${allowed.join(', ') || 'no other folder'}.`,
 }));
 
+const LAZY_ZOD = 'Zod stays out of the first screen: use loadSchemas() from utils/schemas/load.js.';
+const zod = { group: ['zod', 'zod/*'], message: LAZY_ZOD };
+const schemas = { regex: '(^|/)(schemas(?!/load)|readExport)(/|\\.js$|$)', message: LAZY_ZOD };
+const fullZod = { regex: '^zod(?!/mini$)', message: 'The app takes zod/mini only.' };
 const backend = {
   group: ['pg', 'kysely', '@electric-sql/*', 'fastify', 'openai', 'node:*'],
   message: 'The app reaches the backend over HTTP only.',
@@ -60,6 +64,7 @@ export default defineConfig([
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'import/named': 'error',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
@@ -69,12 +74,12 @@ export default defineConfig([
     files: [...APP_FOLDERS, ...RULE_FOLDERS, 'storage/**'],
     rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
   },
-  { files: APP_FOLDERS, rules: forbidImports(backend, asyncStorage) },
-  { files: ['storage/**'], rules: forbidImports(backend) },
+  { files: APP_FOLDERS, rules: forbidImports(backend, asyncStorage, zod, schemas) },
+  { files: ['storage/**'], rules: forbidImports(backend, zod, schemas) },
   {
     files: RULE_FOLDERS,
     rules: {
-      ...forbidImports(backend, impure),
+      ...forbidImports(backend, impure, zod, schemas),
       'no-restricted-syntax': [
         'error',
         {
@@ -84,6 +89,10 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['utils/schemas/**', 'utils/backup/readExport.js'],
+    rules: forbidImports(backend, impure, fullZod),
   },
   {
     files: ['{server,scripts,plugins,__tests__}/**', '*.{js,cjs}'],

@@ -5,7 +5,8 @@ import { nextDeletion } from '../utils/account/deletions';
 import { finishDeletion } from '../utils/operations/deletions';
 import { closeAbandonedSheets } from '../utils/operations/insights';
 import { addDueReviews, weeksToReview } from '../utils/operations/reviews';
-import { nextRequest, REQUEST_KINDS } from '../utils/requests/queue';
+import { COACH_REQUESTS } from '../utils/requests';
+import { nextRequest } from '../utils/requests/queue';
 import { ask } from './ask';
 import { watchConnection } from './connection';
 import { createLane } from './lane';
@@ -15,7 +16,7 @@ const ENTITLEMENT_JOB = { id: 'entitlement' };
 
 /**
  * Does a signed-in user's work with the backend until the result is called: the entitlement,
- * deletions, and each kind of coach request in its own order, so that reviews never hold up a chat.
+ * deletions, and each type of coach request in its own order, so that reviews never hold up a chat.
  */
 export function startSync({ store, session, userId, onConnection }) {
   const records = () => store.getState().records;
@@ -45,10 +46,10 @@ export function startSync({ store, session, userId, onConnection }) {
   const lanes = [
     lane('entitlement', entitlementJob, refreshEntitlement),
     lane('deletions', () => nextDeletion(records(), userId), deleteHistory),
-    ...Object.keys(REQUEST_KINDS).map((kind) =>
+    ...Object.keys(COACH_REQUESTS).map((type) =>
       lane(
-        kind,
-        () => nextRequest(records(), { userId, kind }, Date.now()),
+        type,
+        () => nextRequest(records(), { userId, type }, Date.now()),
         (request, signal) => ask({ store, session }, request, signal),
       ),
     ),

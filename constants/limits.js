@@ -9,6 +9,9 @@ export const MAX_LENGTH = {
   memory: 120,
 };
 
+/** Loose bounds on stored coach text and lists, which keep any one record small enough to read. */
+export const MAX_STORED = { prose: 8000, label: 500, list: 50 };
+
 export const BACKFILL_DAYS = 7;
 
 /** Before this hour, Today also offers to count a check-in for yesterday. */

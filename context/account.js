@@ -78,8 +78,8 @@ export function useAccess() {
  * How the request for a message, insight or review stands: "running", "waiting" (for a retry),
  * "offline", "held" (for its own user, with premium and consent), or null when none is open.
  */
-export function useRequestState(replyId) {
-  const request = useRecords((records) => requestFor(records, replyId));
+export function useRequestState(subjectId) {
+  const request = useRecords((records) => requestFor(records, subjectId));
   const account = useRecords(signedInAccount);
   const mayAsk = useMayAsk(account);
   const isOnline = useContext(OnlineContext);

@@ -2,6 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { deviceZone } from '../platform/clock';
 import { createRecordStore } from '../storage/recordStore';
+import { loadSchemas } from '../utils/schemas/load';
+
+/** After the first screen has been drawn, and before most first taps. */
+const PRELOAD_AFTER_MS = 500;
 
 const StoreContext = createContext(null);
 
@@ -13,6 +17,11 @@ export function RecordsProvider({ children }) {
     store.refresh();
     return store.watch();
   }, [store]);
+  useEffect(() => {
+    // Every write asks for the schemas too, so a failure here loses nothing.
+    const timer = setTimeout(() => loadSchemas().catch(() => {}), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return <StoreContext value={store}>{children}</StoreContext>;
 }
 

@@ -4,6 +4,7 @@ import { readRawValues } from '../storage/snapshots';
 import { exportOf, FILE_FORMAT, RAW_FORMAT } from '../utils/backup/exportFile';
 import { dayAt } from '../utils/days/zones';
 import { Refusal } from '../utils/operations/refusal';
+import { loadSchemas } from '../utils/schemas/load';
 import { deviceZone } from './clock';
 import { blobOf, shareJsonFile } from './files';
 
@@ -30,7 +31,6 @@ export async function pickExport() {
   if (file.size > MAX_RESTORE_MEGABYTES * 1024 * 1024) {
     throw new Refusal(`This file can’t be restored: it is over ${MAX_RESTORE_MEGABYTES} MB.`);
   }
-  // The schemas are large and rarely needed, so the web build loads them here.
-  const { readExport } = await import('../utils/backup/readExport');
+  const { readExport } = await loadSchemas();
   return readExport(await file.arrayBuffer());
 }

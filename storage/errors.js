@@ -13,6 +13,9 @@ export const damaged = () => new StorageError('Part of what is stored on this de
 export const newerFormat = () =>
   new StorageError('What is stored here is from a newer version of the app. Update the app.');
 
+export const malformed = (fault) =>
+  new StorageError(`That wasn’t saved: ${fault}. Nothing else has changed.`);
+
 export function writeFailed(cause) {
   const isFull = /quota|full|space/i.test(String(cause));
   const message = isFull

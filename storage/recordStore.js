@@ -1,5 +1,6 @@
 import { createTaskQueue } from '../utils/async/taskQueue';
 import { RECORD_KINDS } from '../utils/records/kinds';
+import { checkChange } from './checkChange';
 import { readFailed, writeFailed } from './errors';
 import { watchKey, withWriteLock } from './otherTabs';
 import {
@@ -38,6 +39,7 @@ export function createRecordStore(environment) {
   }
 
   async function write(base, records) {
+    await checkChange(base.records, records);
     try {
       adopt(
         await writeSnapshot(base, records).catch((cause) => Promise.reject(writeFailed(cause))),

@@ -1,16 +1,26 @@
 // Records are stored as pages that are never rewritten, and an index that lists them. A change
 // writes its pages under new keys and then the index, so it takes effect whole or not at all.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DEFINITIONS } from '../utils/records/definitions';
 import { NO_RECORDS, RECORD_KINDS } from '../utils/records/kinds';
 import { damaged, newerFormat } from './errors';
+import { FORMAT, migrate } from './migrations';
 import { repaginate } from './pages';
 
-const FORMAT = 1;
 const PREFIX = 'records:';
 export const INDEX_KEY = `${PREFIX}index`;
 
-/** A snapshot is what one index describes: its text, the pages of each kind, and their records. */
-export const EMPTY_SNAPSHOT = { index: null, revision: 0, pages: NO_RECORDS, records: NO_RECORDS };
+/**
+ * A snapshot is what one index describes: its text, the pages of each kind, the records `stored`
+ * in them, and those `records` in the latest format.
+ */
+export const EMPTY_SNAPSHOT = {
+  index: null,
+  revision: 0,
+  pages: NO_RECORDS,
+  stored: NO_RECORDS,
+  records: NO_RECORDS,
+};
 
 const mapKinds = (valueOf) => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, valueOf(kind)]));
 const pageKey = (kind, page) => `${PREFIX}${kind}:${page.id}`;
@@ -27,12 +37,20 @@ function parse(text) {
   }
 }
 
+function entriesOf(listed, kind) {
+  if (listed?.[kind] === undefined && !DEFINITIONS[kind].isAlwaysListed) return [];
+  if (!Array.isArray(listed?.[kind])) throw damaged();
+  return listed[kind];
+}
+
 function parseIndex(text) {
-  const index = parse(text);
-  if (index?.format > FORMAT) throw newerFormat();
-  const listsEveryKind = RECORD_KINDS.every((kind) => Array.isArray(index?.pages?.[kind]));
-  if (!listsEveryKind || index.format !== FORMAT) throw damaged();
-  return index;
+  const { format, revision, pages: listed } = parse(text) ?? {};
+  if (format > FORMAT) throw newerFormat();
+  if (!Number.isInteger(format) || format < 1) throw damaged();
+  const pages = mapKinds((kind) => entriesOf(listed, kind));
+  // Records of a kind that a later release added would be lost at our next write.
+  if (Object.keys(listed).some((kind) => !pages[kind] && listed[kind]?.length)) throw newerFormat();
+  return { format, revision, pages };
 }
 
 const indexText = (revision, pages) =>
@@ -57,7 +75,10 @@ async function readPages(kind, entries, knownPages) {
   });
 }
 
-/** What is stored now. Only pages that `known` lacks are read. */
+/**
+ * What is stored now. Only pages that `known` lacks are read. An older format is migrated in
+ * memory and stored with the next change, so opening the app needs no room and writes nothing.
+ */
 export async function readSnapshot(known) {
   const index = await AsyncStorage.getItem(INDEX_KEY);
   if (index === null) {
@@ -66,7 +87,7 @@ export async function readSnapshot(known) {
   }
   if (index === known.index) return known;
 
-  const { revision, pages: entries } = parseIndex(index);
+  const { format, revision, pages: entries } = parseIndex(index);
   const pages = Object.fromEntries(
     await Promise.all(
       RECORD_KINDS.map(async (kind) => [
@@ -75,12 +96,12 @@ export async function readSnapshot(known) {
       ]),
     ),
   );
-  const records = mapKinds((kind) =>
+  const stored = mapKinds((kind) =>
     pages[kind] === known.pages[kind]
-      ? known.records[kind]
+      ? known.stored[kind]
       : [].concat(...pages[kind].map((page) => page.records)),
   );
-  return { index, revision, pages, records };
+  return { index, revision, pages, stored, records: migrate(stored, format) };
 }
 
 /** Pages with no index mean damage, so a new store gets an empty index before its first page. */
@@ -97,7 +118,7 @@ export async function writeSnapshot(current, records) {
   const revision = Math.max(current.revision + 1, Date.now());
   const writes = [];
   const pages = mapKinds((kind) => {
-    if (records[kind] === current.records[kind]) return current.pages[kind];
+    if (records[kind] === current.stored[kind]) return current.pages[kind];
     return repaginate(current.pages[kind], records[kind]).map((page, number) => {
       if (page.id) return page;
       const entry = { id: `${revision.toString(36)}.${number}`, length: page.text.length };
@@ -116,7 +137,7 @@ export async function writeSnapshot(current, records) {
     if (previous) await AsyncStorage.setItem(INDEX_KEY, previous).catch(() => {});
     throw error;
   }
-  return { index, revision, pages, records };
+  return { index, revision, pages, stored: records, records };
 }
 
 /** Removes the pages that the stored index does not list: replaced ones and unfinished writes. */

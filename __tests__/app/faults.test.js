@@ -4,10 +4,11 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { CallFailure } from '../../api/client';
 import { StorageError } from '../../storage/errors';
 import { contradictionsIn } from '../../utils/backup/consistency';
-import { RECORD_SCHEMAS } from '../../utils/backup/schema';
 import { addDays } from '../../utils/days/arithmetic';
 import { todayFor } from '../../utils/days/habitDays';
-import { isOpen, REQUEST_KINDS } from '../../utils/requests/queue';
+import { COACH_REQUESTS } from '../../utils/requests';
+import { isOpen } from '../../utils/requests/queue';
+import { faultInChange } from '../../utils/schemas/changes';
 
 import { addCheckIn } from '../../utils/operations/checkIns';
 import { clearThread, sendMessage } from '../../utils/operations/coaching';
@@ -16,6 +17,7 @@ import { closeSheet, editInSheet } from '../../utils/operations/insights';
 import { Refusal } from '../../utils/operations/refusal';
 import { removeCheckIn, removeHabit } from '../../utils/operations/removal';
 import { retryRequest } from '../../utils/operations/retry';
+import { NO_RECORDS } from '../../utils/records/kinds';
 import { activeHabitOf, checkInsOf } from '../../utils/records/select';
 import { resetScripts, scriptCoach } from '../support/fakeAdapter';
 import { backend, callsTo, problem } from '../support/fakeBackend';
@@ -83,7 +85,7 @@ const ACTIONS = {
   },
   async retry() {
     const mine = app.records().requests.filter(({ userId }) => userId === app.userId());
-    if (mine.length > 0) await run(retryRequest, { replyId: pick(mine).replyId });
+    if (mine.length > 0) await run(retryRequest, { subjectId: pick(mine).subjectId });
   },
   async resize(step) {
     await run(editHabit, { minimumVersion: `${step} pages` });
@@ -149,10 +151,10 @@ function expectSound(records) {
   const answers = coachMessages.filter(({ role }) => role === 'coach');
   expect(ids(answers, 'replyTo')).toEqual(ids(asked.filter(({ status }) => status === 'sent')));
   expect(new Set(ids(records.insights, 'checkInId')).size).toBe(records.insights.length);
-  const waiting = Object.values(REQUEST_KINDS).flatMap(({ list, waiting: status }) =>
-    records[list].filter((record) => record.status === status),
+  const waiting = Object.values(COACH_REQUESTS).flatMap(({ subjectKind, waitingStatus }) =>
+    records[subjectKind].filter(({ status }) => status === waitingStatus),
   );
-  expect(ids(requests.filter(isOpen), 'replyId')).toEqual(ids(waiting));
+  expect(ids(requests.filter(isOpen), 'subjectId')).toEqual(ids(waiting));
 }
 
 const isExpected = (error) => [Refusal, StorageError, CallFailure].some((E) => error instanceof E);
@@ -192,7 +194,7 @@ test(`${OPERATIONS} random operations lose no confirmed record and double none`,
 
   const records = app.records();
   expect([...records.requests.filter(isOpen), ...records.deletions]).toEqual([]);
-  for (const [kind, schema] of Object.entries(RECORD_SCHEMAS)) schema.array().parse(records[kind]);
+  expect(faultInChange(NO_RECORDS, records)).toBeNull();
   const chats = callsTo('/coach/messages');
   expect(chats.filter(({ userId, body }) => userId && userId !== authors.get(body.text))).toEqual(
     [],

@@ -21,7 +21,7 @@ test('a format 1 store opens whole', async () => {
   expect(await storedRecords()).toMatchObject({
     ...exported,
     accounts: [{ email: 'reader@example.org', entitlement: 'premium' }],
-    requests: [{ kind: 'chat' }],
+    requests: [{ type: 'chat', subjectId: exported.coachMessages.at(-1).id }],
     preferences: [{ value: 'A draft' }],
   });
   await openApp({ at: exportedAt });

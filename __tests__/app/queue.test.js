@@ -1,4 +1,6 @@
 import { FAILURE_MESSAGES } from '../../constants/failures';
+import { exportOf } from '../../utils/backup/exportFile';
+import { readExport } from '../../utils/backup/readExport';
 import { giveConsent, withdrawConsent } from '../../utils/operations/accounts';
 import { addCheckIn } from '../../utils/operations/checkIns';
 import { clearThread, sendMessage } from '../../utils/operations/coaching';
@@ -51,6 +53,42 @@ async function connect(isOnline) {
   await pass();
 }
 
+describe('a chat reply', () => {
+  test('needs nothing but its text', async () => {
+    scriptCoach({ data: { text: 'Hi', evidence: null, unheardOf: 1 } });
+    await send();
+    expect(messages()[1]).toMatchObject({ text: 'Hi', evidence: [], choices: [], proposal: null });
+  });
+
+  test('keeps its choices, topics and what it said through a restore', async () => {
+    const notes = { topics: ['tiredness'], said: ['tired-opener', 'earlier-slot'] };
+    scriptCoach({ reply: { text: 'When?', choices: ['Morning', 'Evening'], ...notes } });
+    await send();
+    const file = JSON.stringify(exportOf(app.records(), Date.now()));
+    await app.run(restoreRecords, readExport(Buffer.from(file)));
+    expect(messages()[1]).toMatchObject({ choices: ['Morning', 'Evening'], ...notes });
+
+    await send('Morning');
+    expect(coachCalls()[1].body.messages).toEqual([
+      { role: 'user', text: 'Hello' },
+      { role: 'coach', text: 'When?', ...notes },
+    ]);
+  });
+
+  test('forgets memories, whatever their case and spacing', async () => {
+    scriptCoach(
+      { reply: { remember: ['Works nights', 'Has a dog'] } },
+      { reply: { forget: [' works  NIGHTS', 'Never said'], remember: ['Works days'] } },
+    );
+    await send();
+    await send();
+    expect(app.records().habits[0].memories).toMatchObject([
+      { text: 'Has a dog' },
+      { text: 'Works days' },
+    ]);
+  });
+});
+
 describe('failures', () => {
   test.each([
     ['a timeout', { delayMs: 30_000 }, 'timeout'],
@@ -65,6 +103,7 @@ describe('failures', () => {
       { reply: { proposal: { type: 'pause', reason: 'a' } } },
       'invalid_reply',
     ],
+    ['a long choice', { reply: { choices: ['a'.repeat(61)] } }, 'invalid_reply'],
     ['the daily limit', problem('daily_limit'), 'daily_limit'],
     ['another 4xx', problem('too_large'), 'rejected'],
     ['a proxy’s 4xx', { status: 404, data: '<html>' }, 'rejected'],
@@ -77,7 +116,7 @@ describe('failures', () => {
     expect(coachCalls()).toHaveLength(1);
 
     backend.history.clear();
-    await app.run(retryRequest, { replyId: messages()[0].id });
+    await app.run(retryRequest, { subjectId: messages()[0].id });
     expect(thread()).toEqual(ANSWERED);
     expect(sentIds()[1]).toBe(sentIds()[0]);
   });
@@ -224,7 +263,7 @@ describe('while a request is out', () => {
     await app.run(restoreRecords, file);
     await pass(MINUTE);
     expect(thread()).toEqual(['user failed']);
-    await app.run(retryRequest, { replyId: messages()[0].id });
+    await app.run(retryRequest, { subjectId: messages()[0].id });
     expect(thread()).toEqual(ANSWERED);
   });
 });
@@ -275,7 +314,7 @@ describe('users', () => {
     await expect(send()).rejects.toThrow(/agreement/);
 
     await app.run(giveConsent, { userId: app.userId(), recipient: backend.recipient });
-    await app.run(retryRequest, { replyId: messages()[0].id });
+    await app.run(retryRequest, { subjectId: messages()[0].id });
     expect(thread()).toEqual(ANSWERED);
   });
 

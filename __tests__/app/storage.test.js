@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { repaginate } from '../../storage/pages';
-import { createRecordStore } from '../../storage/recordStore';
+import { EMPTY_SNAPSHOT, writeSnapshot } from '../../storage/snapshots';
 import { addCheckIn, editCheckIn } from '../../utils/operations/checkIns';
 import { archiveHabit, createHabit, editHabit } from '../../utils/operations/habits';
 import { removeCheckIn, removeEverything, removeHabit } from '../../utils/operations/removal';
@@ -8,19 +8,9 @@ import { restoreRecords } from '../../utils/operations/restore';
 import { NO_RECORDS } from '../../utils/records/kinds';
 import { allowWrites, disk, failWritesAfter } from '../support/phone/disk';
 import { recordsFrom } from '../support/records';
+import { now, openStore, reopened } from '../support/store';
 
-const now = Date.parse('2027-01-06T09:00:00Z');
 const history = (length) => recordsFrom({ days: `${'3'.repeat(length)}.3`, now });
-
-async function openStore(records) {
-  let ids = 0;
-  const store = createRecordStore(() => ({ now, deviceZone: 'UTC', newId: () => String(ids++) }));
-  await store.refresh();
-  if (records) await store.run(() => records);
-  return store;
-}
-
-const reopened = async () => (await openStore()).getState();
 
 describe('stopping after any single write leaves the records as before or as after', () => {
   const records = history(200);
@@ -112,6 +102,11 @@ describe('what cannot be read is reported and never written over', () => {
   const INDEX = 'records:index';
   const page = () => [...disk.values.keys()].find((key) => key.includes('checkIns'));
   const rewrite = (key, change) => disk.values.set(key, change(disk.values.get(key)));
+  const relist = (pages) =>
+    rewrite(INDEX, (text) => {
+      const index = JSON.parse(text);
+      return JSON.stringify({ ...index, pages: { ...index.pages, ...pages } });
+    });
 
   test.each([
     ['a cut-off page', () => rewrite(page(), (text) => text.slice(0, -9)), /damaged/],
@@ -119,7 +114,9 @@ describe('what cannot be read is reported and never written over', () => {
     ['a lost page', () => disk.values.delete(page()), /damaged/],
     ['a lost index', () => disk.values.delete(INDEX), /damaged/],
     ['an index of another shape', () => rewrite(INDEX, () => 'null'), /damaged/],
-    ['a newer format', () => rewrite(INDEX, () => '{"format":2}'), /newer version/],
+    ['a newer format', () => rewrite(INDEX, () => '{"format":999}'), /newer version/],
+    ['a kind that the index has lost', () => relist({ checkIns: undefined }), /damaged/],
+    ['a kind from a later release', () => relist({ ideas: [{ id: 'a', length: 2 }] }), /newer/],
     ['a failing read', () => (disk.beforeRead = () => JSON.parse('')), /could not be read/],
   ])('%s', async (_name, spoil, message) => {
     await openStore(history(3));
@@ -130,6 +127,39 @@ describe('what cannot be read is reported and never written over', () => {
     expect(store.getState().status).toBe('unreadable');
     await expect(store.run(removeEverything)).rejects.toThrow(message);
     expect(disk.values).toEqual(spoiled);
+  });
+});
+
+describe('a change is checked before it is written', () => {
+  const records = history(3);
+  const checkInId = records.checkIns[0].id;
+
+  test.each([
+    [{ difficulty: 9 }, /check-in, difficulty \(9\) is not a whole number from 1 to 5/],
+    [{ timeOfDay: 'noon' }, /timeOfDay \("noon"\) is not one of morning/],
+    [{ mood: 'calm' }, /mood is not a known field/],
+    [{ localDate: '2020-01-01' }, /localDate stays as it is/],
+  ])('an edit of %j is refused', async (details, message) => {
+    const store = await openStore(records);
+    await expect(store.run(editCheckIn, { checkInId, ...details })).rejects.toThrow(message);
+    expect(await reopened()).toEqual({ status: 'ready', records });
+  });
+
+  test('an unknown field is found inside another', async () => {
+    const [habit] = records.habits;
+    const memories = [{ id: 'm', text: 'Works nights', createdAt: habit.createdAt, by: 'ada' }];
+    await expect(openStore({ ...records, habits: [{ ...habit, memories }] })).rejects.toThrow(
+      /memories.0.by is not a known field/,
+    );
+  });
+
+  test('a fault that is already stored holds nothing up', async () => {
+    const odd = { ...records.checkIns[0], createdAt: '+010000-01-01T00:00:00.000Z' };
+    await writeSnapshot(EMPTY_SNAPSHOT, { ...records, checkIns: [odd] });
+    const store = await openStore();
+    await store.run(addCheckIn, { habitId: odd.habitId, localDate: '2027-01-06' });
+    const { checkIns } = await store.run(editCheckIn, { checkInId, difficulty: 5 });
+    expect(checkIns).toMatchObject([{ ...odd, difficulty: 5 }, { localDate: '2027-01-06' }]);
   });
 });
 

@@ -57,3 +57,17 @@ test('damaged storage is reported and left as it is', async ({ page }) => {
   await tap(page, 'start-over', 'confirm');
   await expect(page.getByTestId('create-habit')).toBeVisible();
 });
+
+for (const [name, handle] of [
+  ['cannot be fetched', (route) => route.abort()],
+  ['never arrive', () => {}],
+]) {
+  test(`a check-in is kept when the schemas ${name}`, async ({ page }) => {
+    await openWith(page, recordsFrom({ days: '33' }));
+    await page.route('**/validation-*.js', handle);
+    await Promise.all([page.waitForRequest('**/validation-*.js'), page.reload()]);
+    await tap(page, 'done', 'save-check-in');
+    await page.reload();
+    await expect(page.getByTestId('current-streak')).toHaveText('3');
+  });
+}

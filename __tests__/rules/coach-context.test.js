@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
-import { chatRequest, insightRequest, reviewRequest } from '../../server/coach/schemas.js';
 import { chatBody, insightBody } from '../../utils/coach/context.js';
+import { REQUEST_SCHEMAS } from '../../utils/schemas/requests.js';
 import { factsFor } from '../../utils/coach/facts.js';
 import { shamingPhrase } from '../../utils/coach/tone.js';
 import {
@@ -151,9 +151,9 @@ describe('request bodies', () => {
         () => ({ note }),
       );
       for (const [schema, body] of [
-        [chatRequest, askedAbout(records, text)],
-        [insightRequest, latestInsightBody(records)],
-        [reviewRequest, lastReviewBody(records)],
+        [REQUEST_SCHEMAS.chat.body, askedAbout(records, text)],
+        [REQUEST_SCHEMAS.insight.body, latestInsightBody(records)],
+        [REQUEST_SCHEMAS.review.body, lastReviewBody(records)],
       ]) {
         assert.deepEqual(schema.parse(body).facts, body.facts);
         assert.ok(bytesOf(body) < 96_000);

@@ -62,6 +62,15 @@ for (const path of Object.keys(BODIES)) {
   });
 }
 
+test('a stored reply from before a field existed is still given back', async (t) => {
+  const { api, user, ask } = await setUp(t);
+  const { body } = await ask({ requestId: 'one' });
+  const { choices, forget, topics, said, ...older } = body;
+  await sql`update ai_history set reply = ${JSON.stringify(older)}
+    where user_id = ${user.userId}`.execute(api.db);
+  assert.deepEqual((await ask({ requestId: 'one' })).body, body);
+});
+
 test('the built-in coach needs no recipient or id, and has no cap', async () => {
   const api = await buildApi({ DAILY_CALLS_PER_USER: '1' });
   const { token } = await api.signUp({ premium: true });

@@ -40,14 +40,27 @@ test('a good reply takes one call, and keeps its evidence and proposal', async (
     evidence: ['recent-difficulty'],
     proposal: proposing('shrink', '2 pages'),
     remember: ['works night shifts'],
+    choices: ['Yes', 'Not yet'],
   };
   scripted.script({ reply });
-  assert.deepEqual(await ask('chat'), { ...reply, safety: null, source: 'model' });
+  const filledIn = { safety: null, source: 'model', forget: [], topics: [], said: [] };
+  assert.deepEqual(await ask('chat'), { ...reply, ...filledIn });
   assert.equal(spent, 1);
   const { document } = scripted.calls[0];
   assert.deepEqual(document.allowedProposals, ['shrink', 'expand']);
   assert.ok(document.tactics.length > 0);
   assert.equal(document.habitId, undefined);
+});
+
+test('a model is not asked for forget, topics or said, and cannot set them', async () => {
+  scripted.script({ reply: { forget: ['has a dog'], topics: ['sleep'], said: ['opener'] } });
+  const reply = await ask('chat');
+  const { properties } = scripted.calls[0].body.response_format.json_schema.schema;
+  assert.ok(properties.choices);
+  for (const field of ['forget', 'topics', 'said']) {
+    assert.equal(properties[field], undefined);
+    assert.deepEqual(reply[field], []);
+  }
 });
 
 test('JSON is found after thinking aloud and inside a code fence', async () => {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useStore } from '../../context/records';
 import { archiveHabit } from '../../utils/operations/habits';
+import { reflectionDraftId } from '../../utils/records/definitions/preferences';
 import { activeHabitOf } from '../../utils/records/select';
 import { useRun } from '../shell/useRun';
 import { useStoredDraft } from '../ui/useStoredDraft';
@@ -11,7 +12,7 @@ export function useArchiveStep() {
   const run = useRun();
   // Held from the start, so that the page keeps its content while it slides away.
   const [habit] = useState(() => activeHabitOf(store.getState().records));
-  const draft = useStoredDraft('reflectionDraft', habit?.id);
+  const draft = useStoredDraft(reflectionDraftId(habit?.id), habit?.id);
   const isSaving = useRef(false);
 
   async function archive() {

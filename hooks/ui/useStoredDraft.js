@@ -4,10 +4,9 @@ import { setPreference } from '../../utils/operations/preferences';
 import { preferenceOf } from '../../utils/records/select';
 import { useAutosave } from './useAutosave';
 
-/** Typed text that outlives its screen. It is kept on the device, and deleted with its habit. */
-export function useStoredDraft(name, habitId) {
+/** Typed text that outlives its screen. It is kept as the preference `id`, and goes with its habit. */
+export function useStoredDraft(id, habitId) {
   const store = useStore();
-  const id = `${name}:${habitId}`;
   const [text, setText] = useState(() => preferenceOf(store.getState().records, id) ?? '');
   // A draft that cannot be stored is still on screen, and submitting it will say what is wrong.
   const saving = useAutosave((value) =>

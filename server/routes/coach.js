@@ -1,14 +1,8 @@
 import { z } from 'zod';
+import { COACH_REQUESTS } from '../../utils/requests/index.js';
+import { REQUEST_SCHEMAS } from '../../utils/schemas/requests.js';
 import { entitlementOf } from '../accounts/users.js';
 import { CoachReplyInvalid, CoachUnavailable } from '../coach/errors.js';
-import {
-  chatReply,
-  chatRequest,
-  insightReply,
-  insightRequest,
-  reviewReply,
-  reviewRequest,
-} from '../coach/schemas.js';
 import { takeModelCall } from '../db/counters.js';
 import { ApiError } from '../errors.js';
 import { answerOnce } from '../turns/answerOnce.js';
@@ -16,30 +10,6 @@ import { untilAborted } from '../turns/deadlines.js';
 import { clientId, recipient, replies } from './shapes.js';
 
 const BODY_LIMIT = 256 * 1024;
-
-const ROUTES = [
-  {
-    url: '/coach/messages',
-    kind: 'chat',
-    summary: 'Ask the coach',
-    asked: chatRequest,
-    answered: chatReply,
-  },
-  {
-    url: '/insights',
-    kind: 'insight',
-    summary: 'Analyse a check-in',
-    asked: insightRequest,
-    answered: insightReply,
-  },
-  {
-    url: '/reviews',
-    kind: 'review',
-    summary: 'Review a week',
-    asked: reviewRequest,
-    answered: reviewReply,
-  },
-];
 
 const envelope = {
   habitId: clientId,
@@ -61,7 +31,7 @@ export async function coachRoutes(app, { db, settings, coach, deadlines }) {
     if (entitlementOf(user, settings).entitlement === 'free') throw new ApiError('premium_needed');
   });
 
-  async function takeTurn(kind, { user, body, log }, signal) {
+  async function takeTurn(type, { user, body, log }, signal) {
     const { requestId, recipient: agreedRecipient, ...question } = body;
     if (settings.model && agreedRecipient !== coach.recipient) throw new ApiError('consent_needed');
 
@@ -70,24 +40,28 @@ export async function coachRoutes(app, { db, settings, coach, deadlines }) {
       if (!allowed) throw new ApiError('daily_limit');
     }
     const answer = () =>
-      untilAborted(signal, () => coach[kind](question, { signal, spendCall })).catch((error) => {
+      untilAborted(signal, () => coach[type](question, { signal, spendCall })).catch((error) => {
         throw translateFailure(error, log);
       });
 
     if (!requestId) return answer();
-    const key = { userId: user.id, kind, requestId };
+    const key = { userId: user.id, kind: type, requestId };
     return answerOnce(db, { key, habitId: question.habitId, signal }, answer);
   }
 
-  for (const { url, kind, summary, asked, answered } of ROUTES) {
-    app.post(url, {
+  for (const [type, { path, summary }] of Object.entries(COACH_REQUESTS)) {
+    const { body, reply } = REQUEST_SCHEMAS[type];
+    const outcome = z.union([refusal, reply]);
+    app.post(path, {
       bodyLimit: BODY_LIMIT,
       schema: {
         summary,
-        body: asked.safeExtend(envelope),
-        response: replies({ 200: z.union([refusal, answered]) }),
+        body: z.object({ ...body.shape, ...envelope }),
+        response: replies({ 200: outcome }),
       },
-      handler: (request) => deadlines.within((signal) => takeTurn(kind, request, signal)),
+      // Parsing fills in what a reply leaves out, as one stored by an earlier release may.
+      handler: async (request) =>
+        outcome.parse(await deadlines.within((signal) => takeTurn(type, request, signal))),
     });
   }
 }

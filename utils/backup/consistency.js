@@ -1,43 +1,48 @@
+import { mapValues } from '../objects/mapValues.js';
+import { DEFINITIONS } from '../records/definitions/index.js';
 import { versionsOf } from '../records/select.js';
 
 function firstRepeat(list, keyOf) {
   const seen = new Set();
-  return list.find((record) => seen.size === seen.add(keyOf(record)).size);
+  return list.find((record) => {
+    const key = keyOf(record);
+    return key !== null && seen.size === seen.add(key).size;
+  });
+}
+
+function* repeatsIn(records) {
+  for (const [kind, list] of Object.entries(records)) {
+    const sameId = firstRepeat(list, ({ id }) => id);
+    if (sameId) yield `two of its ${kind} have the id ${sameId.id}`;
+
+    const { unique } = DEFINITIONS[kind];
+    const sameKey = unique && firstRepeat(list, unique.keyOf);
+    if (sameKey) yield unique.clash(sameKey);
+  }
+}
+
+function* orphansIn(records) {
+  const ids = mapValues(records, (list) => new Set(list.map(({ id }) => id)));
+  const isMissing = (owner) => owner && !ids[owner.kind].has(owner.id);
+  for (const [kind, list] of Object.entries(records)) {
+    const { ownerOf } = DEFINITIONS[kind];
+    const owner = ownerOf && list.map(ownerOf).find(isMissing);
+    if (owner) {
+      yield `some of its ${kind} belong to ${DEFINITIONS[owner.kind].noun} that is not in the file`;
+    }
+  }
 }
 
 /** Yields, in words, each way in which well-formed records contradict each other. */
 export function* contradictionsIn(records) {
-  for (const [kind, list] of Object.entries(records)) {
-    const repeat = firstRepeat(list, ({ id }) => id);
-    if (repeat) yield `two of its ${kind} have the id ${repeat.id}`;
-  }
-
-  if (records.habits.filter(({ status }) => status === 'active').length > 1) {
-    yield 'it has more than one active habit';
-  }
-
-  const habitIds = new Set(records.habits.map(({ id }) => id));
-  for (const kind of ['habitVersions', 'checkIns', 'coachMessages', 'weeklyReviews']) {
-    if (records[kind].some(({ habitId }) => !habitIds.has(habitId))) {
-      yield `some of its ${kind} belong to a habit that is not in the file`;
-    }
-  }
-
-  const checkInIds = new Set(records.checkIns.map(({ id }) => id));
-  if (records.insights.some(({ checkInId }) => !checkInIds.has(checkInId))) {
-    yield 'one of its insights belongs to a check-in that is not in the file';
-  }
+  yield* repeatsIn(records);
+  yield* orphansIn(records);
 
   const strayed = records.checkIns.find(
     ({ habitId, versionId }) =>
       versionId && !versionsOf(records, habitId).some(({ id }) => id === versionId),
   );
-  if (strayed)
+  if (strayed) {
     yield `the check-in for ${strayed.localDate} names a version that is not in the file`;
-
-  const day = firstRepeat(records.checkIns, (c) => `${c.habitId} ${c.localDate}`);
-  if (day) yield `one habit has two check-ins for ${day.localDate}`;
-
-  const week = firstRepeat(records.weeklyReviews, (r) => `${r.habitId} ${r.weekStart}`);
-  if (week) yield `one habit has two reviews for the week of ${week.weekStart}`;
+  }
 }

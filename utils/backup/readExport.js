@@ -1,8 +1,10 @@
 import { Refusal } from '../operations/refusal.js';
+import { DEFINITIONS } from '../records/definitions/index.js';
+import { EXPORTED_KINDS } from '../records/kinds.js';
+import { describeIssue, parseRecord } from '../schemas/records.js';
 import { completeRecords } from './complete.js';
 import { contradictionsIn } from './consistency.js';
 import { FILE_FORMAT, FILE_VERSION, RAW_FORMAT } from './exportFile.js';
-import { RECORD_SCHEMAS } from './schema.js';
 
 const refuse = (cause) => new Refusal(`This file can’t be restored: ${cause}.`);
 
@@ -36,25 +38,14 @@ function requireOurFormat(file) {
   }
 }
 
-function wordIssue({ code, input, expected, values }) {
-  if (input === undefined) return 'is missing';
-  if (code === 'invalid_value') return `is not one of ${values.join(', ')}`;
-  return code === 'invalid_type' ? `is not of type ${expected}` : 'is too long';
-}
-
 // One record at a time, so that a large bad file is refused at its first fault.
 function parseList(kind, list) {
+  if (list == null && !DEFINITIONS[kind].isAlwaysListed) return [];
   if (!Array.isArray(list)) throw refuse(`its list of ${kind} is missing`);
   return list.map((record, index) => {
-    const { data, error } = RECORD_SCHEMAS[kind].safeParse(record, {
-      error: wordIssue,
-      reportInput: true,
-    });
-    if (data) return data;
-    const [{ path, message, input }] = error.issues;
-    const shown = JSON.stringify(input);
-    const value = shown?.length <= 40 ? ` (${shown})` : '';
-    throw refuse(`in entry ${index + 1} of ${kind}, ${path.join('.') || 'it'}${value} ${message}`);
+    const { data, error } = parseRecord(kind, record);
+    if (error) throw refuse(`in entry ${index + 1} of ${kind}, ${describeIssue(error.issues[0])}`);
+    return data;
   });
 }
 
@@ -63,7 +54,7 @@ export function readExport(bytes) {
   const file = parseJson(decode(bytes));
   requireOurFormat(file);
   const records = Object.fromEntries(
-    Object.keys(RECORD_SCHEMAS).map((kind) => [kind, parseList(kind, file[kind])]),
+    EXPORTED_KINDS.map((kind) => [kind, parseList(kind, file[kind])]),
   );
   const [contradiction] = contradictionsIn(records);
   if (contradiction) throw refuse(contradiction);

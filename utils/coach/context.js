@@ -25,9 +25,11 @@ const sentCheckIn = (checkIn) => ({
   timeOfDay: knownTimeOfDay(checkIn),
 });
 
-function sentMessage({ role, text, proposal, safety }, limit) {
+function sentMessage({ role, text, proposal, safety, topics, said }, limit) {
   const message = { role, text: clip(text, limit) };
   if (safety) message.safety = safety;
+  if (topics?.length) message.topics = topics;
+  if (said?.length) message.said = said;
   if (proposal) {
     message.proposal = {
       type: proposal.type,

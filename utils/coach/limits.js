@@ -9,6 +9,9 @@ export const MAX_COUNT = {
   frictionTags: 4,
   frictionPoints: 3,
   remember: 2,
+  choices: 4,
+  topics: 4,
+  said: 8,
 };
 
 /** In code points. The limits on what the user types are in `constants/limits.js`. */
@@ -17,6 +20,7 @@ export const MAX_COACH_TEXT = {
   factLabel: 80,
   factSentence: 500,
   reply: 1500,
+  choice: 60,
   insight: 500,
   reviewPart: 600,
   frictionTag: 40,

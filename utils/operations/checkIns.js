@@ -1,10 +1,10 @@
-import { DIFFICULTIES, TIMES_OF_DAY } from '../../constants/checkIn.js';
 import { checkInOn } from '../checkIns/lookup.js';
 import { versionAtEndOf } from '../checkIns/version.js';
 import { isDay } from '../days/arithmetic.js';
 import { closedDayReason, todayFor } from '../days/habitDays.js';
 import { timeOfDayAt } from '../days/zones.js';
 import { withChanges } from '../records/change.js';
+import { DEFINITIONS } from '../records/definitions/index.js';
 import { checkInById, checkInsOf, versionsOf } from '../records/select.js';
 import { requireActiveHabit, requireText } from './guards.js';
 import { Refusal } from './refusal.js';
@@ -36,18 +36,19 @@ export function addCheckIn(records, { habitId, localDate }, { now, newId }) {
   return { ...records, checkIns };
 }
 
-function requireDetails({ difficulty, note, timeOfDay, didFull }) {
-  if (difficulty != null && !DIFFICULTIES.includes(difficulty)) {
-    throw new Refusal('Difficulty goes from 1 to 5.');
-  }
-  if (timeOfDay !== undefined && !TIMES_OF_DAY.includes(timeOfDay)) {
-    throw new Refusal('Choose morning, afternoon, evening or night.');
-  }
+/** Every detail that is given, as it is stored. The store checks each against the record's shape. */
+function requireDetails(checkIn, details) {
+  const given = Object.fromEntries(
+    Object.entries(details).filter(([, value]) => value !== undefined),
+  );
+  const fixed = DEFINITIONS.checkIns.fixedFields.find(
+    (field) => field in given && given[field] !== checkIn[field],
+  );
+  if (fixed) throw new Refusal(`A check-in’s ${fixed} stays as it is.`);
   return {
-    ...(difficulty !== undefined && { difficulty }),
-    ...(note !== undefined && { note: requireText('note', note) }),
-    ...(timeOfDay !== undefined && { timeOfDay, timeOfDayChosen: true }),
-    ...(didFull !== undefined && { didFull: Boolean(didFull) }),
+    ...given,
+    ...('note' in given && { note: requireText('note', given.note) }),
+    ...('timeOfDay' in given && { timeOfDayChosen: true }),
   };
 }
 
@@ -56,6 +57,6 @@ export function editCheckIn(records, { checkInId, ...details }) {
   const checkIn = checkInById(records, checkInId);
   if (!checkIn) throw new Refusal('This check-in is no longer here.');
   requireActiveHabit(records, checkIn.habitId);
-  const checkIns = withChanges(records.checkIns, checkInId, requireDetails(details));
+  const checkIns = withChanges(records.checkIns, checkInId, requireDetails(checkIn, details));
   return { ...records, checkIns };
 }

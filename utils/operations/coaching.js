@@ -1,17 +1,18 @@
 import { SAFETY_REPLIES, screenText } from '../coach/safety.js';
-import { withChanges, without } from '../records/change.js';
+import { removeWithOwned } from '../records/cascade.js';
+import { coachDraftId } from '../records/definitions/preferences.js';
 import { messagesOf, preferenceOf } from '../records/select.js';
 import { answerMessage } from './answers.js';
 import { markForDeletion } from './deletions.js';
 import { requireActiveHabit, requireCoachedUser, requireText } from './guards.js';
 import { setPreference } from './preferences.js';
-import { dropRequests, queueRequest } from './requests.js';
+import { queueRequest } from './requests.js';
 
 const CRISIS_REPLY = { text: SAFETY_REPLIES.crisis, safety: 'crisis', source: 'built-in' };
 
 /** The draft goes when it is what was sent. Tapping an opening question leaves it alone. */
 function withoutDraft(records, { habitId, text }) {
-  const id = `coachDraft:${habitId}`;
+  const id = coachDraftId(habitId);
   const isSent = preferenceOf(records, id)?.trim() === text;
   return isSent ? setPreference(records, { id, value: null }) : records;
 }
@@ -30,7 +31,7 @@ export function sendMessage(records, { habitId, text }, env) {
     ...withoutDraft(records, message),
     coachMessages: [...records.coachMessages, message],
   };
-  const asked = { kind: 'chat', habitId, replyId: message.id };
+  const asked = { type: 'chat', habitId, subjectId: message.id };
   if (screenText(message.text) === 'crisis') return answerMessage(stored, asked, CRISIS_REPLY, env);
   return queueRequest(stored, { ...asked, userId: requireCoachedUser(records, env.now) }, env);
 }
@@ -39,16 +40,6 @@ export function sendMessage(records, { habitId, text }, env) {
 export function clearThread(records, { habitId }, env) {
   requireActiveHabit(records, habitId);
   if (messagesOf(records, habitId).length === 0) return records;
-  const belongs = (record) => record.habitId === habitId;
-  const cleared = dropRequests(
-    { ...records, coachMessages: without(records.coachMessages, belongs) },
-    (request) => belongs(request) && request.kind === 'chat',
-  );
+  const cleared = removeWithOwned(records, 'coachMessages', (each) => each.habitId === habitId);
   return markForDeletion(cleared, habitId, env);
-}
-
-export function forgetMemory(records, { habitId, memoryId }) {
-  const habit = requireActiveHabit(records, habitId);
-  const memories = habit.memories && without(habit.memories, ({ id }) => id === memoryId);
-  return { ...records, habits: withChanges(records.habits, habitId, { memories }) };
 }

@@ -30,12 +30,8 @@ export function editInSheet(records, input, { now }) {
   const before = detailsOf(checkInById(records, checkInId));
   const checkIn = checkInById(edited, checkInId);
   if (!needsInsight(edited, checkIn, before)) return edited;
-  const value = { userId, checkInId, before };
-  return setPreference(edited, { id: OWED + checkInId, value, habitId: checkIn.habitId });
+  return setPreference(edited, { id: OWED + checkInId, value: { userId, before }, checkInId });
 }
-
-export const forgetOwedInsight = (records, checkInId) =>
-  setPreference(records, { id: OWED + checkInId, value: null });
 
 function askAbout(records, { id: checkInId, habitId }, userId, env) {
   const earlier = insightOf(records, checkInId);
@@ -53,7 +49,7 @@ function askAbout(records, { id: checkInId, habitId }, userId, env) {
   const insights = earlier
     ? records.insights.map((other) => (other === earlier ? insight : other))
     : [...records.insights, insight];
-  const request = { userId, kind: 'insight', habitId, replyId: insight.id };
+  const request = { userId, type: 'insight', habitId, subjectId: insight.id };
   return queueRequest({ ...records, insights }, request, env);
 }
 
@@ -61,7 +57,7 @@ function askAbout(records, { id: checkInId, habitId }, userId, env) {
 export function closeSheet(records, { checkInId }, env) {
   const owed = preferenceOf(records, OWED + checkInId);
   if (!owed) return records;
-  const closed = forgetOwedInsight(records, checkInId);
+  const closed = setPreference(records, { id: OWED + checkInId, value: null });
   const checkIn = checkInById(records, checkInId);
   const isWanted =
     coachedAccount(records, env.now)?.id === owed.userId &&
@@ -74,4 +70,4 @@ export function closeSheet(records, { checkInId }, env) {
 export const closeAbandonedSheets = (records, _input, env) =>
   records.preferences
     .filter(({ id }) => id.startsWith(OWED))
-    .reduce((left, { value }) => closeSheet(left, value, env), records);
+    .reduce((left, { checkInId }) => closeSheet(left, { checkInId }, env), records);

@@ -1,16 +1,16 @@
 import { isOffered } from '../coach/proposals.js';
 import { withChanges } from '../records/change.js';
-import { replyById } from '../records/select.js';
+import { coachRecordById } from '../records/select.js';
 
 /** The proposal on this reply, while it can still be applied to the habit. */
 export function offeredProposal(records, habitId, replyId) {
-  const proposal = replyId && replyById(records, replyId)?.reply.proposal;
+  const proposal = replyId && coachRecordById(records, replyId)?.record.proposal;
   return proposal && isOffered(proposal, records, habitId) ? proposal : null;
 }
 
 /** Records that a reply's proposal was "applied" or "declined". The first decision stands. */
 export function decideProposal(records, { replyId, outcome }, { now }) {
-  const { kind, reply } = replyById(records, replyId) ?? {};
+  const { kind, record: reply } = coachRecordById(records, replyId) ?? {};
   if (!reply?.proposal || reply.proposal.outcome) return records;
   const proposal = { ...reply.proposal, outcome, decidedAt: new Date(now).toISOString() };
   return { ...records, [kind]: withChanges(records[kind], replyId, { proposal }) };

@@ -1,7 +1,9 @@
-// A request is stored in the same write as the record that it answers, so neither is ever alone.
+// A request is stored in the same write as its subject, the record that waits for the reply, so
+// neither is ever alone.
 import { accountById } from '../account/access.js';
 import { withChanges, without } from '../records/change.js';
-import { BACK_OFF_MS, openRequestById, REQUEST_KINDS, requestFor } from '../requests/queue.js';
+import { COACH_REQUESTS } from '../requests/index.js';
+import { BACK_OFF_MS, openRequestById, requestFor } from '../requests/queue.js';
 
 export const dropRequests = (records, isDropped) => ({
   ...records,
@@ -14,10 +16,10 @@ function noteAskedAbout(records, userId, habitId) {
   return withChanges(records.accounts, userId, { askedAbout: [...askedAbout, habitId] });
 }
 
-/** Puts a request for the record `replyId` at the end of the queue, in place of any that it has. */
-export function queueRequest(records, { userId, kind, habitId, replyId, id, basis = null }, env) {
-  const earlier = requestFor(records, replyId);
-  const request = { id: id ?? env.newId(), userId, kind, habitId, replyId, basis };
+/** Puts a request at the end of the queue, in place of any that its subject has. */
+export function queueRequest(records, { userId, type, habitId, subjectId, id, basis = null }, env) {
+  const earlier = requestFor(records, subjectId);
+  const request = { id: id ?? env.newId(), userId, type, habitId, subjectId, basis };
   return {
     ...records,
     accounts: noteAskedAbout(records, userId, habitId),
@@ -47,10 +49,10 @@ export function startTry(records, { id, basis }, { newId }) {
 export function failRequest(records, { id, failure }) {
   const request = openRequestById(records, id);
   if (!request) return records;
-  const { list } = REQUEST_KINDS[request.kind];
+  const kind = COACH_REQUESTS[request.type].subjectKind;
   return {
     ...records,
-    [list]: withChanges(records[list], request.replyId, { status: 'failed', failure }),
+    [kind]: withChanges(records[kind], request.subjectId, { status: 'failed', failure }),
     requests: withChanges(records.requests, id, { state: 'failed' }),
   };
 }

@@ -1,23 +1,24 @@
 import { withChanges } from '../records/change.js';
-import { checkInById, replyById } from '../records/select.js';
-import { REQUEST_KINDS, requestFor } from '../requests/queue.js';
+import { checkInById, coachRecordById } from '../records/select.js';
+import { COACH_REQUESTS } from '../requests/index.js';
+import { requestFor } from '../requests/queue.js';
 import { requireActiveHabit, requireCoachedUser } from './guards.js';
 import { queueRequest } from './requests.js';
 
 /** Asks again for a failed message, insight or review, with a full set of tries. */
-export function retryRequest(records, { replyId }, env) {
-  const { kind: list, reply } = replyById(records, replyId) ?? {};
-  if (reply?.status !== 'failed') return records;
-  const { habitId } = reply.checkInId ? checkInById(records, reply.checkInId) : reply;
+export function retryRequest(records, { subjectId }, env) {
+  const { kind, record: subject } = coachRecordById(records, subjectId) ?? {};
+  if (subject?.status !== 'failed') return records;
+  const { habitId } = subject.checkInId ? checkInById(records, subject.checkInId) : subject;
   requireActiveHabit(records, habitId);
   const userId = requireCoachedUser(records, env.now);
 
-  const [kind, { waiting }] = Object.entries(REQUEST_KINDS).find(([, of]) => of.list === list);
-  const earlier = requestFor(records, replyId);
-  const { id, basis } = earlier?.userId === userId ? earlier : {};
-  return queueRequest(
-    { ...records, [list]: withChanges(records[list], replyId, { status: waiting, failure: null }) },
-    { id, basis, userId, kind, habitId, replyId },
-    env,
+  const [type, { waitingStatus }] = Object.entries(COACH_REQUESTS).find(
+    ([, { subjectKind }]) => subjectKind === kind,
   );
+  const waiting = withChanges(records[kind], subjectId, { status: waitingStatus, failure: null });
+  const earlier = requestFor(records, subjectId);
+  const { id, basis } = earlier?.userId === userId ? earlier : {};
+  const request = { id, basis, userId, type, habitId, subjectId };
+  return queueRequest({ ...records, [kind]: waiting }, request, env);
 }

@@ -26,7 +26,7 @@ function addReview(records, { weekStart, enoughCheckIns }, env) {
   const added = { ...records, weeklyReviews: [...records.weeklyReviews, review] };
   if (!enoughCheckIns) return added;
   const userId = coachedAccount(records, env.now).id;
-  return queueRequest(added, { userId, kind: 'review', habitId, replyId: review.id }, env);
+  return queueRequest(added, { userId, type: 'review', habitId, subjectId: review.id }, env);
 }
 
 export const addDueReviews = (records, _input, env) =>

@@ -23,6 +23,9 @@ const byHabit = cachedOn((list) => {
 
 const ofHabit = (list, habitId) => byHabit(list).get(habitId) ?? NONE;
 
+export const recordById = (records, kind, id) =>
+  records[kind].findLast((record) => record.id === id);
+
 export const activeHabitOf = (records) => records.habits.find((habit) => habit.status === 'active');
 
 export const habitById = (records, id) => records.habits.find((habit) => habit.id === id);
@@ -33,7 +36,7 @@ export const versionsOf = (records, habitId) => ofHabit(records.habitVersions, h
 /** In order of `localDate`, which is how a habit's check-ins are kept. */
 export const checkInsOf = (records, habitId) => ofHabit(records.checkIns, habitId);
 
-export const checkInById = (records, id) => records.checkIns.findLast((c) => c.id === id);
+export const checkInById = (records, id) => recordById(records, 'checkIns', id);
 
 /** Oldest first. */
 export const messagesOf = (records, habitId) => ofHabit(records.coachMessages, habitId);
@@ -47,10 +50,10 @@ export const preferenceOf = (records, id) =>
   records.preferences.find((preference) => preference.id === id)?.value;
 
 /** The message, insight or review with this id, and which of those kinds it is. */
-export function replyById(records, id) {
+export function coachRecordById(records, id) {
   for (const kind of ['coachMessages', 'insights', 'weeklyReviews']) {
-    const reply = records[kind].findLast((record) => record.id === id);
-    if (reply) return { kind, reply };
+    const record = recordById(records, kind, id);
+    if (record) return { kind, record };
   }
   return undefined;
 }

@@ -1,26 +1,21 @@
-import { chatBody, insightBody, reviewBody } from '../coach/context.js';
 import { without } from '../records/change.js';
-import { replyById, versionsOf } from '../records/select.js';
+import { recordById, versionsOf } from '../records/select.js';
+import { COACH_REQUESTS } from './index.js';
 import { isOpen } from './queue.js';
 
 /** A message that waits for another account must not go out as part of this one's conversation. */
 function withoutHeldMessages(records, userId) {
   const held = records.requests.filter((request) => request.userId !== userId && isOpen(request));
   if (held.length === 0) return records;
-  const isHeld = ({ id }) => held.some(({ replyId }) => replyId === id);
+  const isHeld = ({ id }) => held.some(({ subjectId }) => subjectId === id);
   return { ...records, coachMessages: without(records.coachMessages, isHeld) };
 }
 
-const BODIES = {
-  chat: (records, { id }, now) => chatBody(records, id, now),
-  insight: (records, { checkInId }, now) => insightBody(records, checkInId, now),
-  review: (records, { habitId, weekStart }, now) => reviewBody(records, habitId, weekStart, now),
-};
-
 /** What a request sends now, and the `basis` that its reply will be read against. */
-export function questionFor(records, { kind, userId, habitId, replyId }, now) {
-  const { reply } = replyById(records, replyId);
-  const body = BODIES[kind](withoutHeldMessages(records, userId), reply, now);
+export function questionFor(records, { type, userId, habitId, subjectId }, now) {
+  const { subjectKind, bodyFor } = COACH_REQUESTS[type];
+  const subject = recordById(records, subjectKind, subjectId);
+  const body = bodyFor(withoutHeldMessages(records, userId), subject, now);
   const basis = {
     versionId: versionsOf(records, habitId).at(-1).id,
     facts: body.facts.map(({ id, label }) => ({ id, label })),

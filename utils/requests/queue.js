@@ -1,12 +1,5 @@
 import { coachedAccount } from '../account/access.js';
 
-/** For each kind of request: the records that it answers, and their status while it waits. */
-export const REQUEST_KINDS = {
-  chat: { list: 'coachMessages', waiting: 'sending' },
-  insight: { list: 'insights', waiting: 'pending' },
-  review: { list: 'weeklyReviews', waiting: 'pending' },
-};
-
 /** The pause before each retry. When the last retry fails, so does the request. */
 export const BACK_OFF_MS = [3_000, 10_000, 30_000];
 
@@ -16,13 +9,13 @@ export const isOpen = (request) => request.state !== 'failed';
 export const openRequestById = (records, id) =>
   records.requests.find((request) => request.id === id && isOpen(request));
 
-export const requestFor = (records, replyId) =>
-  records.requests.find((request) => request.replyId === replyId);
+export const requestFor = (records, subjectId) =>
+  records.requests.find((request) => request.subjectId === subjectId);
 
-/** The oldest request of a kind that may go out as this user now. */
-export function nextRequest(records, { userId, kind }, now) {
+/** The oldest request of a type that may go out as this user now. */
+export function nextRequest(records, { userId, type }, now) {
   if (coachedAccount(records, now)?.id !== userId) return undefined;
   return records.requests.find(
-    (request) => request.userId === userId && request.kind === kind && isOpen(request),
+    (request) => request.userId === userId && request.type === type && isOpen(request),
   );
 }

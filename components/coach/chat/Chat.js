@@ -56,7 +56,7 @@ export function Chat({ habit }) {
           footer={
             <View style={styles.ending}>
               {unanswered && (
-                <PendingNote replyId={unanswered.id}>
+                <PendingNote subjectId={unanswered.id}>
                   <TypingDots />
                 </PendingNote>
               )}

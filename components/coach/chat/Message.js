@@ -6,7 +6,7 @@ import { radius, space } from '../../../src/design/metrics';
 import { addDays } from '../../../utils/days/arithmetic';
 import { formatDayInFull } from '../../../utils/days/format';
 import { dayAt } from '../../../utils/days/zones';
-import { replyById } from '../../../utils/records/select';
+import { recordById } from '../../../utils/records/select';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Byline } from '../reply/Byline';
@@ -76,7 +76,7 @@ function Question({ message, habit }) {
 /** A reply that waited, or was retried, does not follow its question, so it names it. */
 function Quote({ messageId }) {
   const styles = useStyles();
-  const text = useRecords((records) => replyById(records, messageId)?.reply.text);
+  const text = useRecords((records) => recordById(records, 'coachMessages', messageId)?.text);
   if (!text) return null;
   return (
     <Text

@@ -24,7 +24,7 @@ export function ReplyCard({ reply, habit, title, pendingText, applyTestID, child
         {status === 'ready' && Boolean(source) && <Byline source={source} />}
       </View>
       {status === 'pending' && (
-        <PendingNote replyId={id}>
+        <PendingNote subjectId={id}>
           <Text tone="muted">{pendingText}</Text>
         </PendingNote>
       )}

@@ -14,8 +14,8 @@ const DELAYS = {
 };
 
 /** Why a request is taking longer, or `children` while it is on its way. */
-export function PendingNote({ replyId, children }) {
-  const delay = DELAYS[useRequestState(replyId)];
+export function PendingNote({ subjectId, children }) {
+  const delay = DELAYS[useRequestState(subjectId)];
   if (!delay) return children;
   return (
     <Text testID="request-delayed" variant="small" tone="muted">
@@ -37,7 +37,7 @@ export function FailureNote({ record, habit }) {
         <Chip
           testID="retry-request"
           label="Retry"
-          onPress={() => run(retryRequest, { replyId: record.id })}
+          onPress={() => run(retryRequest, { subjectId: record.id })}
         />
       )}
     </View>

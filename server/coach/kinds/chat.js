@@ -1,8 +1,10 @@
 import { screenText, SAFETY_REPLIES } from '../../../utils/coach/safety.js';
+import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
 import { tidyLine } from '../../../utils/text/words.js';
 import { isSameText, problem } from '../checks/index.js';
-import { chatReply, chatRequest } from '../schemas.js';
 import { draftOf } from './shared.js';
+
+const { body: chatRequest, reply: chatReply } = REQUEST_SCHEMAS.chat;
 
 const startsOfWords = (text) =>
   (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).map((word) => word.slice(0, 4));
@@ -24,7 +26,7 @@ export const chat = {
   name: 'chat',
   request: chatRequest,
   reply: chatReply,
-  draft: draftOf(chatReply, { remember: chatReply.shape.remember.default([]) }),
+  draft: draftOf(chatReply, { forget: true, topics: true, said: true }),
 
   task: `Answer the person's new message, which is "text". "messages" is the conversation before it.
 - Write under 120 words. Answer what was asked first, and use their record where it bears on it.

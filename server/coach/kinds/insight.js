@@ -1,6 +1,8 @@
+import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
 import { agreementProblem, isSameText, problem } from '../checks/index.js';
-import { insightReply, insightRequest } from '../schemas.js';
 import { draftOf, NOTE_REFERRAL, notesOf, PLAIN_CRISIS_REPLY } from './shared.js';
+
+const { body: insightRequest, reply: insightReply } = REQUEST_SCHEMAS.insight;
 
 const MOST_SENTENCES = 2;
 const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });

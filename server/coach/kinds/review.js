@@ -1,7 +1,10 @@
+import * as z from 'zod/mini';
 import { MAX_COUNT } from '../../../utils/coach/limits.js';
+import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
 import { agreementProblem, problem } from '../checks/index.js';
-import { reviewReply, reviewRequest } from '../schemas.js';
 import { draftOf, NOTE_REFERRAL, notesOf, PLAIN_CRISIS_REPLY } from './shared.js';
+
+const { body: reviewRequest, reply: reviewReply } = REQUEST_SCHEMAS.review;
 
 const LIST_ITEM = /^\s*[-*•] |(?:^|[.;:] )\(?\d[.)] /gm;
 const SECOND_ADJUSTMENT =
@@ -27,7 +30,7 @@ export const review = {
   request: reviewRequest,
   reply: reviewReply,
   // Unknown fields are kept until the checks, which must see a second adjustment under any name.
-  draft: draftOf(reviewReply).loose(),
+  draft: z.looseObject(draftOf(reviewReply).shape),
 
   task: `Review the week that began on "weekStart", whose check-ins are "checkIns". Use plain text.
 - "patterns": two or three sentences on how the week went, beginning with what went well.

@@ -7,22 +7,19 @@
 //   textsOf(reply)         what the user will read
 //   problemsOf(reply, body) its own checks
 //   finish(reply, body)    last touches to a reply from either coach
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { MAX_LENGTH } from '../../../constants/limits.js';
 import { SAFETY_REPLIES, screenText } from '../../../utils/coach/safety.js';
-import { proposal, wordsUpTo } from '../schemas.js';
+import { filledText, orNull } from '../../../utils/schemas/parts.js';
+import { sentProposal } from '../../../utils/schemas/replies.js';
 
-/** A model must name the new minimum, and may leave out a shared field that would be empty. */
-export const draftOf = (reply, fields = {}) =>
-  z.object({
-    ...reply.omit({ source: true }).shape,
-    evidence: reply.shape.evidence.default([]),
-    proposal: proposal
-      .extend({ minimumVersion: wordsUpTo(MAX_LENGTH.minimum) })
-      .nullable()
-      .default(null),
-    safety: reply.shape.safety.default(null),
-    ...fields,
+// A model is told what is wrong with its draft in zod's words, and zod/mini starts with none.
+z.config(z.locales.en());
+
+/** A model must name the new minimum. It does not write `source`, nor the fields in `omitted`. */
+export const draftOf = (reply, omitted = {}) =>
+  z.extend(z.omit(reply, { source: true, ...omitted }), {
+    proposal: orNull(z.extend(sentProposal, { minimumVersion: filledText(MAX_LENGTH.minimum) })),
   });
 
 /** Cards show plain text, so a link is reduced to its words. */

@@ -1,0 +1,22 @@
+import { loadSchemas } from '../utils/schemas/load';
+import { malformed } from './errors';
+
+const LONGEST_WAIT_MS = 300;
+
+/** On the web the schemas are fetched, and a check-in must not depend on the network. */
+function schemasIfAtHand() {
+  let timer;
+  const tooLate = new Promise((resolve) => {
+    timer = setTimeout(resolve, LONGEST_WAIT_MS, null);
+  });
+  return Promise.race([loadSchemas().catch(() => null), tooLate]).finally(() =>
+    clearTimeout(timer),
+  );
+}
+
+/** Rejects when a record that is new or changed in `after` does not fit its shape. */
+export async function checkChange(before, after) {
+  const schemas = await schemasIfAtHand();
+  const fault = schemas?.faultInChange(before, after);
+  if (fault) throw malformed(fault);
+}

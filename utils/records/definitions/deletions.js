@@ -1,0 +1,16 @@
+/** What the backend has yet to delete. It has no owner, since it outlives the habit that it names. */
+export const deletions = {
+  noun: 'a deletion',
+  isExported: false,
+  isAlwaysListed: true,
+
+  shape: ({ z, id, instant }) =>
+    z.object({
+      id,
+      userId: z.string(),
+      email: z.string(),
+      // Null stands for every habit.
+      habitId: z.nullable(id),
+      before: instant,
+    }),
+};

@@ -1,0 +1,4 @@
+// All that the app needs zod for. Reach it through `loadSchemas`.
+export { readExport } from '../backup/readExport.js';
+export { faultInChange } from './changes.js';
+export { readReply } from './requests.js';
