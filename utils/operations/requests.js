@@ -42,7 +42,12 @@ export function startTry(records, { id, basis }, { newId }) {
     state: 'queued',
     ...(!isSame && { basis, id: request.basis ? newId() : id }),
   };
-  return { ...records, requests: withChanges(records.requests, id, changes) };
+  return {
+    ...records,
+    // Clearing the conversation while this request waited has taken the habit off the list.
+    accounts: noteAskedAbout(records, request.userId, request.habitId),
+    requests: withChanges(records.requests, id, changes),
+  };
 }
 
 /** Ends a request, and leaves its record offering Retry. */
