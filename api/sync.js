@@ -5,6 +5,7 @@ import { nextDeletion } from '../utils/account/deletions';
 import { finishDeletion } from '../utils/operations/deletions';
 import { closeAbandonedSheets } from '../utils/operations/insights';
 import { addDueReviews, weeksToReview } from '../utils/operations/reviews';
+import { recordsAsOf } from '../utils/records/asOf';
 import { COACH_REQUESTS } from '../utils/requests';
 import { nextRequest } from '../utils/requests/queue';
 import { ask } from './ask';
@@ -49,7 +50,7 @@ export function startSync({ store, session, userId, onConnection }) {
     ...Object.keys(COACH_REQUESTS).map((type) =>
       lane(
         type,
-        () => nextRequest(records(), { userId, type }, Date.now()),
+        () => nextRequest(recordsAsOf(records(), Date.now()), { userId, type }, Date.now()),
         (request, signal) => ask({ store, session }, request, signal),
       ),
     ),

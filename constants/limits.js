@@ -14,7 +14,4 @@ export const MAX_STORED = { prose: 8000, label: 500, list: 50 };
 
 export const BACKFILL_DAYS = 7;
 
-/** Before this hour, Today also offers to count a check-in for yesterday. */
-export const LATE_NIGHT_ENDS_AT_HOUR = 4;
-
 export const MAX_RESTORE_MEGABYTES = 50;

@@ -1,7 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { deviceZone } from '../platform/clock';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { deviceZone, watchClock } from '../platform/clock';
 import { createRecordStore } from '../storage/recordStore';
+import { recordsAsOf } from '../utils/records/asOf';
 import { loadSchemas } from '../utils/schemas/load';
 
 /** After the first screen has been drawn, and before most first taps. */
@@ -33,5 +41,23 @@ export function useStoreState(select) {
   return useSyncExternalStore(store.subscribe, () => select(store.getState()));
 }
 
-/** `select(records)`, on the same terms. The component renders again only when that changes. */
-export const useRecords = (select) => useStoreState((state) => select(state.records));
+/**
+ * `select(records)` on the same terms, over the records as they count now. The component renders
+ * again only when the result changes.
+ */
+export function useRecords(select) {
+  const store = useStore();
+  const subscribe = useCallback(
+    (listener) => {
+      const watches = [store.subscribe(listener), watchClock(listener)];
+      return () => watches.forEach((stop) => stop());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    select(recordsAsOf(store.getState().records, Date.now())),
+  );
+}
+
+/** Like `useRecords`, but with everything as it is stored, even what is dated in the future. */
+export const useStoredRecords = (select) => useStoreState((state) => select(state.records));

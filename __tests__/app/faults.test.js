@@ -1,30 +1,42 @@
-// A long seeded run of the real store and queue, with failing writes, restarts and a bad network.
+// A long seeded run of the real store and queue, with failing writes, restarts, a bad network,
+// flights and a clock that jumps.
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { CallFailure } from '../../api/client';
 import { StorageError } from '../../storage/errors';
 import { contradictionsIn } from '../../utils/backup/consistency';
+import { exportOf } from '../../utils/backup/exportFile';
+import { readExport } from '../../utils/backup/readExport';
+import { currentStreak } from '../../utils/checkIns/streaks';
 import { addDays } from '../../utils/days/arithmetic';
 import { todayFor } from '../../utils/days/habitDays';
+import { dayAt } from '../../utils/days/zones';
 import { COACH_REQUESTS } from '../../utils/requests';
 import { isOpen } from '../../utils/requests/queue';
 import { faultInChange } from '../../utils/schemas/changes';
 
 import { addCheckIn } from '../../utils/operations/checkIns';
 import { clearThread, sendMessage } from '../../utils/operations/coaching';
-import { archiveHabit, createHabit, editHabit } from '../../utils/operations/habits';
+import {
+  archiveHabit,
+  createHabit,
+  editHabit,
+  switchToDeviceZone,
+} from '../../utils/operations/habits';
 import { closeSheet, editInSheet } from '../../utils/operations/insights';
 import { Refusal } from '../../utils/operations/refusal';
 import { removeCheckIn, removeHabit } from '../../utils/operations/removal';
 import { retryRequest } from '../../utils/operations/retry';
+import { recordsAsOf } from '../../utils/records/asOf';
 import { NO_RECORDS } from '../../utils/records/kinds';
-import { activeHabitOf, checkInsOf } from '../../utils/records/select';
+import { activeHabitOf, checkInsOf, versionsOf } from '../../utils/records/select';
 import { resetScripts, scriptCoach } from '../support/fakeAdapter';
 import { backend, callsTo, problem } from '../support/fakeBackend';
 import { launch, pass } from '../support/headless';
-import { setAppState } from '../support/phone/device';
+import { device, setAppState } from '../support/phone/device';
 import { allowWrites, disk, failWritesAfter } from '../support/phone/disk';
 import { setOnline } from '../support/phone/network';
+import { apply } from '../support/records';
 
 const OPERATIONS = 10_000;
 const SEED = Number(process.env.SEED ?? 1);
@@ -33,18 +45,28 @@ const TROUBLE = [
   ...[{ drop: 'before' }, { drop: 'after' }, { delayMs: 4000 }, { delayMs: 30_000 }],
   ...[{ data: '' }, { data: '{' }, { data: { refused: true } }, problem('coach_unavailable')],
 ];
+const ZONES = [
+  'Pacific/Pago_Pago',
+  'America/Los_Angeles',
+  'UTC',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+];
+const HOUR_MS = 3_600_000;
+const WRONG_BY_HOURS = [5, 24, 72, 24 * 15, 24 * 365].flatMap((hours) => [hours, -hours]);
 
 const random = xoroshiro128plus(SEED);
 const below = (limit) => uniformInt(random, 0, limit - 1);
 const pick = (list) => list[below(list.length)];
 
 let app;
+let clockErrorHours = 0;
 
 /** What the user was told is saved, kept apart from the store: `"habit key"` to its value. */
 const confirmed = new Map();
 const authors = new Map();
 
-const habit = () => activeHabitOf(app.records());
+const habit = () => activeHabitOf(recordsAsOf(app.records(), Date.now()));
 const keyOf = (habitId, ...parts) => [habitId, ...parts].join(' ');
 
 function forget(prefix) {
@@ -57,6 +79,11 @@ const run = (operation, input) => app.store.run(operation, { habitId: habit()?.i
 async function withCheckIn(act) {
   const checkIn = checkInsOf(app.records(), habit().id).at(-1 - below(3));
   if (checkIn) await act(checkIn.id, keyOf(checkIn.habitId, 'day', checkIn.localDate));
+}
+
+function resumeAfter(hours) {
+  jest.setSystemTime(Date.now() + hours * HOUR_MS);
+  setAppState('active');
 }
 
 const ACTIONS = {
@@ -104,9 +131,16 @@ const ACTIONS = {
   trouble: () => scriptCoach(pick(TROUBLE), pick(TROUBLE)),
   connection: () => setOnline(below(3) > 0),
   wait: () => pass(below(20_000)),
-  resume() {
-    jest.setSystemTime(Date.now() + below(30) * 3_600_000);
-    setAppState('active');
+  resume: () => resumeAfter(below(30)),
+  setClock() {
+    const before = clockErrorHours;
+    clockErrorHours = below(2) > 0 ? 0 : pick(WRONG_BY_HOURS);
+    resumeAfter(clockErrorHours - before);
+  },
+  async fly() {
+    device.zone = pick(ZONES);
+    resumeAfter(below(12));
+    if (below(4) > 0) await run(switchToDeviceZone);
   },
   signIn: () => app.api.signIn(pick(USERS)),
   revoke: () => backend.sessions.clear(),
@@ -116,7 +150,7 @@ const ACTIONS = {
 const WEIGHTS = {
   ...{ checkIn: 30, note: 26, undo: 6, send: 30, retry: 10, resize: 4, clear: 1, archive: 1 },
   ...{ remove: 2, trouble: 14, connection: 16, wait: 24, resume: 14, signIn: 10, revoke: 1 },
-  restart: 6,
+  ...{ restart: 6, setClock: 5, fly: 5 },
 };
 const DECK = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
 
@@ -134,6 +168,7 @@ async function restart() {
   allowWrites();
   app = await launch();
   expectSound(app.records());
+  expectExportRestores(app.records());
 }
 
 function expectSound(records) {
@@ -157,6 +192,40 @@ function expectSound(records) {
   expect(ids(requests.filter(isOpen), 'subjectId')).toEqual(ids(waiting));
 }
 
+/** Tries Done on a copy of the records, so that the run also keeps its open days. */
+function expectTodayCanBeDone() {
+  const now = Date.now();
+  const { id: habitId, timezone, minimumVersion } = habit();
+  const today = todayFor(habit(), now);
+  const done = apply(
+    app.records(),
+    addCheckIn,
+    { habitId, localDate: today },
+    new Date().toISOString(),
+  );
+  const checkIns = checkInsOf(recordsAsOf(done, now), habitId);
+  const { localDate, versionId, backfilled } = checkIns.at(-1);
+  expect([localDate, currentStreak(checkIns, today) > 0]).toEqual([today, true]);
+  if (done === app.records()) return;
+
+  const version = versionsOf(done, habitId).find(({ id }) => id === versionId);
+  expect([today, version.minimumVersion, backfilled]).toEqual([
+    dayAt(now, timezone),
+    minimumVersion,
+    false,
+  ]);
+}
+
+function expectExportRestores(records) {
+  const file = exportOf(records, Date.now());
+  const restored = readExport(new TextEncoder().encode(JSON.stringify(file)));
+  for (const { id } of records.habits) {
+    expect(versionsOf(restored, id)).toEqual(versionsOf(records, id));
+    expect(checkInsOf(restored, id)).toEqual(checkInsOf(records, id));
+  }
+  expect(restored.habits).toEqual(records.habits);
+}
+
 const isExpected = (error) => [Refusal, StorageError, CallFailure].some((E) => error instanceof E);
 
 test(`${OPERATIONS} random operations lose no confirmed record and double none`, async () => {
@@ -166,6 +235,7 @@ test(`${OPERATIONS} random operations lose no confirmed record and double none`,
   backend.users.forEach((user) => (user.granted = true));
 
   let failedWrites = 0;
+  let stepsWithFutureCheckIns = 0;
   const failSometimes = () => {
     if (below(25) > 0) return;
     failedWrites += 1;
@@ -179,9 +249,13 @@ test(`${OPERATIONS} random operations lose no confirmed record and double none`,
       if (!isExpected(error)) throw error;
     }
     await pass();
+    if (habit()) expectTodayCanBeDone();
+    const { checkIns } = recordsAsOf(app.records(), Date.now());
+    if (checkIns !== app.records().checkIns) stepsWithFutureCheckIns += 1;
   }
 
-  // With a sound disk and network, everything that still waits gets through.
+  // With a sound disk and network, everything that still waits gets through once its day has come.
+  resumeAfter(2 * Math.max(...WRONG_BY_HOURS) - clockErrorHours);
   allowWrites();
   resetScripts();
   setOnline(true);
@@ -204,6 +278,7 @@ test(`${OPERATIONS} random operations lose no confirmed record and double none`,
 
   // The run proves something only if it met plenty of each thing.
   expect(failedWrites).toBeGreaterThan(500);
+  expect(stepsWithFutureCheckIns).toBeGreaterThan(500);
   expect(chats.length).toBeGreaterThan(500);
   expect(callsTo('/insights').length).toBeGreaterThan(200);
   expect(callsTo('/reviews').length).toBeGreaterThan(10);

@@ -47,35 +47,6 @@ describe('days', () => {
     await tap('done');
     expect(await storedCheckIns()).toMatchObject([{ localDate: '2027-01-06' }]);
   });
-
-  test('until 04:00 an open yesterday can be counted from Today', async () => {
-    await openApp({ records: sample({ days: '3' }) });
-    await resumeApp({ at: '2027-01-07T04:00:00Z' });
-    expect(screen.queryByTestId('count-for-yesterday')).toBeNull();
-
-    await resumeApp({ at: '2027-01-07T03:59:00Z' });
-    await tap('count-for-yesterday');
-    expect((await storedCheckIns())[1]).toMatchObject({ localDate: '2027-01-06' });
-    expect(streak()).toHaveTextContent('2');
-  });
-
-  test('another zone is offered once, and switching keeps today done', async () => {
-    await openApp({ records: sample(), at: '2027-01-06T05:00:00Z', zone: 'Europe/London' });
-    expect(screen.queryByTestId('zone-offer')).toBeNull();
-    await tap('done');
-    await tap('save-check-in');
-
-    await resumeApp({ zone: 'America/New_York' });
-    await tap('keep-zone');
-    await restartApp();
-    expect(screen.queryByTestId('zone-offer')).toBeNull();
-
-    await resumeApp({ zone: 'America/Los_Angeles' });
-    expect(screen.getByText(/Los Angeles time/)).toBeOnTheScreen();
-    await tap('switch-zone');
-    expect(screen.getByTestId('done-today')).toBeOnTheScreen();
-    expect((await storedRecords()).habits[0].timezone).toBe('America/Los_Angeles');
-  });
 });
 
 describe('the sheet', () => {

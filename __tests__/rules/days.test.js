@@ -132,11 +132,12 @@ test('a leap day is a day', () => {
   assert.deepEqual(['2028-02-29', '2027-02-29', '2027-1-6'].map(isDay), [true, false, false]);
 });
 
-test('weeks start on Monday', () => {
+test('a review’s week starts on Monday, and the calendar’s on the day that it is given', () => {
   assert.equal(mondayOf('2027-01-03'), '2026-12-28');
-  assert.deepEqual(weeksOfMonth('2027-01')[0].slice(3, 5), [null, '2027-01-01']);
+  assert.equal(weeksOfMonth('2027-01', 6)[1][0], '2027-01-03');
+  assert.deepEqual(weeksOfMonth('2027-01', 0)[0].slice(3, 5), [null, '2027-01-01']);
   assert.deepEqual(
-    ['2027-02', '2027-01', '2027-05'].map((month) => weeksOfMonth(month).length),
+    ['2027-02', '2027-01', '2027-05'].map((month) => weeksOfMonth(month, 0).length),
     [4, 5, 6],
   );
 });

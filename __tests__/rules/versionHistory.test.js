@@ -13,13 +13,16 @@ import { addCheckIn, editCheckIn } from '../../utils/operations/checkIns.js';
 import { createHabit, editHabit, switchToDeviceZone } from '../../utils/operations/habits.js';
 import { removeCheckIn } from '../../utils/operations/removal.js';
 import { restoreRecords } from '../../utils/operations/restore.js';
+import { recordsAsOf } from '../../utils/records/asOf.js';
 import { NO_RECORDS } from '../../utils/records/kinds.js';
 import { apply } from '../support/records.js';
 
 const HOUR_MS = 3_600_000;
 
+const asOf = (records, at) => recordsAsOf(records, Date.parse(at));
+const todayOf = (records, at) => todayFor(asOf(records, at).habits[0], Date.parse(at));
+
 /** A step is `(records, at) => records`. */
-const todayOf = (records, at) => todayFor(records.habits[0], Date.parse(at));
 const onHabit = (operation, input, zone) => (records, at) =>
   apply(records, operation, { habitId: records.habits[0].id, ...input }, at, zone);
 
@@ -225,9 +228,9 @@ test('whatever happens, each check-in and each day belongs to exactly one versio
       assert.deepEqual(records.habitVersions.slice(0, earlier.length), earlier);
     }
 
-    const { habits, checkIns } = records;
+    const { habits, checkIns } = asOf(records, at);
     const today = todayOf(records, at);
-    const stats = statsOf(records, today);
+    const stats = statsOf(asOf(records, at), today);
     for (const { versionId, localDate } of checkIns) {
       const owners = stats.filter((entry) => entry.version.id === versionId);
       assert.equal(owners.length, 1);
@@ -241,7 +244,7 @@ test('whatever happens, each check-in and each day belongs to exactly one versio
     const daysLived = daysBetween(habits[0].startDate, today) + Number(isDoneToday);
     assert.equal(sumOf(stats, 'daysCounted'), daysLived);
     assert.ok(stats.every(({ daysPerWeek }) => daysPerWeek <= 7));
-    assert.deepEqual(statsOf(restored(exportOf(records, 0)), today), stats);
+    assert.deepEqual(statsOf(asOf(restored(exportOf(records, 0)), at), today), stats);
   });
   fc.assert(property, { seed: 3, numRuns: 300 });
 });

@@ -6,8 +6,9 @@ import { createRecordStore } from '../../storage/recordStore';
 import { signedInAccount } from '../../utils/account/access';
 import { giveConsent } from '../../utils/operations/accounts';
 import { backend } from './fakeBackend';
+import { device } from './phone/device';
 
-const environment = () => ({ now: Date.now(), deviceZone: 'UTC', newId: randomUUID });
+const environment = () => ({ now: Date.now(), deviceZone: device.zone, newId: randomUUID });
 
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 

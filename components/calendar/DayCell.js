@@ -8,11 +8,13 @@ import { Text } from '../ui/Text';
 
 export function DayCell({ day, checkIn, isToday, isFuture, minimumChanged, onOpen }) {
   const styles = useStyles();
-  const shade = checkIn ? (checkIn.difficulty ?? 0) : 'None';
+  const isDatedAhead = isFuture && Boolean(checkIn);
+  const shade = checkIn && !isFuture ? (checkIn.difficulty ?? 0) : 'None';
   const label = [
     formatDayInFull(day),
     isToday && 'today',
-    checkIn ? 'done' : !isFuture && 'no check-in',
+    !isFuture && (checkIn ? 'done' : 'no check-in'),
+    isDatedAhead && 'check-in dated after today',
     DIFFICULTY_LABELS[checkIn?.difficulty],
     minimumChanged && 'minimum changed',
   ];
@@ -20,11 +22,12 @@ export function DayCell({ day, checkIn, isToday, isFuture, minimumChanged, onOpe
     <Tappable
       testID={`day-${day}`}
       aria-label={label.filter(Boolean).join(', ')}
-      disabled={isFuture}
+      disabled={isFuture && !checkIn}
       onPress={() => onOpen(day)}
       style={[styles.cell, styles[`fill${shade}`]]}
     >
       {isToday && <View style={styles.today} />}
+      {isDatedAhead && <View style={styles.ahead} />}
       <Text variant="day" style={styles[`ink${shade}`]}>
         {dayOfMonth(day)}
       </Text>
@@ -48,6 +51,13 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   today: { ...cover, borderRadius: radius.control, borderWidth: 2, borderColor: colors.text },
+  ahead: {
+    ...cover,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   dot: { position: 'absolute', bottom: space.xs, width: 4, height: 4, borderRadius: radius.round },
   ...Object.assign(
     shadeStyles('None', 'transparent', colors.muted),

@@ -10,10 +10,12 @@ import { Card } from '../ui/Card';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Text } from '../ui/Text';
 import { DayCell } from './DayCell';
+import { FutureRecords } from './FutureRecords';
 
 /** One month of an active or archived habit. */
 export function HabitCalendar({ habit }) {
-  const { month, weeks, daysDone, showPrevious, showNext, openDay } = useCalendar(habit);
+  const { month, firstColumn, weeks, daysDone, showPrevious, showNext, openDay } =
+    useCalendar(habit);
   return (
     <>
       <Card style={styles.card}>
@@ -36,7 +38,7 @@ export function HabitCalendar({ habit }) {
             onPress={showNext}
           />
         </View>
-        <Weekdays />
+        <Weekdays first={firstColumn} />
         {/* Keyed by place, so that turning the month updates the cells and builds no new ones. */}
         {weeks.map((week, row) => (
           <View key={row} style={styles.week}>
@@ -54,14 +56,15 @@ export function HabitCalendar({ habit }) {
       {daysDone > 0 && (
         <Text tone="muted" centered>{`${countOf(daysDone, 'day')} in ${monthName(month)}`}</Text>
       )}
+      <FutureRecords habit={habit} />
     </>
   );
 }
 
-const Weekdays = memo(function Weekdays() {
+const Weekdays = memo(function Weekdays({ first }) {
   return (
     <View aria-hidden style={styles.week}>
-      {WEEKDAYS.map((name) => (
+      {[...WEEKDAYS.slice(first), ...WEEKDAYS.slice(0, first)].map((name) => (
         <Text key={name} variant="caption" tone="muted" centered style={styles.place}>
           {name[0]}
         </Text>

@@ -5,6 +5,7 @@ import { Header } from '../ui/Header';
 import { Row, RowGroup } from '../ui/Rows';
 import { Screen } from '../ui/Screen';
 import { DataRows } from './DataRows';
+import { ZoneRows } from './ZoneRows';
 
 export function Settings() {
   const { habit, setReminderTime, deleteAll } = useSettings();
@@ -13,6 +14,7 @@ export function Settings() {
       {habit && (
         <ReminderRows title="Reminder" time={habit.reminderTime} onChange={setReminderTime} />
       )}
+      {habit && <ZoneRows habit={habit} />}
       <AccountRows />
       <DataRows />
       <RowGroup>

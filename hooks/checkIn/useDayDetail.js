@@ -1,5 +1,5 @@
 import { useToday } from '../../context/clock';
-import { useRecords } from '../../context/records';
+import { useRecords, useStoredRecords } from '../../context/records';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { versionAtEndOf } from '../../utils/checkIns/version';
 import { closedDayReason } from '../../utils/days/habitDays';
@@ -8,7 +8,7 @@ import { useCheckInActions } from './useCheckInActions';
 
 export function useDayDetail(habit, day) {
   const today = useToday(habit);
-  const checkIn = useRecords((records) => checkInOn(checkInsOf(records, habit.id), day));
+  const checkIn = useStoredRecords((records) => checkInOn(checkInsOf(records, habit.id), day));
   const insight = useRecords((records) => checkIn && insightOf(records, checkIn.id));
   const versions = useRecords((records) => versionsOf(records, habit.id));
   const isInRecord = day >= habit.startDate && day <= (habit.endDate ?? today);

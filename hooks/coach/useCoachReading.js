@@ -1,10 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useClock } from '../../context/clock';
-import { useRecords, useStore } from '../../context/records';
-
-/** Every zone's midnight falls on a quarter of an hour. */
-const STEP_MS = 15 * 60_000;
+import { useRecords } from '../../context/records';
+import { quarterHourOf } from '../../utils/days/zones';
 
 /**
  * `read(records, habitId, now)`, for a rule that walks the record. It follows the records only
@@ -12,9 +10,9 @@ const STEP_MS = 15 * 60_000;
  */
 export function useCoachReading(read, habitId) {
   const isInFront = useIsFocused();
-  const [seen, setSeen] = useState(useStore().getState().records);
-  const records = useRecords((latest) => (isInFront ? latest : seen));
+  const [seen, setSeen] = useState(null);
+  const records = useRecords((latest) => (isInFront ? latest : (seen ?? latest)));
   if (records !== seen) setSeen(records);
-  const now = useClock((instant) => instant - (instant % STEP_MS));
+  const now = useClock(quarterHourOf);
   return useMemo(() => read(records, habitId, now), [read, records, habitId, now]);
 }

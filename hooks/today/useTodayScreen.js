@@ -1,29 +1,26 @@
-import { LATE_NIGHT_ENDS_AT_HOUR } from '../../constants/limits';
-import { useClock, useToday } from '../../context/clock';
+import { useToday } from '../../context/clock';
 import { useRecords } from '../../context/records';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { addDays } from '../../utils/days/arithmetic';
-import { hourAt } from '../../utils/days/zones';
+import { isOpenDay } from '../../utils/days/habitDays';
 import { checkInsOf, insightOf } from '../../utils/records/select';
 import { useCheckInActions } from '../checkIn/useCheckInActions';
+import { useOffer } from './useOffer';
 
 export function useTodayScreen(habit) {
   const today = useToday(habit);
-  const isLateNight = useClock((now) => hourAt(now, habit.timezone) < LATE_NIGHT_ENDS_AT_HOUR);
   const checkIns = useRecords((records) => checkInsOf(records, habit.id));
   const checkIn = checkInOn(checkIns, today);
   const insight = useRecords((records) => checkIn && insightOf(records, checkIn.id));
-
-  const yesterday = addDays(today, -1);
-  const isYesterdayOpen = yesterday >= habit.startDate && !checkInOn(checkIns, yesterday);
+  const actions = useCheckInActions(habit);
 
   return {
     today,
     checkIns,
     checkIn,
     insight,
-    isFreshStart: isYesterdayOpen && !checkIn,
-    lateDay: isYesterdayOpen && isLateNight && !checkIn ? yesterday : null,
-    actions: useCheckInActions(habit),
+    isFreshStart: !checkIn && isOpenDay(habit, checkIns, addDays(today, -1), today),
+    offer: useOffer(habit, today, actions.add),
+    actions,
   };
 }

@@ -1,28 +1,35 @@
-import { useClock } from '../../context/clock';
-import { useRecords } from '../../context/records';
-import { deviceZone } from '../../platform/clock';
-import { offsetMinutes } from '../../utils/days/zones';
-import { switchToDeviceZone } from '../../utils/operations/habits';
+import { useEffect } from 'react';
+import { useRecords, useStore } from '../../context/records';
+import { placeOf } from '../../utils/days/zones';
 import { setPreference } from '../../utils/operations/preferences';
 import { preferenceOf } from '../../utils/records/select';
+import { useZoneSwitch } from '../settings/useZoneSwitch';
 import { useRun } from '../shell/useRun';
 
-const DECLINED = 'declinedZone';
+const DECLINED_ZONE = 'declinedZone';
 
-/** The offer to follow the device's zone when its clocks differ from the habit's, or null. */
-export function useZoneOffer({ id: habitId, timezone }) {
+/** The offer to follow the device's zone. Dismissing it lasts until the device leaves that zone. */
+export function useZoneOffer(habit) {
+  const store = useStore();
   const run = useRun();
-  const declined = useRecords((records) => preferenceOf(records, DECLINED));
-  const zone = useClock((now) => {
-    const here = deviceZone();
-    const isSame = here === timezone || offsetMinutes(now, here) === offsetMinutes(now, timezone);
-    return isSame ? null : here;
-  });
-  if (!zone || zone === declined) return null;
+  const { zone, isAway, follow } = useZoneSwitch(habit);
+  const declined = useRecords((records) => preferenceOf(records, DECLINED_ZONE));
 
+  const isTripOver = Boolean(declined) && declined !== zone;
+  useEffect(() => {
+    // If this cannot be stored, the next start tries again.
+    if (isTripOver) store.run(setPreference, { id: DECLINED_ZONE, value: null }).catch(() => {});
+  }, [store, isTripOver]);
+
+  if (!isAway || zone === declined) return null;
   return {
-    place: zone.split('/').at(-1).replaceAll('_', ' '),
-    accept: () => run(switchToDeviceZone, { habitId }),
-    dismiss: () => run(setPreference, { id: DECLINED, value: zone, habitId }),
+    testID: 'zone-offer',
+    text: `Count your days in ${placeOf(zone)} time?`,
+    action: { testID: 'switch-zone', label: 'Switch', onPress: follow },
+    dismissal: {
+      testID: 'keep-zone',
+      label: 'Keep my zone for this trip',
+      onPress: () => run(setPreference, { id: DECLINED_ZONE, value: zone, habitId: habit.id }),
+    },
   };
 }

@@ -13,6 +13,13 @@ export function countBefore(checkIns, day) {
   return low;
 }
 
+/** How many of the check-ins are on or before `day`. */
+export const countThrough = (checkIns, day) => countBefore(checkIns, addDays(day, 1));
+
+/** The check-ins up to and including `day`. The same array when that is all of them. */
+export const checkInsThrough = (checkIns, day) =>
+  checkIns.at(-1)?.localDate > day ? checkIns.slice(0, countThrough(checkIns, day)) : checkIns;
+
 export function checkInOn(checkIns, day) {
   const candidate = checkIns[countBefore(checkIns, day)];
   return candidate?.localDate === day ? candidate : undefined;
@@ -20,4 +27,4 @@ export function checkInOn(checkIns, day) {
 
 /** The check-ins from `first` to `last`, both included. */
 export const checkInsBetween = (checkIns, first, last) =>
-  checkIns.slice(countBefore(checkIns, first), countBefore(checkIns, addDays(last, 1)));
+  checkIns.slice(countBefore(checkIns, first), countThrough(checkIns, last));

@@ -1,8 +1,8 @@
 // Streaks over one habit's check-ins, which are unique and in order of `localDate`. So a stretch of
 // the list is unbroken exactly when it spans as many days as it has entries, and a run's start can
 // be found by halving, without visiting each day.
-import { addDays, daysBetween } from '../days/arithmetic.js';
-import { countBefore } from './lookup.js';
+import { daysBetween } from '../days/arithmetic.js';
+import { countThrough } from './lookup.js';
 
 function lengthOfRunEndingAt(checkIns, end) {
   let low = 0;
@@ -18,7 +18,7 @@ function lengthOfRunEndingAt(checkIns, end) {
 
 /** The run that ends today or, while today is still open, yesterday. */
 export function currentStreak(checkIns, today) {
-  const last = countBefore(checkIns, addDays(today, 1)) - 1;
+  const last = countThrough(checkIns, today) - 1;
   if (last < 0 || daysBetween(checkIns[last].localDate, today) > 1) return 0;
   return lengthOfRunEndingAt(checkIns, last);
 }

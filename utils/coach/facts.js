@@ -5,6 +5,7 @@ import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { fact } from './fact.js';
 import { hintsFor, hintsThrough, lastSettledDay } from './hints.js';
 import { decisionFacts, versionFacts } from './minimumFacts.js';
+import { withPastRepliesOnly } from './pastReplies.js';
 import { patternsFor } from './patterns.js';
 import { decisionsOf } from './proposals.js';
 import {
@@ -36,12 +37,13 @@ function standingFacts(records, habitId, now) {
   const today = todayFor(habit, now);
   const checkIns = checkInsOf(records, habitId);
   const versions = versionsOf(records, habitId);
+  const decisions = decisionsOf(withPastRepliesOnly(records, now), habitId);
   return [
     longestStreakFact(checkIns),
     totalFact(habit, checkIns, lastSettledDay(records, habitId, now), today),
     usualTimeFact(checkIns),
     ...versionFacts(habit, versions, checkIns, today),
-    ...decisionFacts(decisionsOf(records, habitId), habit, versions, checkIns, today),
+    ...decisionFacts(decisions, habit, versions, checkIns, today),
     ...patternFacts(records, habitId, now),
   ];
 }

@@ -1,5 +1,5 @@
 import { averageDifficulty, isEasy, isHard } from '../checkIns/difficulty.js';
-import { checkInOn, checkInsBetween, countBefore } from '../checkIns/lookup.js';
+import { checkInOn, checkInsBetween, checkInsThrough, countBefore } from '../checkIns/lookup.js';
 import { currentStreak } from '../checkIns/streaks.js';
 import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
 import { lastDayOf } from '../days/habitDays.js';
@@ -29,8 +29,7 @@ function favouredBy({ averageDifficulty: average, missedDays, streak }) {
 
 /** The hints as they stood when `lastDay` was over. */
 export function hintsThrough(records, habitId, lastDay) {
-  const all = checkInsOf(records, habitId);
-  const checkIns = all.slice(0, countBefore(all, addDays(lastDay, 1)));
+  const checkIns = checkInsThrough(checkInsOf(records, habitId), lastDay);
   const figures = figuresOf(checkIns, habitById(records, habitId).startDate, lastDay);
 
   // A check-in made on the day of a change, but before it, used up that day for the old minimum.

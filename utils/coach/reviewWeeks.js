@@ -11,16 +11,35 @@ const WEEKS_AGO = [4, 3, 2, 1];
 export const checkInsOfWeek = (records, habitId, weekStart) =>
   checkInsBetween(checkInsOf(records, habitId), weekStart, addDays(weekStart, 6));
 
-/** The weeks that have ended since the habit's last review, oldest first. */
+/**
+ * Whether a clock that was ahead had the review written before its week was over. That shows in
+ * check-ins which it did not see although they are stamped earlier than it.
+ */
+function wasPremature({ createdAt, checkInsSeen, tooFewCheckIns }, checkIns) {
+  const seen = checkInsSeen ?? (tooFewCheckIns ? CHECK_INS_FOR_A_REVIEW - 1 : Infinity);
+  return (
+    checkIns.filter((each) => Date.parse(each.createdAt) < Date.parse(createdAt)).length > seen
+  );
+}
+
+/**
+ * The weeks that have ended since the habit's last review, oldest first. A premature review is due
+ * again, unless the user has decided on its proposal.
+ */
 export function reviewsDue(records, habitId, now) {
   const habit = habitById(records, habitId);
   if (habit?.status !== 'active') return [];
 
-  const thisWeek = mondayOf(todayFor(habit, now));
   const reviews = reviewsOf(records, habitId);
+  function isDue(weekStart) {
+    const own = reviews.findLast((review) => review.weekStart === weekStart);
+    if (!own) return reviews.every((review) => review.weekStart < weekStart);
+    return !own.proposal?.outcome && wasPremature(own, checkInsOfWeek(records, habitId, weekStart));
+  }
+
+  const thisWeek = mondayOf(todayFor(habit, now));
   return WEEKS_AGO.map((weeks) => addDays(thisWeek, -7 * weeks))
-    .filter((weekStart) => weekStart >= mondayOf(habit.startDate))
-    .filter((weekStart) => reviews.every((review) => review.weekStart < weekStart))
+    .filter((weekStart) => weekStart >= mondayOf(habit.startDate) && isDue(weekStart))
     .map((weekStart) => ({
       weekStart,
       enoughCheckIns: checkInsOfWeek(records, habitId, weekStart).length >= CHECK_INS_FOR_A_REVIEW,

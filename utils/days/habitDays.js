@@ -1,10 +1,13 @@
 import { BACKFILL_DAYS } from '../../constants/limits.js';
-import { addDays, laterDay } from './arithmetic.js';
-import { dayAt } from './zones.js';
+import { checkInOn } from '../checkIns/lookup.js';
+import { addDays } from './arithmetic.js';
+import { dayAt, latestDayAnywhere } from './zones.js';
 
-/** The habit's today. It never steps back past its first day or the day of a zone switch. */
-export const todayFor = (habit, now) =>
-  laterDay(dayAt(now, habit.timezone), habit.zoneSwitchDate ?? habit.startDate);
+/** The date in the habit's zone, or the later day that was already done before a flight west. */
+export function todayFor({ timezone, zoneSwitchDate }, now) {
+  const day = dayAt(now, timezone);
+  return zoneSwitchDate > day && zoneSwitchDate <= latestDayAnywhere(now) ? zoneSwitchDate : day;
+}
 
 /** The last day of the habit's record: today, or the day on which it was archived. */
 export const lastDayOf = (habit, now) => habit.endDate ?? todayFor(habit, now);
@@ -19,3 +22,7 @@ export function closedDayReason(habit, day, today) {
   }
   return null;
 }
+
+/** Whether `day` has no check-in and can still take one. */
+export const isOpenDay = (habit, checkIns, day, today) =>
+  !closedDayReason(habit, day, today) && !checkInOn(checkIns, day);

@@ -1,6 +1,11 @@
 // Turns instants (epoch milliseconds) into wall-clock time in an IANA zone.
 
 const MINUTE_MS = 60_000;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** Kiritimati's, where each day begins first. */
+const GREATEST_OFFSET_MS = 14 * 60 * MINUTE_MS;
+
 const formatters = new Map();
 
 function createFormatter(timeZone) {
@@ -35,10 +40,21 @@ const wallClock = (instant, zone) => new Date(instant + offsetMinutes(instant, z
 
 export const dayAt = (instant, zone) => wallClock(instant, zone).toISOString().slice(0, 10);
 
-export const hourAt = (instant, zone) => wallClock(instant, zone).getUTCHours();
+/** No zone explains a date after this one. */
+export const latestDayAnywhere = (instant) =>
+  new Date(instant + GREATEST_OFFSET_MS).toISOString().slice(0, 10);
+
+/** The start of the instant's quarter of an hour, within which no zone's date changes. */
+export const quarterHourOf = (instant) => instant - (instant % QUARTER_HOUR_MS);
+
+export const showSameTime = (instant, zone, other) =>
+  zone === other || offsetMinutes(instant, zone) === offsetMinutes(instant, other);
+
+/** "Los Angeles" for America/Los_Angeles. */
+export const placeOf = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');
 
 export function timeOfDayAt(instant, zone) {
-  const hour = hourAt(instant, zone);
+  const hour = wallClock(instant, zone).getUTCHours();
   if (hour < 5 || hour >= 21) return 'night';
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';

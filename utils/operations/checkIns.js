@@ -3,6 +3,7 @@ import { versionAtEndOf } from '../checkIns/version.js';
 import { isDay } from '../days/arithmetic.js';
 import { closedDayReason, todayFor } from '../days/habitDays.js';
 import { timeOfDayAt } from '../days/zones.js';
+import { recordsAsOf } from '../records/asOf.js';
 import { withChanges } from '../records/change.js';
 import { DEFINITIONS } from '../records/definitions/index.js';
 import { checkInById, checkInsOf, versionsOf } from '../records/select.js';
@@ -11,9 +12,10 @@ import { Refusal } from './refusal.js';
 
 /** Checks in for today or back-fills a day. A day that is already done stays as it is. */
 export function addCheckIn(records, { habitId, localDate }, { now, newId }) {
-  const habit = requireActiveHabit(records, habitId);
+  const counted = recordsAsOf(records, now);
+  const habit = requireActiveHabit(counted, habitId);
   if (!isDay(localDate)) throw new Refusal('That is not a day on the calendar.');
-  if (checkInOn(checkInsOf(records, habitId), localDate)) return records;
+  if (checkInOn(checkInsOf(counted, habitId), localDate)) return records;
 
   const today = todayFor(habit, now);
   const closed = closedDayReason(habit, localDate, today);
@@ -22,7 +24,7 @@ export function addCheckIn(records, { habitId, localDate }, { now, newId }) {
   const checkIn = {
     id: newId(),
     habitId,
-    versionId: versionAtEndOf(versionsOf(records, habitId), localDate).id,
+    versionId: versionAtEndOf(versionsOf(counted, habitId), localDate).id,
     localDate,
     createdAt: new Date(now).toISOString(),
     difficulty: null,

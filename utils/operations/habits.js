@@ -1,9 +1,12 @@
-import { laterDay } from '../days/arithmetic.js';
+import { daysBetween, daysFrom, laterDay } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { dayAt, isClockTime } from '../days/zones.js';
+import { recordsAsOf } from '../records/asOf.js';
 import { withChanges } from '../records/change.js';
-import { activeHabitOf, checkInsOf, versionsOf } from '../records/select.js';
+import { SKIPPED_DAYS } from '../records/definitions/preferences.js';
+import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { requireActiveHabit, requireText } from './guards.js';
+import { setPreference } from './preferences.js';
 import { decideProposal, offeredProposal } from './proposals.js';
 import { Refusal } from './refusal.js';
 
@@ -24,10 +27,13 @@ const changeHabit = (records, habitId, changes) => ({
   habits: withChanges(records.habits, habitId, changes),
 });
 
+const todayOf = (records, habitId, now) =>
+  todayFor(habitById(recordsAsOf(records, now), habitId), now);
+
 function addVersion(records, habitId, { source, reason }, { now, newId }) {
   const habit = requireActiveHabit(records, habitId);
   const previous = versionsOf(records, habitId).at(-1);
-  // The history keeps its order even if the device's clock is set back.
+  // Restore puts versions in order of `changedAt`, so it never steps back, whatever the clock does.
   const changedAt = Math.max(now, Date.parse(previous?.changedAt ?? habit.createdAt));
   const version = {
     id: newId(),
@@ -35,7 +41,7 @@ function addVersion(records, habitId, { source, reason }, { now, newId }) {
     minimumVersion: habit.minimumVersion,
     fullVersion: habit.fullVersion,
     changedAt: new Date(changedAt).toISOString(),
-    localDate: laterDay(todayFor(habit, now), previous?.localDate ?? habit.startDate),
+    localDate: todayOf(records, habitId, now),
     source,
     reason,
   };
@@ -81,11 +87,16 @@ export function editHabit(records, { habitId, reason, replyId, ...changes }, env
 export const isSameMinimum = (a, b) => a.replace(/\s/g, '') === b.replace(/\s/g, '');
 
 export function switchToDeviceZone(records, { habitId }, { now, deviceZone }) {
-  const habit = requireActiveHabit(records, habitId);
-  return changeHabit(records, habitId, {
+  const counted = recordsAsOf(records, now);
+  const dayLeft = todayFor(requireActiveHabit(counted, habitId), now);
+  const dayHere = dayAt(now, deviceZone);
+  const lastDone = checkInsOf(counted, habitId).at(-1)?.localDate;
+  const habits = withChanges(records.habits, habitId, {
     timezone: deviceZone,
-    zoneSwitchDate: todayFor(habit, now),
+    zoneSwitchDate: lastDone > dayHere ? lastDone : null,
   });
+  const skipped = dayHere > dayLeft ? daysFrom(dayLeft, daysBetween(dayLeft, dayHere)) : null;
+  return setPreference({ ...records, habits }, { id: SKIPPED_DAYS, value: skipped, habitId });
 }
 
 export function archiveHabit(records, { habitId, reflection }, { now }) {
@@ -94,7 +105,7 @@ export function archiveHabit(records, { habitId, reflection }, { now }) {
   return changeHabit(records, habitId, {
     status: 'archived',
     archivedAt: new Date(now).toISOString(),
-    endDate: laterDay(todayFor(habit, now), lastRecorded),
+    endDate: [todayOf(records, habitId, now), habit.startDate, lastRecorded].reduce(laterDay),
     reflection: requireText('reflection', reflection),
   });
 }

@@ -1,5 +1,7 @@
 import { coachedAccount } from '../account/access.js';
-import { reviewsDue } from '../coach/reviewWeeks.js';
+import { checkInsOfWeek, reviewsDue } from '../coach/reviewWeeks.js';
+import { recordsAsOf } from '../records/asOf.js';
+import { removeWithOwned } from '../records/cascade.js';
 import { activeHabitOf } from '../records/select.js';
 import { queueRequest } from './requests.js';
 
@@ -7,8 +9,11 @@ const TOO_FEW = { patterns: 'Not enough data yet', status: 'ready', tooFewCheckI
 
 /** The weeks to review now. None for a user whom the coach may not hear from. */
 export const weeksToReview = (records, now) =>
-  coachedAccount(records, now) ? reviewsDue(records, activeHabitOf(records)?.id, now) : [];
+  coachedAccount(records, now)
+    ? reviewsDue(recordsAsOf(records, now), activeHabitOf(records)?.id, now)
+    : [];
 
+/** Adds the week's review, in place of any that it has. */
 function addReview(records, { weekStart, enoughCheckIns }, env) {
   const habitId = activeHabitOf(records).id;
   const review = {
@@ -21,9 +26,12 @@ function addReview(records, { weekStart, enoughCheckIns }, env) {
     adjustmentType: 'other',
     status: 'pending',
     createdAt: new Date(env.now).toISOString(),
+    checkInsSeen: checkInsOfWeek(records, habitId, weekStart).length,
     ...(!enoughCheckIns && TOO_FEW),
   };
-  const added = { ...records, weeklyReviews: [...records.weeklyReviews, review] };
+  const isSameWeek = (other) => other.habitId === habitId && other.weekStart === weekStart;
+  const cleared = removeWithOwned(records, 'weeklyReviews', isSameWeek);
+  const added = { ...cleared, weeklyReviews: [...cleared.weeklyReviews, review] };
   if (!enoughCheckIns) return added;
   const userId = coachedAccount(records, env.now).id;
   return queueRequest(added, { userId, type: 'review', habitId, subjectId: review.id }, env);

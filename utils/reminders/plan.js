@@ -3,6 +3,7 @@ import { checkInOn } from '../checkIns/lookup.js';
 import { daysFrom } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { dayAt } from '../days/zones.js';
+import { recordsAsOf } from '../records/asOf.js';
 import { activeHabitOf, checkInsOf } from '../records/select.js';
 import { instantAt } from './instant.js';
 
@@ -16,7 +17,8 @@ const LEAD_MS = 5000;
  * The reminders that should be pending, soonest first, as `{ id, at, title, body }`. They ring by
  * the device's clock, while the habit's zone decides which day each one is about.
  */
-export function planReminders(records, { now, deviceZone }) {
+export function planReminders(stored, { now, deviceZone }) {
+  const records = recordsAsOf(stored, now);
   const habit = activeHabitOf(records);
   if (!habit?.reminderTime) return [];
   const checkIns = checkInsOf(records, habit.id);

@@ -1,3 +1,6 @@
+import { withPastRepliesOnly } from '../coach/pastReplies.js';
+import { restraintsFor } from '../coach/proposals.js';
+import { recordsAsOf } from '../records/asOf.js';
 import { without } from '../records/change.js';
 import { recordById, versionsOf } from '../records/select.js';
 import { COACH_REQUESTS } from './index.js';
@@ -15,7 +18,11 @@ function withoutHeldMessages(records, userId) {
 export function questionFor(records, { type, userId, habitId, subjectId }, now) {
   const { subjectKind, bodyFor } = COACH_REQUESTS[type];
   const subject = recordById(records, subjectKind, subjectId);
-  const body = bodyFor(withoutHeldMessages(records, userId), subject, now);
+  const counted = recordsAsOf(records, now);
+  const body = {
+    ...bodyFor(withoutHeldMessages(counted, userId), subject, now),
+    ...restraintsFor(withPastRepliesOnly(counted, now), habitId, now),
+  };
   const basis = {
     versionId: versionsOf(records, habitId).at(-1).id,
     facts: body.facts.map(({ id, label }) => ({ id, label })),

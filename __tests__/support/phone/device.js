@@ -1,13 +1,19 @@
 import { AppState } from 'react-native';
 
-export const device = { zone: 'UTC' };
+const Weekday = { SUNDAY: 1, MONDAY: 2 };
 
-export const localization = { getCalendars: () => [{ timeZone: device.zone }] };
+export const device = { zone: 'UTC', firstWeekday: Weekday.MONDAY };
+
+export const localization = {
+  Weekday,
+  getCalendars: () => [{ timeZone: device.zone, firstWeekday: device.firstWeekday }],
+};
 
 const listeners = new Set();
 
 export function resetDevice() {
   device.zone = 'UTC';
+  device.firstWeekday = Weekday.MONDAY;
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => {
     const entry = { listener };

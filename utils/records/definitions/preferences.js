@@ -1,3 +1,6 @@
+/** The days that the last zone switch jumped over, oldest first. */
+export const SKIPPED_DAYS = 'skippedDays';
+
 export const coachDraftId = (habitId) => `coachDraft:${habitId}`;
 
 export const reflectionDraftId = (habitId) => `reflectionDraft:${habitId}`;

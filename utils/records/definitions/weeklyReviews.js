@@ -8,13 +8,14 @@ export const weeklyReviews = {
     clash: ({ weekStart }) => `one habit has two reviews for the week of ${weekStart}`,
   },
 
-  shape: ({ z, id, day, instant, storedReply }) =>
+  shape: ({ z, id, count, day, instant, storedReply }) =>
     z.object({
       id,
       habitId: id,
       weekStart: day,
       status: z.enum(['pending', 'ready', 'failed']),
       createdAt: instant,
+      checkInsSeen: z.nullish(count),
       tooFewCheckIns: z.nullish(z.boolean()),
       ...storedReply('review'),
     }),

@@ -1,0 +1,15 @@
+import { useFutureCheckInsOffer } from './useFutureCheckInsOffer';
+import { useOpenDayOffer } from './useOpenDayOffer';
+import { useZoneOffer } from './useZoneOffer';
+
+/**
+ * The props of the one Offer beside Done, if any: the first in this list that applies. The zone
+ * leads because it decides which day yesterday is.
+ */
+export function useOffer(habit, today, countDay) {
+  return [
+    useZoneOffer(habit),
+    useOpenDayOffer(habit, today, countDay),
+    useFutureCheckInsOffer(habit),
+  ].find(Boolean);
+}
