@@ -1,6 +1,7 @@
 import { mapValues } from '../objects/mapValues.js';
 import { DEFINITIONS } from '../records/definitions/index.js';
 import { versionsOf } from '../records/select.js';
+import { timelineFaults } from './timeline.js';
 
 function firstRepeat(list, keyOf) {
   const seen = new Set();
@@ -34,7 +35,7 @@ function* orphansIn(records) {
 }
 
 /** Yields, in words, each way in which well-formed records contradict each other. */
-export function* contradictionsIn(records) {
+export function* contradictionsIn(records, exportedAt) {
   yield* repeatsIn(records);
   yield* orphansIn(records);
 
@@ -45,4 +46,6 @@ export function* contradictionsIn(records) {
   if (strayed) {
     yield `the check-in for ${strayed.localDate} names a version that is not in the file`;
   }
+
+  for (const habit of records.habits) yield* timelineFaults(habit, records, exportedAt);
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '../operations/refusal.js';
 import { DEFINITIONS } from '../records/definitions/index.js';
 import { EXPORTED_KINDS } from '../records/kinds.js';
+import { instant } from '../schemas/parts.js';
 import { describeIssue, parseRecord } from '../schemas/records.js';
 import { completeRecords } from './complete.js';
 import { contradictionsIn } from './consistency.js';
@@ -32,7 +33,9 @@ function parseJson(text) {
 function requireOurFormat(file) {
   if (file?.format === RAW_FORMAT) throw refuse('it is a raw copy for repair, not an export');
   if (file?.format !== FILE_FORMAT) throw refuse('it is not an export from this app');
-  if (!Number.isInteger(file.version) || file.version < 1) throw refuse('it has no format version');
+  if (!Number.isInteger(file.version) || file.version < 1) {
+    throw refuse('its version is missing, or is not a plain number such as 1');
+  }
   if (file.version > FILE_VERSION) {
     throw refuse('it was made by a newer version of the app, so update the app first');
   }
@@ -56,7 +59,8 @@ export function readExport(bytes) {
   const records = Object.fromEntries(
     EXPORTED_KINDS.map((kind) => [kind, parseList(kind, file[kind])]),
   );
-  const [contradiction] = contradictionsIn(records);
+  const exportedAt = instant.safeParse(file.exportedAt).data;
+  const [contradiction] = contradictionsIn(records, exportedAt);
   if (contradiction) throw refuse(contradiction);
   return completeRecords(records);
 }

@@ -29,10 +29,27 @@ export const optionalList = (item, most) => orElse(list(item, most), []);
 /** Adds a description for the OpenAPI document. */
 export const described = (schema, description) => schema.check(z.describe(description));
 
+/** Wide enough for any clock that was reset or set wrong. */
+const inPossibleYear = z.refine(
+  (value) => value >= '1600' && value < '3000',
+  'is not in the years 1600 to 2999',
+);
+
+/** Other programs write an instant with a space for the T, or with no colon in its offset. */
+const inStrictForm = z.overwrite((value) =>
+  value.replace(/^(.{10}) /, '$1T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+);
+
 export const id = filledText(100);
 export const count = z.int().check(z.minimum(0));
-export const day = z.iso.date('is not a real date in the form YYYY-MM-DD');
-export const instant = z.iso.datetime({ offset: true, error: 'is not an ISO 8601 date and time' });
+export const day = z.iso.date('is not a real date in the form YYYY-MM-DD').check(inPossibleYear);
+export const instant = z
+  .string()
+  .check(
+    inStrictForm,
+    z.iso.datetime({ offset: true, error: 'is not an ISO 8601 date and time' }),
+    inPossibleYear,
+  );
 export const clockTime = z.string().check(z.refine(isClockTime, 'is not a time in the form HH:mm'));
 
 export const difficulty = z.literal(DIFFICULTIES, 'is not a whole number from 1 to 5');
