@@ -32,7 +32,7 @@ const layerZones = Object.entries(LAYERS).map(([folder, allowed]) => ({
 
 const LAZY_ZOD = 'Zod stays out of the first screen: use loadSchemas() from utils/schemas/load.js.';
 const zod = { group: ['zod', 'zod/*'], message: LAZY_ZOD };
-const schemas = { regex: '(^|/)(schemas(?!/load)|readExport)(/|\\.js$|$)', message: LAZY_ZOD };
+const schemas = { regex: '(^|/)(schemas(?!/load)|readExport|mend)(/|\\.js$|$)', message: LAZY_ZOD };
 const fullZod = { regex: '^zod(?!/mini$)', message: 'The app takes zod/mini only.' };
 const backend = {
   group: ['pg', 'kysely', '@electric-sql/*', 'fastify', 'openai', 'node:*'],
@@ -91,7 +91,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['utils/schemas/**', 'utils/backup/readExport.js'],
+    files: ['utils/schemas/**', 'utils/backup/{readExport,mend}.js'],
     rules: forbidImports(backend, impure, fullZod),
   },
   {

@@ -19,6 +19,11 @@ export async function ask({ store, session }, request, signal) {
   // This write also reads what other tabs have stored, and so aborts a request that they finished.
   const records = await store.run(startTry, { id, basis });
   if (signal.aborted) return 0;
+  // What room the overflow has is kept for the user's own records.
+  if (store.getRoom() === 'full') {
+    await store.run(failRequest, { id, failure: 'storage_full' });
+    return 0;
+  }
 
   const recipient = accountById(records, userId).agreedRecipient;
   try {
@@ -33,7 +38,7 @@ export async function ask({ store, session }, request, signal) {
     if (signal.aborted || error.code === 'signed_out') return 0;
     if (!(error instanceof CallFailure)) throw error;
 
-    const failure = error.code in FAILURE_MESSAGES ? error.code : 'rejected';
+    const failure = FAILURE_MESSAGES.has(error.code) ? error.code : 'rejected';
     await store.run(error.isWorthRetrying ? failTry : failRequest, { id, failure });
     if (STALE_ENTITLEMENT.includes(failure)) await session.checkEntitlement(userId);
     return error.isWorthRetrying ? BACK_OFF_MS[failedTries] : 0;

@@ -6,6 +6,6 @@ export function connectBackend(store) {
   const session = createSession(store);
   return {
     ...session,
-    startSync: (userId, onConnection) => startSync({ store, session, userId, onConnection }),
+    startSync: (userId, onStatus) => startSync({ store, session, userId, onStatus }),
   };
 }

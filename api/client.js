@@ -11,7 +11,7 @@ export class CallFailure extends Error {
   name = 'CallFailure';
 
   constructor(code, { message, field } = {}) {
-    super(message ?? FAILURE_MESSAGES[code] ?? FAILURE_MESSAGES.rejected);
+    super(message ?? FAILURE_MESSAGES.get(code) ?? FAILURE_MESSAGES.get('rejected'));
     this.code = code;
     this.field = field;
     this.isWorthRetrying = code === 'unreachable' || code === 'unavailable';

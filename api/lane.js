@@ -6,9 +6,9 @@ const REST_AFTER_FAULT_MS = 30_000;
 /**
  * Does one job at a time, across browser tabs too. `next()` gives the job that is due, if any.
  * `perform(job, signal)` resolves to how long to rest before the next, and is aborted when its job
- * stops being the one that is due.
+ * stops being the one that is due. `onStall(isStalled)` tells of each rest after a job has thrown.
  */
-export function createLane(name, { next, perform }) {
+export function createLane(name, { next, perform, onStall }) {
   let isRunning = false;
   let current = null;
   let endRest = () => {};
@@ -22,13 +22,23 @@ export function createLane(name, { next, perform }) {
       };
     });
 
+  async function stall() {
+    onStall(true);
+    await rest(REST_AFTER_FAULT_MS);
+    onStall(false);
+  }
+
   async function takeTurn() {
     const job = next();
     if (!job) return;
     const control = new AbortController();
     current = { id: job.id, control };
-    const restMs = await perform(job, control.signal).catch(() => REST_AFTER_FAULT_MS);
-    if (restMs && !control.signal.aborted) await rest(restMs);
+    try {
+      const restMs = await perform(job, control.signal);
+      if (restMs && !control.signal.aborted) await rest(restMs);
+    } catch {
+      if (!control.signal.aborted) await stall();
+    }
     current = null;
   }
 

@@ -18,16 +18,25 @@ const ENTITLEMENT_JOB = { id: 'entitlement' };
 /**
  * Does a signed-in user's work with the backend until the result is called: the entitlement,
  * deletions, and each type of coach request in its own order, so that reviews never hold up a chat.
+ * `onStatus` hears `{ isOnline, stalled }`, where `stalled` names the lanes that cannot go on.
  */
-export function startSync({ store, session, userId, onConnection }) {
+export function startSync({ store, session, userId, onStatus }) {
   const records = () => store.getState().records;
   let isStopped = false;
   let isOnline = false;
+  let stalled = [];
   let wantsEntitlement = true;
 
   const isSignedIn = () => !isStopped && signedInAccount(records())?.id === userId;
   const lane = (name, next, perform) =>
-    createLane(`sync:${name}`, { next: () => (isOnline && isSignedIn() ? next() : null), perform });
+    createLane(`sync:${name}`, {
+      next: () => (isOnline && isSignedIn() ? next() : null),
+      perform,
+      onStall(isStalled) {
+        stalled = isStalled ? [...stalled, name] : stalled.filter((other) => other !== name);
+        if (!isStopped) onStatus({ isOnline, stalled });
+      },
+    });
 
   function entitlementJob() {
     const age = entitlementAge(signedInAccount(records()), Date.now());
@@ -71,7 +80,7 @@ export function startSync({ store, session, userId, onConnection }) {
   }
 
   function followConnection(isConnected) {
-    onConnection(isConnected);
+    onStatus({ isOnline: isConnected, stalled });
     if (isConnected === isOnline) return;
     isOnline = isConnected;
     tryAtOnce();

@@ -8,13 +8,13 @@ import { useRecords, useStore } from './records';
 const RELOAD_MS = 15_000;
 
 const BackendContext = createContext(null);
-const OnlineContext = createContext(true);
+const SyncContext = createContext(null);
 
 function backendLoader(store) {
   let backend;
   return async () => {
     const { connectBackend } = await import('../api/backend').catch((cause) => {
-      throw new Error(FAILURE_MESSAGES.unreachable, { cause });
+      throw new Error(FAILURE_MESSAGES.get('unreachable'), { cause });
     });
     backend ??= connectBackend(store);
     return backend;
@@ -24,7 +24,7 @@ function backendLoader(store) {
 export function AccountProvider({ children }) {
   const store = useStore();
   const [loadBackend] = useState(() => backendLoader(store));
-  const [isOnline, setIsOnline] = useState(true);
+  const [syncStatus, setSyncStatus] = useState({ isOnline: true, stalled: [] });
   const userId = useRecords((records) => signedInAccount(records)?.id);
 
   useEffect(() => {
@@ -35,7 +35,7 @@ export function AccountProvider({ children }) {
       // On the web this code is fetched, which can fail.
       const backend = await loadBackend().catch(() => null);
       if (!isWanted) return;
-      if (backend) stop = backend.startSync(userId, setIsOnline);
+      if (backend) stop = backend.startSync(userId, setSyncStatus);
       else setTimeout(start, RELOAD_MS);
     }
     start();
@@ -47,7 +47,7 @@ export function AccountProvider({ children }) {
 
   return (
     <BackendContext value={loadBackend}>
-      <OnlineContext value={isOnline}>{children}</OnlineContext>
+      <SyncContext value={syncStatus}>{children}</SyncContext>
     </BackendContext>
   );
 }
@@ -76,15 +76,17 @@ export function useAccess() {
 
 /**
  * How the request for a message, insight or review stands: "running", "waiting" (for a retry),
- * "offline", "held" (for its own user, with premium and consent), or null when none is open.
+ * "offline", "stalled" (its outcome could not be stored), "held" (for its own user, with premium
+ * and consent), or null when none is open.
  */
 export function useRequestState(subjectId) {
   const request = useRecords((records) => requestFor(records, subjectId));
   const account = useRecords(signedInAccount);
   const mayAsk = useMayAsk(account);
-  const isOnline = useContext(OnlineContext);
+  const { isOnline, stalled } = useContext(SyncContext);
   if (!request || !isOpen(request)) return null;
   if (!mayAsk || account.id !== request.userId) return 'held';
   if (!isOnline) return 'offline';
+  if (stalled.includes(request.type)) return 'stalled';
   return request.state === 'backing-off' ? 'waiting' : 'running';
 }

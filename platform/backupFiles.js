@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { MAX_RESTORE_MEGABYTES } from '../constants/limits';
-import { readRawValues } from '../storage/snapshots';
+import { readRawValues } from '../storage/values';
 import { exportOf, FILE_FORMAT, RAW_FORMAT } from '../utils/backup/exportFile';
 import { dayAt } from '../utils/days/zones';
 import { Refusal } from '../utils/operations/refusal';

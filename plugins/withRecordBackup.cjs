@@ -3,7 +3,7 @@ const { mkdir, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
 
 // AsyncStorage is a database on Android. The secure store is not, so the token stays out.
-const RECORDS = '<include domain="database" path="."/>';
+const RECORDS = '<include domain="database" path="."/><include domain="file" path="overflow"/>';
 
 const RULES = {
   'android:fullBackupContent': {

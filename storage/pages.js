@@ -1,7 +1,7 @@
 // Splits a kind's records into pages, reusing every page whose records have not changed.
 
 /** Small enough that rewriting one costs little, and far below what Android can read back. */
-const PAGE_LENGTH = 16_000;
+export const PAGE_LENGTH = 16_000;
 
 const holdsAt = (list, start, { records }) =>
   records.every((record, index) => list[start + index] === record);

@@ -1,15 +1,22 @@
 import { createTaskQueue } from '../utils/async/taskQueue';
 import { RECORD_KINDS } from '../utils/records/kinds';
+import { shareUsed } from './capacity';
 import { checkChange } from './checkChange';
 import { readFailed, writeFailed } from './errors';
+import { INDEX_KEY } from './keys';
 import { watchKey, withWriteLock } from './otherTabs';
+import { overflowKeys, removeOverflow, reserveRoom } from './overflow';
+import { salvage } from './salvage';
 import {
   EMPTY_SNAPSHOT,
-  INDEX_KEY,
+  lengthOf,
+  locatePages,
   readSnapshot,
-  removeUnlistedPages,
+  settlePages,
   writeSnapshot,
 } from './snapshots';
+
+const LOW_FROM_SHARE = 0.8;
 
 const ignore = () => {};
 
@@ -21,6 +28,8 @@ export function createRecordStore(environment) {
   const listeners = new Set();
   let snapshot = EMPTY_SNAPSHOT;
   let state = { status: 'loading', records: snapshot.records };
+  let room = 'ample';
+  let overflowedAtLaunch = null;
   const enqueue = createTaskQueue();
 
   function publish(next) {
@@ -38,6 +47,25 @@ export function createRecordStore(environment) {
     adopt(await readSnapshot(snapshot).catch((cause) => Promise.reject(readFailed(cause))));
   }
 
+  function measureRoom(overflowed) {
+    const before = room;
+    const isLow = shareUsed(lengthOf(snapshot.pages)) >= LOW_FROM_SHARE;
+    if (overflowed.length > 0) room = 'full';
+    else room = isLow ? 'low' : 'ample';
+    if (room !== before) publish(state);
+  }
+
+  /** Removes from the overflow all but `spared` and the pages that are nowhere else. */
+  async function sweepOverflow(spared = []) {
+    const needed = new Set([...spared, ...(await locatePages()).overflowed]);
+    await removeOverflow((await overflowKeys()).filter((key) => !needed.has(key)));
+  }
+
+  async function settle() {
+    measureRoom(await settlePages());
+    if (snapshot.records.habits.length === 0) await sweepOverflow();
+  }
+
   async function write(base, records) {
     await checkChange(base.records, records);
     try {
@@ -46,17 +74,30 @@ export function createRecordStore(environment) {
       );
     } finally {
       // Pages that stay behind do no harm, and the next write removes them.
-      if (state.status === 'ready') await removeUnlistedPages().catch(ignore);
+      if (state.status === 'ready') await settle().catch(ignore);
     }
   }
 
+  async function open() {
+    // Another tab may have been moving pages, so a failed read is made again while none can.
+    await read().catch(() => withWriteLock(read));
+    const { overflowed } = await locatePages();
+    overflowedAtLaunch ??= overflowed;
+    measureRoom(overflowed);
+  }
+
   const refresh = () =>
-    enqueue(read).catch((error) => publish({ ...state, status: 'unreadable', error }));
+    enqueue(open).catch((cause) =>
+      publish({ ...state, status: 'unreadable', error: readFailed(cause) }),
+    );
 
   const exclusively = (task) => enqueue(() => withWriteLock(task));
 
   return {
     getState: () => state,
+
+    /** "ample", "low" from 80% used, or "full" while any page is in the overflow. */
+    getRoom: () => room,
 
     subscribe(listener) {
       listeners.add(listener);
@@ -78,6 +119,19 @@ export function createRecordStore(environment) {
         if (RECORD_KINDS.some((kind) => after[kind] !== before[kind])) await write(snapshot, after);
         return snapshot.records;
       }),
+
+    /**
+     * For a quiet moment after the launch. The overflow is swept now and not after each write: a
+     * browser saves localStorage seconds late, so a crash can bring back an earlier index.
+     */
+    async tidy() {
+      await reserveRoom().catch(ignore);
+      if ((await overflowKeys()).length === 0) return;
+      await exclusively(() => read().then(() => sweepOverflow(overflowedAtLaunch ?? [])));
+    },
+
+    /** Changes nothing. Resolves to the `records` that can still be read, and the `losses` in words. */
+    salvage: () => exclusively(() => salvage(environment())),
 
     /** Like `run`, but starts from nothing: the way out when what is stored cannot be read. */
     overwrite: (operation, input = {}) =>

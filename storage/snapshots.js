@@ -3,12 +3,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DEFINITIONS } from '../utils/records/definitions';
 import { NO_RECORDS, RECORD_KINDS } from '../utils/records/kinds';
+import { CAPACITY } from './capacity';
 import { damaged, newerFormat } from './errors';
+import { INDEX_KEY, pageKey } from './keys';
 import { FORMAT, migrate } from './migrations';
-import { repaginate } from './pages';
+import { PAGE_LENGTH, repaginate } from './pages';
+import { bringBack, readPageTexts, setMakingRoom, storedKeys, writePageTexts } from './values';
 
-const PREFIX = 'records:';
-export const INDEX_KEY = `${PREFIX}index`;
+/** Over the capacity, so that the export of a store that has been full for years still restores. */
+const LARGEST_RESTORE = 1.2 * CAPACITY;
 
 /**
  * A snapshot is what one index describes: its text, the pages of each kind, the records `stored`
@@ -23,11 +26,12 @@ export const EMPTY_SNAPSHOT = {
 };
 
 const mapKinds = (valueOf) => Object.fromEntries(RECORD_KINDS.map((kind) => [kind, valueOf(kind)]));
-const pageKey = (kind, page) => `${PREFIX}${kind}:${page.id}`;
 const pageKeys = (pages) =>
-  RECORD_KINDS.flatMap((kind) => pages[kind].map((p) => pageKey(kind, p)));
-const storedKeys = async () =>
-  (await AsyncStorage.getAllKeys()).filter((k) => k.startsWith(PREFIX));
+  RECORD_KINDS.flatMap((kind) => pages[kind].map(({ id }) => pageKey(kind, id)));
+
+/** The characters in all the pages. */
+export const lengthOf = (pages) =>
+  RECORD_KINDS.flatMap((kind) => pages[kind]).reduce((sum, { length }) => sum + length, 0);
 
 function parse(text) {
   try {
@@ -49,7 +53,8 @@ function parseIndex(text) {
   if (!Number.isInteger(format) || format < 1) throw damaged();
   const pages = mapKinds((kind) => entriesOf(listed, kind));
   // Records of a kind that a later release added would be lost at our next write.
-  if (Object.keys(listed).some((kind) => !pages[kind] && listed[kind]?.length)) throw newerFormat();
+  const unknown = Object.keys(listed).filter((kind) => !RECORD_KINDS.includes(kind));
+  if (unknown.some((kind) => listed[kind]?.length)) throw newerFormat();
   return { format, revision, pages };
 }
 
@@ -62,13 +67,13 @@ const indexText = (revision, pages) =>
 
 async function readPages(kind, entries, knownPages) {
   const known = new Map(knownPages.map((page) => [page.id, page]));
-  const keys = entries.filter(({ id }) => !known.has(id)).map((entry) => pageKey(kind, entry));
+  const keys = entries.filter(({ id }) => !known.has(id)).map((entry) => pageKey(kind, entry.id));
   if (keys.length === 0 && entries.length === known.size) return knownPages;
 
-  const texts = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+  const texts = await readPageTexts(keys);
   return entries.map((entry) => {
     if (known.has(entry.id)) return known.get(entry.id);
-    const text = texts.get(pageKey(kind, entry));
+    const text = texts.get(pageKey(kind, entry.id));
     const records = text?.length === entry.length ? parse(text) : null;
     if (!Array.isArray(records)) throw damaged();
     return { ...entry, records };
@@ -122,16 +127,18 @@ export async function writeSnapshot(current, records) {
     return repaginate(current.pages[kind], records[kind]).map((page, number) => {
       if (page.id) return page;
       const entry = { id: `${revision.toString(36)}.${number}`, length: page.text.length };
-      writes.push([pageKey(kind, entry), page.text]);
+      writes.push([pageKey(kind, entry.id), page.text]);
       return { ...entry, records: page.records };
     });
   });
 
   const previous = current.index ?? (await createIndexIfNew());
-  if (writes.length > 0) await AsyncStorage.multiSet(writes);
+  // Only a restore adds more than a page, so no other change is refused for want of room.
+  const longest = Math.max(LARGEST_RESTORE, lengthOf(current.pages) + PAGE_LENGTH);
+  await writePageTexts(writes, { mayOverflow: lengthOf(pages) <= longest });
   const index = indexText(revision, pages);
   try {
-    await AsyncStorage.setItem(INDEX_KEY, index);
+    await setMakingRoom(INDEX_KEY, index);
   } catch (error) {
     // iOS goes on reading back a value that never reached the disk, until it is set again.
     if (previous) await AsyncStorage.setItem(INDEX_KEY, previous).catch(() => {});
@@ -140,16 +147,24 @@ export async function writeSnapshot(current, records) {
   return { index, revision, pages, stored: records, records };
 }
 
-/** Removes the pages that the stored index does not list: replaced ones and unfinished writes. */
-export async function removeUnlistedPages() {
-  const { pages } = parseIndex(await AsyncStorage.getItem(INDEX_KEY));
-  const listed = new Set([INDEX_KEY, ...pageKeys(pages)]);
-  const unlisted = (await storedKeys()).filter((key) => !listed.has(key));
-  if (unlisted.length > 0) await AsyncStorage.multiRemove(unlisted);
+/** By the stored index: the keys of pages that it does not list, and of those in the overflow. */
+export async function locatePages() {
+  const index = await AsyncStorage.getItem(INDEX_KEY);
+  if (index === null) return { unlisted: [], overflowed: [] };
+  const listed = new Set([INDEX_KEY, ...pageKeys(parseIndex(index).pages)]);
+  const stored = new Set(await storedKeys());
+  return {
+    unlisted: [...stored].filter((key) => !listed.has(key)),
+    overflowed: [...listed].filter((key) => !stored.has(key)),
+  };
 }
 
-/** Every stored value as text, or null for one that cannot be read. */
-export async function readRawValues() {
-  const read = async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)];
-  return Object.fromEntries(await Promise.all((await storedKeys()).map(read)));
+/**
+ * Removes replaced pages and unfinished writes, and gives their room to pages in the overflow.
+ * Resolves to the keys of those that still do not fit.
+ */
+export async function settlePages() {
+  const { unlisted, overflowed } = await locatePages();
+  if (unlisted.length > 0) await AsyncStorage.multiRemove(unlisted);
+  return bringBack(overflowed);
 }

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { billingFor } from '../../billing/localBilling';
-import { readRawValues } from '../../storage/snapshots';
+import { readRawValues } from '../../storage/values';
 import { enterAs, goOffline, goOnline, openAsPremium } from '../support/account';
 import {
   openApp,

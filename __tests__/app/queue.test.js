@@ -112,7 +112,7 @@ describe('failures', () => {
     await send();
     await pass(5 * MINUTE);
     expect(messages()).toMatchObject([{ text: 'Hello', status: 'failed', failure }]);
-    expect(FAILURE_MESSAGES).toHaveProperty(failure);
+    expect([...FAILURE_MESSAGES.keys()]).toContain(failure);
     expect(coachCalls()).toHaveLength(1);
 
     backend.history.clear();

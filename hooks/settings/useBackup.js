@@ -9,11 +9,17 @@ import { goHome } from '../shell/navigation';
 const summaryOf = ({ habits, checkIns }) =>
   `${countOf(habits.length, 'habit')} and ${countOf(checkIns.length, 'check-in')}`;
 
-/** Export and restore. These also work while what is stored cannot be read. */
+/** Export, restore and repair. These also work while what is stored cannot be read. */
 export function useBackup() {
   const store = useStore();
   const { confirm, tell } = useDialogs();
-  const reporting = (title, task) => () => task().catch(({ message }) => tell({ title, message }));
+
+  /** The action resolves to false when it has told the user of a failure. */
+  const reporting = (title, task) => () =>
+    task().then(
+      () => true,
+      ({ message }) => tell({ title, message }).then(() => false),
+    );
 
   const confirmReplacing = (restored, current) =>
     confirm({
@@ -40,6 +46,24 @@ export function useBackup() {
     }
   }
 
+  async function keepReadable() {
+    // A read that failed only once must not cost anything.
+    await store.refresh();
+    if (store.getState().status === 'ready') return;
+    const { records, losses } = await store.salvage();
+    const lost =
+      losses.length > 0
+        ? `Lost: ${losses.join('; ')}. Export the raw data first if you may want it repaired.`
+        : 'Nothing seems to be lost.';
+    const isAgreed = await confirm({
+      title: 'Keep what can be read?',
+      message: `Kept: ${summaryOf(records)}.\n\n${lost}`,
+      action: 'Keep these',
+    });
+    // Another tab may have repaired the store in the meantime.
+    if (isAgreed && store.getState().status !== 'ready') await store.overwrite(() => records);
+  }
+
   async function startOver() {
     const isAgreed = await confirm({
       title: 'Delete the data that can’t be opened?',
@@ -54,6 +78,7 @@ export function useBackup() {
     exportRecords: reporting('Not exported', () => shareExport(store.getState().records)),
     exportRaw: reporting('Not exported', shareRawData),
     restoreFromFile: reporting('Not restored', restoreFromFile),
+    keepReadable: reporting('Nothing has changed', keepReadable),
     startOver: reporting('Not deleted', startOver),
   };
 }

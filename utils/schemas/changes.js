@@ -9,7 +9,10 @@ function undeclaredFields(given, parsed, path = []) {
   if (parsed === undefined) return [{ path, message: 'is not a known field' }];
   if (given === null || typeof given !== 'object') return [];
   return Object.keys(given).flatMap((key) =>
-    undeclaredFields(given[key], parsed[key], [...path, key]),
+    undeclaredFields(given[key], Object.hasOwn(parsed, key) ? parsed[key] : undefined, [
+      ...path,
+      key,
+    ]),
   );
 }
 

@@ -22,5 +22,6 @@ export function readReply(type, sent) {
   const { data: reply } = schema.safeParse(mapValues(sent, (value) => value ?? undefined));
   if (reply) return { reply };
   const [mainField] = Object.keys(schema.shape);
-  return { failure: isBlank(String(sent[mainField] ?? '')) ? 'empty_reply' : 'invalid_reply' };
+  const main = sent[mainField] ?? '';
+  return { failure: typeof main === 'string' && isBlank(main) ? 'empty_reply' : 'invalid_reply' };
 }

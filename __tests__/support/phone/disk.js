@@ -16,6 +16,18 @@ export function failWritesAfter(count, message = 'I/O error') {
   };
 }
 
+const lengthOnDisk = (values) =>
+  [...values].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
+
+/** From now on the disk holds what it does and `spare` characters more. */
+export function fillDisk(spare = 0) {
+  const quota = lengthOnDisk(disk.values) + spare;
+  disk.beforeWrite = (key, value) => {
+    if (value === undefined || lengthOnDisk(new Map(disk.values).set(key, value)) <= quota) return;
+    throw new Error('database or disk is full');
+  };
+}
+
 export function allowWrites() {
   disk.beforeWrite = () => {};
 }

@@ -1,37 +1,73 @@
 import { Buffer } from 'node:buffer';
 
-/** `cache` maps a uri to its content, `shared` lists the texts shared, `toPick` is picked next. */
-export const files = { cache: new Map(), shared: [], toPick: null, shareError: null };
+/**
+ * `cache` and `documents` map a uri to its content, `shared` lists the texts shared, and `toPick` is
+ * picked next. `beforeWrite()` may throw.
+ */
+export const files = {};
 
 export function resetFiles() {
-  Object.assign(files, { cache: new Map(), shared: [], toPick: null, shareError: null });
+  Object.assign(files, {
+    cache: new Map(),
+    documents: new Map(),
+    shared: [],
+    toPick: null,
+    shareError: null,
+    beforeWrite() {},
+  });
 }
 
-class File {
-  constructor(folderOrUri, name) {
-    this.uri = name ? `cache/${name}` : folderOrUri;
-    this.name = this.uri.split('/')[1];
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+  get volume() {
+    return files[this.uri.split('/')[0]];
+  }
+}
+
+class File extends Entry {
+  get exists() {
+    return this.volume.has(this.uri);
   }
   get size() {
-    return Buffer.byteLength(files.cache.get(this.uri));
+    return Buffer.byteLength(this.volume.get(this.uri));
   }
   create() {
-    files.cache.set(this.uri, '');
+    this.write('');
   }
-  write(text) {
-    files.cache.set(this.uri, text);
+  write(content) {
+    files.beforeWrite();
+    this.volume.set(this.uri, content);
   }
   delete() {
-    files.cache.delete(this.uri);
+    this.volume.delete(this.uri);
+  }
+  async text() {
+    return this.volume.get(this.uri);
   }
   async arrayBuffer() {
-    return Uint8Array.from(Buffer.from(files.cache.get(this.uri))).buffer;
+    return Uint8Array.from(Buffer.from(this.volume.get(this.uri))).buffer;
+  }
+}
+
+class Directory extends Entry {
+  get exists() {
+    return this.list().length > 0;
+  }
+  /** A file in a subfolder stands for that folder, and has its name. */
+  list() {
+    const nameIn = (uri) => uri.slice(this.uri.length + 1).split('/')[0];
+    return [...this.volume.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => Object.assign(new File(uri), { name: nameIn(uri) }));
   }
 }
 
 export const fileSystem = {
+  Directory,
   File,
-  Paths: { cache: { list: () => [...files.cache.keys()].map((uri) => new File(uri)) } },
+  Paths: { cache: new Directory('cache'), document: new Directory('documents') },
 };
 
 export const sharing = {

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 const DELAYS = {
   offline: 'Waiting for a connection. Nothing is lost.',
   waiting: 'The coach can’t be reached just now. Trying again shortly.',
+  stalled: 'This device couldn’t take the answer just now. Trying again shortly.',
   held: 'On hold until the account that asked is signed in, with premium.',
 };
 
@@ -31,7 +32,7 @@ export function FailureNote({ record, habit }) {
   return (
     <View testID="request-failed" style={styles.failure}>
       <Text variant="small" tone="muted" style={styles.words}>
-        {FAILURE_MESSAGES[record.failure] ?? 'The coach did not answer.'}
+        {FAILURE_MESSAGES.get(record.failure) ?? 'The coach did not answer.'}
       </Text>
       {mayAsk && habit.status === 'active' && (
         <Chip

@@ -1,0 +1,97 @@
+// Makes a sound set of records from what is left of a damaged store, keeping every check-in.
+import { mapValues } from '../objects/mapValues.js';
+import { isSameMinimum } from '../operations/habits.js';
+import { failUnasked } from '../operations/restore.js';
+import { DEFINITIONS } from '../records/definitions/index.js';
+import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
+import { parseRecord } from '../schemas/records.js';
+import { completeRecords } from './complete.js';
+import { lossesIn, STAND_IN } from './losses.js';
+
+const byCreation = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt);
+
+/** The records that fit their shape, with the last of any that share a unique key. */
+function wellFormed(list, kind) {
+  const keyOf = (record) => DEFINITIONS[kind].unique?.keyOf(record) ?? record.id;
+  const parsed = list.flatMap((record) => parseRecord(kind, record).data ?? []);
+  return [...new Map(parsed.map((record) => [keyOf(record), record])).values()];
+}
+
+function rebuiltHabit(records, id, { deviceZone }) {
+  const versions = versionsOf(records, id);
+  const checkIns = checkInsOf(records, id);
+  const instants = [...versions.map((v) => v.changedAt), ...checkIns.map((c) => c.createdAt)];
+  instants.sort((a, b) => Date.parse(a) - Date.parse(b));
+  return {
+    id,
+    name: STAND_IN.name,
+    minimumVersion: versions.at(-1)?.minimumVersion ?? STAND_IN.minimumVersion,
+    fullVersion: versions.at(-1)?.fullVersion ?? null,
+    status: 'archived',
+    createdAt: instants[0],
+    archivedAt: instants.at(-1),
+    timezone: deviceZone,
+  };
+}
+
+/** Check-ins and versions whose habit is lost get a new one. The newest habit of all is active. */
+function withRebuiltHabits(records, env) {
+  const owners = new Set([...records.habitVersions, ...records.checkIns].map((r) => r.habitId));
+  const lost = [...owners].filter((id) => !habitById(records, id));
+  const habits = [...records.habits, ...lost.map((id) => rebuiltHabit(records, id, env))];
+  habits.sort(byCreation);
+  if (!activeHabitOf(records) && lost.includes(habits.at(-1)?.id)) {
+    habits.push({ ...habits.pop(), status: 'active', archivedAt: null });
+  }
+  return { ...records, habits };
+}
+
+/** A habit whose latest version is lost gets it back, dated at the first check-in made under it. */
+function withRebuiltVersions(records, { now, newId }) {
+  const known = new Set(records.habitVersions.map(({ id }) => id));
+  const added = records.habits.flatMap(({ id: habitId, minimumVersion, fullVersion }) => {
+    const latest = versionsOf(records, habitId).at(-1);
+    if (!latest || isSameMinimum(latest.minimumVersion, minimumVersion)) return [];
+    const since = Date.parse(latest.changedAt);
+    const first = checkInsOf(records, habitId).find(
+      ({ versionId, createdAt }) => !known.has(versionId) && Date.parse(createdAt) > since,
+    );
+    const changedAt = first?.createdAt ?? new Date(Math.max(now, since)).toISOString();
+    return { id: newId(), habitId, minimumVersion, fullVersion, changedAt, source: 'user' };
+  });
+  return {
+    ...records,
+    habitVersions: [...records.habitVersions, ...added],
+    checkIns: records.checkIns.map((c) => (known.has(c.versionId) ? c : { ...c, versionId: null })),
+  };
+}
+
+/** An owner's kind is defined before the kinds that it owns, so one pass is enough. */
+function withoutOrphans(records) {
+  const kept = {};
+  const ids = {};
+  for (const [kind, { ownerOf }] of Object.entries(DEFINITIONS)) {
+    kept[kind] = records[kind].filter((record) => {
+      const owner = ownerOf?.(record);
+      return !owner || ids[owner.kind].has(owner.id);
+    });
+    ids[kind] = new Set(kept[kind].map(({ id }) => id));
+  }
+  return kept;
+}
+
+/** `{ records, losses }`, given the records `found` and the kinds of which some could not be read. */
+export function mend(found, damagedKinds, env) {
+  const readable = mapValues(found, wellFormed);
+  // Pages that were found without an index are in no order.
+  readable.coachMessages.sort(byCreation);
+  const whole = withRebuiltVersions(withRebuiltHabits(readable, env), env);
+  const records = failUnasked(completeRecords(withoutOrphans(whole)));
+  const lostKinds = Object.keys(found).filter(
+    (kind) =>
+      damagedKinds.includes(kind) ||
+      Math.min(readable[kind].length, records[kind].length) < found[kind].length ||
+      records[kind].length > readable[kind].length,
+  );
+  return { records, losses: lossesIn(lostKinds, readable) };
+}
