@@ -1,5 +1,6 @@
 import { useFutureCheckInsOffer } from './useFutureCheckInsOffer';
 import { useOpenDayOffer } from './useOpenDayOffer';
+import { useKeepSafeOffer, useRoomOffer } from './useStorageOffers';
 import { useZoneOffer } from './useZoneOffer';
 
 /**
@@ -11,5 +12,7 @@ export function useOffer(habit, today, countDay) {
     useZoneOffer(habit),
     useOpenDayOffer(habit, today, countDay),
     useFutureCheckInsOffer(habit),
+    useRoomOffer(today),
+    useKeepSafeOffer(today),
   ].find(Boolean);
 }
