@@ -29,7 +29,7 @@ export function createRecordStore(environment) {
   let snapshot = EMPTY_SNAPSHOT;
   let state = { status: 'loading', records: snapshot.records };
   let room = 'ample';
-  let overflowedAtLaunch = null;
+  let overflowedAtLaunch;
   const enqueue = createTaskQueue();
 
   function publish(next) {
@@ -127,7 +127,11 @@ export function createRecordStore(environment) {
     async tidy() {
       await reserveRoom().catch(ignore);
       if ((await overflowKeys()).length === 0) return;
-      await exclusively(() => read().then(() => sweepOverflow(overflowedAtLaunch ?? [])));
+      await exclusively(async () => {
+        await read();
+        await sweepOverflow(overflowedAtLaunch);
+        await settle();
+      });
     },
 
     /** Changes nothing. Resolves to the `records` that can still be read, and the `losses` in words. */
