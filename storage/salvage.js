@@ -35,12 +35,15 @@ function pagesOf(kind, listed, values) {
   return keys.sort().map((key) => ({ text: values[key] ?? '', length: values[key]?.length }));
 }
 
+/** The `records` in the pages, and a guess from their lengths at how many more are `unread`. */
 function gather(pages) {
   const lists = pages.map(({ text }) => readableStart(text));
-  return {
-    records: [...new Map(lists.flat().map((record) => [record.id, record])).values()],
-    isWhole: pages.every(({ length }, place) => JSON.stringify(lists[place]).length === length),
-  };
+  const records = [...new Map(lists.flat().map((record) => [record.id, record])).values()];
+  const gaps = pages.map(({ length }, place) => length - JSON.stringify(lists[place]).length);
+  if (gaps.every((gap) => gap === 0)) return { records, unread: 0 };
+  const usualLength = JSON.stringify(records).length / records.length;
+  const guess = Math.round(gaps.reduce((sum, gap) => sum + gap) / usualLength);
+  return { records, unread: guess > 1 ? guess : 1 };
 }
 
 export async function salvage(env) {
@@ -51,7 +54,7 @@ export async function salvage(env) {
   );
   const stored = mapValues(found, ({ records }) => records);
   const format = index?.format >= 1 ? index.format : FORMAT;
-  const damagedKinds = Object.keys(found).filter((kind) => !found[kind].isWhole);
+  const unreadCounts = mapValues(found, ({ unread }) => unread);
   const { mend } = await loadSchemas();
-  return mend(migrate(stored, format), damagedKinds, env);
+  return mend(migrate(stored, format), unreadCounts, env);
 }

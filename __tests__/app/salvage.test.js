@@ -64,7 +64,15 @@ test('a cut-off page keeps the records before the cut', async () => {
   disk.values.set(page, disk.values.get(page).slice(0, -9));
   const { checkIns, losses } = await keepReadable();
   expect(checkIns).toHaveLength(179);
-  expect(losses).toEqual(['some check-ins']);
+  expect(losses).toEqual(['about 1 check-in']);
+});
+
+test('a lost page of check-ins is reported with about how many it held', async () => {
+  await openStore(records);
+  const page = pagesOf('checkIns')[1];
+  const held = JSON.parse(disk.values.get(page)).length;
+  disk.values.delete(page);
+  expect((await keepReadable()).losses).toEqual([`about ${held} check-ins`]);
 });
 
 test('check-ins outlive their habit’s own record', async () => {

@@ -28,7 +28,7 @@ export function useRoomOffer(today) {
   return {
     testID: 'storage-warning',
     text: warning,
-    action: { testID: 'make-room', label: 'Make room', onPress: makeRoom },
+    action: { testID: 'make-room', label: 'Free up', onPress: makeRoom },
     dismissal: notNow(snooze),
   };
 }

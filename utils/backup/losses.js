@@ -1,4 +1,5 @@
 import { DEFINITIONS } from '../records/definitions/index.js';
+import { countOf } from '../text/words.js';
 
 /** What a habit is given when its check-ins outlive its own record. */
 export const STAND_IN = { name: 'Recovered habit', minimumVersion: 'The smallest version' };
@@ -13,10 +14,8 @@ const WORDS = {
   preferences: 'drafts and dismissed offers',
 };
 
-function lossOf(kind, left) {
-  const plural = `${DEFINITIONS[kind].noun.replace(/^an? /, '')}s`;
-  return WORDS[kind] ?? `${left.length > 0 ? 'some' : 'all'} ${plural}`;
+/** "about 60 check-ins", given how many records of the kind are `lost` and `kept`. */
+export function describeLoss(kind, { lost, kept }) {
+  const noun = DEFINITIONS[kind].noun.replace(/^an? /, '');
+  return WORDS[kind] ?? (kept > 0 ? `about ${countOf(lost, noun)}` : `all ${noun}s`);
 }
-
-/** What is lost of each of these kinds, in words, given the records that are `left`. */
-export const lossesIn = (kinds, left) => kinds.map((kind) => lossOf(kind, left[kind]));

@@ -6,7 +6,7 @@ import { DEFINITIONS } from '../records/definitions/index.js';
 import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { parseRecord } from '../schemas/records.js';
 import { completeRecords } from './complete.js';
-import { lossesIn, STAND_IN } from './losses.js';
+import { describeLoss, STAND_IN } from './losses.js';
 
 const byCreation = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt);
 
@@ -80,18 +80,19 @@ function withoutOrphans(records) {
   return kept;
 }
 
-/** `{ records, losses }`, given the records `found` and the kinds of which some could not be read. */
-export function mend(found, damagedKinds, env) {
+/** `{ records, losses }`, given the records `found` and how many of each kind could not be read. */
+export function mend(found, unreadCounts, env) {
   const readable = mapValues(found, wellFormed);
   // Pages that were found without an index are in no order.
   readable.coachMessages.sort(byCreation);
   const whole = withRebuiltVersions(withRebuiltHabits(readable, env), env);
   const records = failUnasked(completeRecords(withoutOrphans(whole)));
-  const lostKinds = Object.keys(found).filter(
-    (kind) =>
-      damagedKinds.includes(kind) ||
-      Math.min(readable[kind].length, records[kind].length) < found[kind].length ||
-      records[kind].length > readable[kind].length,
-  );
-  return { records, losses: lossesIn(lostKinds, readable) };
+  const losses = Object.keys(found).flatMap((kind) => {
+    // A record that had to be rebuilt was lost too.
+    const rebuilt = Math.max(0, records[kind].length - readable[kind].length);
+    const kept = records[kind].length - rebuilt;
+    const lost = Math.max(rebuilt, unreadCounts[kind] + found[kind].length - kept);
+    return lost > 0 ? describeLoss(kind, { lost, kept }) : [];
+  });
+  return { records, losses };
 }
