@@ -3,7 +3,7 @@ import { mapValues } from '../objects/mapValues.js';
 import { isSameMinimum } from '../operations/habits.js';
 import { failUnasked } from '../operations/restore.js';
 import { DEFINITIONS } from '../records/definitions/index.js';
-import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
+import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { parseRecord } from '../schemas/records.js';
 import { completeRecords } from './complete.js';
 import { describeLoss, STAND_IN } from './losses.js';
@@ -38,12 +38,14 @@ function rebuiltHabit(records, id, { deviceZone }) {
 function withRebuiltHabits(records, env) {
   const owners = new Set([...records.habitVersions, ...records.checkIns].map((r) => r.habitId));
   const lost = [...owners].filter((id) => !habitById(records, id));
-  const habits = [...records.habits, ...lost.map((id) => rebuiltHabit(records, id, env))];
-  habits.sort(byCreation);
-  if (!activeHabitOf(records) && lost.includes(habits.at(-1)?.id)) {
-    habits.push({ ...habits.pop(), status: 'active', archivedAt: null });
-  }
-  return { ...records, habits };
+  const rebuilt = lost.map((id) => rebuiltHabit(records, id, env)).sort(byCreation);
+  const isCurrent = (habit) =>
+    habit === rebuilt.at(-1) &&
+    records.habits.every((other) => other.status === 'archived' && byCreation(other, habit) < 0);
+  const habits = rebuilt.map((habit) =>
+    isCurrent(habit) ? { ...habit, status: 'active', archivedAt: null } : habit,
+  );
+  return { ...records, habits: [...records.habits, ...habits] };
 }
 
 /** A habit whose latest version is lost gets it back, dated at the first check-in made under it. */
