@@ -34,7 +34,7 @@ test('a lost page of preferences costs only that, and nothing changes unasked', 
   await openApp();
   await tap('keep-readable');
   expect(
-    screen.getByText(/2 habits and 180 check-ins.*Lost: drafts and dismissed offers\./s),
+    screen.getByText(/2 habits and 180 check-ins.*recovered: drafts and dismissed offers\./s),
   ).toBeOnTheScreen();
   await tap('cancel');
   expect(disk.values).toEqual(damaged);

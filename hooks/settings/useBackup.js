@@ -53,8 +53,8 @@ export function useBackup() {
     const { records, losses } = await store.salvage();
     const lost =
       losses.length > 0
-        ? `Lost: ${losses.join('; ')}. Export the raw data first if you may want it repaired.`
-        : 'Nothing seems to be lost.';
+        ? `Can’t be recovered: ${losses.join('; ')}. Export the raw data first if you may want it repaired.`
+        : 'That seems to be everything.';
     const isAgreed = await confirm({
       title: 'Keep what can be read?',
       message: `Kept: ${summaryOf(records)}.\n\n${lost}`,
