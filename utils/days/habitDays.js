@@ -1,6 +1,6 @@
 import { BACKFILL_DAYS } from '../../constants/limits.js';
 import { checkInOn } from '../checkIns/lookup.js';
-import { addDays } from './arithmetic.js';
+import { addDays, daysBetween, earlierDay, laterDay } from './arithmetic.js';
 import { dayAt, latestDayAnywhere } from './zones.js';
 
 /** The date in the habit's zone, or the later day that was already done before a flight west. */
@@ -11,6 +11,16 @@ export function todayFor({ timezone, zoneSwitchDate }, now) {
 
 /** The last day of the habit's record: today, or the day on which it was archived. */
 export const lastDayOf = (habit, now) => habit.endDate ?? todayFor(habit, now);
+
+/** Whether this was the user's habit on `day`. It knows nothing of today, so a day to come counts. */
+export const wasActiveOn = (habit, day) => day >= habit.startDate && day <= (habit.endDate ?? day);
+
+/** On how many of the days from `first` to `last`, both included, the habit was active. */
+export function activeDaysBetween(habit, first, last) {
+  const from = laterDay(first, habit.startDate);
+  const to = earlierDay(last, habit.endDate ?? last);
+  return Math.max(0, daysBetween(from, to) + 1);
+}
 
 /** Why `day` cannot take a new check-in, or null when it can. */
 export function closedDayReason(habit, day, today) {
