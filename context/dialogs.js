@@ -3,20 +3,33 @@ import { createContext, useContext, useState } from 'react';
 const DialogsContext = createContext(null);
 const ShownContext = createContext(null);
 
+const isSameQuestion = (a, b) => a.title === b.title && a.message === b.message;
+
 function createDialogs(setShown) {
-  /** Resolves to the chosen option's `id`, or null when dismissed. */
-  const choose = (question) =>
-    new Promise((resolve) => {
-      const shown = {
+  // Questions are shown one at a time, in the order asked.
+  let unanswered = [];
+  let asked = 0;
+  const showFirst = () => setShown(unanswered[0] ?? null);
+
+  /** Resolves to the chosen option's `id`, or null when dismissed or already being asked. */
+  function choose(question) {
+    if (unanswered.some((other) => isSameQuestion(other, question))) return Promise.resolve(null);
+    return new Promise((resolve) => {
+      asked += 1;
+      const dialog = {
         ...question,
+        serial: asked,
         onAnswer(id) {
+          unanswered = unanswered.filter((other) => other !== dialog);
           resolve(id);
           // A follow-up question takes this one's place: iOS drops a modal that opens mid-close.
-          setTimeout(() => setShown((current) => (current === shown ? null : current)));
+          setTimeout(showFirst);
         },
       };
-      setShown(shown);
+      unanswered = [...unanswered, dialog];
+      showFirst();
     });
+  }
 
   return {
     choose,

@@ -1,5 +1,6 @@
 // Drives the whole app, through its real routes, under jest.
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DOUBLE_TAP_MS } from '../../constants/doubleTap';
 import { EMPTY_SNAPSHOT, readSnapshot, writeSnapshot } from '../../storage/snapshots';
 import { NO_RECORDS } from '../../utils/records/kinds';
 import { device, setAppState } from './phone/device';
@@ -7,8 +8,6 @@ import { recordsFrom } from './records';
 
 /** A Wednesday morning. */
 export const NOW = '2027-01-06T09:00:00.000Z';
-
-const TOUCH_GUARD_MS = 400;
 
 /** Lets `ms` pass, with whatever promises and renders follow from it. */
 export async function wait(ms = 0) {
@@ -49,8 +48,8 @@ export async function resumeApp({ at, zone = device.zone } = {}) {
 export async function tap(target) {
   fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
   await wait();
-  await wait(TOUCH_GUARD_MS);
-  await wait(TOUCH_GUARD_MS);
+  await wait(DOUBLE_TAP_MS);
+  await wait(DOUBLE_TAP_MS);
 }
 
 export async function type(testID, text) {

@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 /** A question with `options` of `{ id, label, kind }`. Show one through `useDialogs`. */
-export function Dialog({ title, message, options, dismissal = 'Cancel', onAnswer }) {
+export function Dialog({ serial, title, message, options, dismissal = 'Cancel', onAnswer }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = () => onAnswer(null);
@@ -20,10 +20,14 @@ export function Dialog({ title, message, options, dismissal = 'Cancel', onAnswer
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <View style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]}>
+      {/* Each question has controls of its own, so a double tap cannot answer the next one. */}
+      <View
+        key={serial}
+        style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]}
+      >
         <Backdrop onPress={dismiss} />
         <View pointerEvents="box-none" style={styles.place}>
-          <ScrollView key={title} style={styles.panel} contentContainerStyle={styles.content}>
+          <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
             <View style={styles.words}>
               <Text variant="heading" level={2}>
                 {title}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useColors } from '../../context/appearance';
+import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { radius, size, space } from '../../src/design/metrics';
 import { maxTextScale } from '../../src/design/type';
 import { lengthOf, limitEdit } from '../../utils/text/length';
@@ -30,9 +31,10 @@ export function TextBox({ as: Input = TextInput, limit, value, onChangeText, sty
 /** A labelled text box, with its hint or error under it. */
 export function Field({ label, optional, hint, error, ...props }) {
   const styles = useStyles();
+  const pointerEvents = useTouchGuard();
   const length = lengthOf(props.value);
   return (
-    <View style={styles.field}>
+    <View pointerEvents={pointerEvents} style={styles.field}>
       <View style={styles.heading}>
         <Text variant="label" style={styles.name}>
           {label}

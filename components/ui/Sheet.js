@@ -8,7 +8,6 @@ import { BackHandler, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { column, radius, space } from '../../src/design/metrics';
 import { Backdrop } from './Backdrop';
 
@@ -25,7 +24,6 @@ export const SheetHost = ({ children }) => (
 export function Sheet({ label, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const pointerEvents = useTouchGuard();
   const sheet = useRef(null);
 
   const dismiss = useCallback(() => {
@@ -62,7 +60,6 @@ export function Sheet({ label, onClose, children }) {
           aria-modal
           aria-label={label}
           onAccessibilityEscape={dismiss}
-          pointerEvents={pointerEvents}
           style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
         >
           {children}

@@ -1,6 +1,5 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { column, motion, radius, space } from '../../src/design/metrics';
 import { Backdrop } from './Backdrop';
 
@@ -11,15 +10,12 @@ export const SheetHost = ({ children }) => children;
 /** Open while mounted. Escape and the backdrop call `onClose`. */
 export function Sheet({ label, onClose, children }) {
   const styles = useStyles();
-  const pointerEvents = useTouchGuard();
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={styles.place}>
         <Backdrop onPress={onClose} />
         <ScrollView style={styles.panel}>
-          <View pointerEvents={pointerEvents} style={styles.content}>
-            {children}
-          </View>
+          <View style={styles.content}>{children}</View>
         </ScrollView>
       </View>
     </Modal>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native-web';
+import { guardPress } from '../../platform/doubleTap';
 
 /** React Native props and styles as a DOM element's. `role` and `aria-*` are the same in both. */
 export function domProps({ testID, onPress, onPressIn, ...props }, styles) {
@@ -8,7 +9,7 @@ export function domProps({ testID, onPress, onPressIn, ...props }, styles) {
     className,
     style,
     'data-testid': testID,
-    onClick: onPress,
+    onClick: guardPress(onPress),
     onPointerDown: onPressIn,
   };
 }

@@ -1,0 +1,2 @@
+/** In a browser, `guardPress` covers text fields too. */
+export const useTouchGuard = () => undefined;
