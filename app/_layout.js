@@ -7,6 +7,8 @@ import { AccountProvider } from '../context/account';
 import { AppearanceProvider } from '../context/appearance';
 import { DialogsProvider } from '../context/dialogs';
 import { RecordsProvider } from '../context/records';
+// Has to hear of the browser's Back before the router does.
+import '../platform/browserExits';
 // Holds the splash screen. Metro would otherwise run this only once the launch is over.
 import '../platform/launch';
 

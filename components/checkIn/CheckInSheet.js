@@ -38,7 +38,11 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
           <Text variant="heading" level={2}>
             {title}
           </Text>
-          <Text tone="muted">Saved. Add more only if you feel like it.</Text>
+          <Text tone="muted">
+            {error
+              ? 'The day counts, with or without these details.'
+              : 'Saved. Add more only if you feel like it.'}
+          </Text>
         </View>
         <ChipGroup label="How hard was it?">
           {DIFFICULTIES.map((level) => (

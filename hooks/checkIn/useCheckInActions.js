@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useToday } from '../../context/clock';
 import { useDialogs } from '../../context/dialogs';
 import { useRecords } from '../../context/records';
 import { lightTap } from '../../platform/haptics';
 import { checkInOn } from '../../utils/checkIns/lookup';
+import { removalQuestion } from '../../utils/checkIns/removalQuestion';
 import { addCheckIn } from '../../utils/operations/checkIns';
 import { removeCheckIn } from '../../utils/operations/removal';
 import { checkInById, checkInsOf } from '../../utils/records/select';
@@ -14,9 +16,16 @@ const SHEET_DELAY_MS = 100;
 /** Adding, editing and removing a habit's check-ins. `sheet` is the open CheckInSheet's props. */
 export function useCheckInActions(habit) {
   const run = useRun();
+  const today = useToday(habit);
   const { confirm } = useDialogs();
   const [editedId, setEditedId] = useState(null);
   const edited = useRecords((records) => editedId && checkInById(records, editedId));
+
+  const removeNow = (checkIn) => run(removeCheckIn, { checkInId: checkIn.id });
+
+  async function askAndRemove(checkIn) {
+    if (await confirm(removalQuestion(habit, checkIn, today))) await removeNow(checkIn);
+  }
 
   return {
     sheet: edited ? { checkIn: edited, onClosed: () => setEditedId(null) } : null,
@@ -31,16 +40,9 @@ export function useCheckInActions(habit) {
 
     edit: (checkIn) => setEditedId(checkIn.id),
 
-    async remove(checkIn) {
-      const isAgreed =
-        !checkIn.note ||
-        (await confirm({
-          title: 'Remove this check-in?',
-          message: 'Its note goes with it.',
-          action: 'Remove',
-          destructive: true,
-        }));
-      if (isAgreed) await run(removeCheckIn, { checkInId: checkIn.id });
-    },
+    /** Undo. One tap brings the check-in back, so it asks only when a note would be lost. */
+    remove: (checkIn) => (checkIn.note ? askAndRemove(checkIn) : removeNow(checkIn)),
+
+    askAndRemove,
   };
 }

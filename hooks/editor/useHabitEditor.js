@@ -40,7 +40,8 @@ export function useHabitEditor({ habit, minimum, replyId }) {
   const isUntyped = [opening.values, ...(habit ? [] : STARTER_HABITS)].some((untyped) =>
     matches(values, untyped),
   );
-  const allowLeaving = useLeaveGuard(!isUntyped || values.reason !== opening.values.reason);
+  const isChanged = (field) => values[field] !== opening.values[field];
+  const allowLeaving = useLeaveGuard(!isUntyped || ['reason', 'reminderTime'].some(isChanged));
   const change = (changes) => setValues((current) => ({ ...current, ...changes }));
 
   async function save() {

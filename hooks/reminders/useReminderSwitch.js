@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { useDialogs } from '../../context/dialogs';
+import { useRecords, useStore } from '../../context/records';
 import { askPermission, readPermission, watchPermission } from '../../notifications/permission';
+import { setPreference } from '../../utils/operations/preferences';
+import { preferenceOf } from '../../utils/records/select';
 
 const FIRST_TIME = '20:00';
+const LAST_TIME = 'lastReminderTime';
 
 const FAILURE = {
   title: 'Reminder not set',
@@ -20,11 +24,20 @@ function usePermission() {
   return permission;
 }
 
+/** The time that the reminder had when it was last turned off on this device. */
+function useLastTime() {
+  const store = useStore();
+  const lastTime = useRecords((records) => preferenceOf(records, LAST_TIME));
+  // Turning the reminder off matters more, and reports a failure to store by itself.
+  const keep = (value) => store.run(setPreference, { id: LAST_TIME, value }).catch(() => {});
+  return [lastTime ?? FIRST_TIME, keep];
+}
+
 /** A refused permission leaves the reminder on, so that it rings as soon as it is allowed. */
 export function useReminderSwitch(time, onChange) {
   const { tell } = useDialogs();
   const permission = usePermission();
-  const [lastTime, setLastTime] = useState(FIRST_TIME);
+  const [lastTime, keepTime] = useLastTime();
   const reporting = (task) => () => task().catch(() => tell(FAILURE));
 
   async function turnOn() {
@@ -33,7 +46,7 @@ export function useReminderSwitch(time, onChange) {
   }
 
   function turnOff() {
-    setLastTime(time);
+    keepTime(time);
     onChange(null);
   }
 

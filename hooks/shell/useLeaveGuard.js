@@ -1,27 +1,39 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDialogs } from '../../context/dialogs';
+import { holdBrowserExits } from '../../platform/browserExits';
 
-/** Asks before a screen with unsaved text is left. Call the result first to leave unasked. */
-export function useLeaveGuard(hasUnsavedText) {
+const QUESTION = {
+  title: 'Leave without saving?',
+  message: 'What you changed here will not be kept.',
+  action: 'Leave',
+  dismissal: 'Keep editing',
+};
+
+/** Asks before a screen with unsaved changes is left. Call the result first to leave unasked. */
+export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const isReleased = useRef(false);
+  const releaseBrowser = useRef(null);
 
-  usePreventRemove(hasUnsavedText, async ({ data }) => {
-    const mayLeave =
-      isReleased.current ||
-      (await confirm({
-        title: 'Leave without saving?',
-        message: 'What you typed here will not be kept.',
-        action: 'Leave',
-        dismissal: 'Keep editing',
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+  function release() {
+    isReleased.current = true;
+    releaseBrowser.current?.();
+  }
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!isReleased.current && !(await confirm(QUESTION))) return;
+    release();
+    navigation.dispatch(data.action);
   });
 
-  return () => {
-    isReleased.current = true;
-  };
+  useEffect(() => {
+    if (!hasChanges) return undefined;
+    releaseBrowser.current = holdBrowserExits(() => confirm(QUESTION));
+    return releaseBrowser.current;
+  }, [hasChanges, confirm]);
+
+  return release;
 }
