@@ -21,7 +21,7 @@ export function DayDetail({ habit, day }) {
         testID="delete-check-in"
         kind="danger"
         label="Delete"
-        onPress={() => actions.askAndRemove(checkIn)}
+        onPress={() => actions.remove(checkIn)}
       />
     </>
   );

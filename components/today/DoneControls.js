@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
-import { useTouchGuard } from '../../hooks/ui/useTouchGuard';
 import { radius, size, space } from '../../src/design/metrics';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -35,14 +34,13 @@ export function DoneButton({ day, onDone }) {
 
 export function DoneToday({ onEdit, onUndo }) {
   const styles = useStyles();
-  const pointerEvents = useTouchGuard();
   return (
     <View>
       <Tappable testID="done-today" onPress={onEdit} style={[styles.block, styles.done]}>
         <Icon name="check" weight={2.2} />
         <Text variant="section">Done today</Text>
       </Tappable>
-      <View pointerEvents={pointerEvents} style={styles.actions}>
+      <View style={styles.actions}>
         <Button testID="edit" kind="plain" label="Edit" onPress={onEdit} style={styles.action} />
         <Button testID="undo" kind="plain" label="Undo" onPress={onUndo} style={styles.action} />
       </View>

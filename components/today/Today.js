@@ -20,10 +20,7 @@ export function Today({ habit }) {
         <>
           {offer && <Offer key={offer.text} {...offer} />}
           {checkIn ? (
-            <DoneToday
-              onEdit={() => actions.edit(checkIn)}
-              onUndo={() => actions.remove(checkIn)}
-            />
+            <DoneToday onEdit={() => actions.edit(checkIn)} onUndo={() => actions.undo(checkIn)} />
           ) : (
             <DoneButton day={today} onDone={actions.add} />
           )}

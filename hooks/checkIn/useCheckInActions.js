@@ -23,7 +23,7 @@ export function useCheckInActions(habit) {
 
   const removeNow = (checkIn) => run(removeCheckIn, { checkInId: checkIn.id });
 
-  async function askAndRemove(checkIn) {
+  async function remove(checkIn) {
     if (await confirm(removalQuestion(habit, checkIn, today))) await removeNow(checkIn);
   }
 
@@ -40,9 +40,9 @@ export function useCheckInActions(habit) {
 
     edit: (checkIn) => setEditedId(checkIn.id),
 
-    /** Undo. One tap brings the check-in back, so it asks only when a note would be lost. */
-    remove: (checkIn) => (checkIn.note ? askAndRemove(checkIn) : removeNow(checkIn)),
+    /** One tap brings today's check-in back, so this asks only when a note would be lost. */
+    undo: (checkIn) => (checkIn.note ? remove(checkIn) : removeNow(checkIn)),
 
-    askAndRemove,
+    remove,
   };
 }
