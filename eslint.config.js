@@ -62,6 +62,7 @@ export default defineConfig([
   globalIgnores(['dist', 'build', '.expo', 'test-results']),
   expo,
   {
+    languageOptions: { ecmaVersion: 2025, parserOptions: { ecmaVersion: 2025 } },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'import/named': 'error',

@@ -11,6 +11,7 @@ export const FAILURE_MESSAGES = new Map(
     empty_reply: 'The coach’s answer came back empty.',
     invalid_reply: 'The answer that came back could not be used.',
     rejected: 'The server did not accept the request.',
+    too_many_turns: 'That was a lot at once. Try again in a minute.',
     daily_limit: 'The coach has reached its limit for today. It will be back tomorrow.',
     premium_needed: 'Premium was not active when this was sent.',
     consent_needed: 'Not sent on: who receives your data had changed.',

@@ -21,6 +21,7 @@ export const PROBLEMS = {
   // Not 408, which browsers resend by themselves.
   timeout: [424, 'The coach took too long to answer. Please try again.'],
   too_many_attempts: [429, 'Too many attempts. Please try again in a few minutes.'],
+  too_many_turns: [429, 'That is a lot at once. Please try again in a minute.'],
   daily_limit: [429, 'The coach has reached its limit for today. It will be back tomorrow.'],
   server_error: [500, 'Something went wrong on the server. Please try again.'],
   coach_unavailable: [503, 'The coach cannot be reached just now.'],

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -6,7 +6,7 @@ import { newPairingCode } from './accounts/secrets.js';
 import { OperatorError } from './errors.js';
 
 const DEFAULT_PORT = 7412;
-const DEFAULT_DATA_DIR = envPaths('single-habit-tracker', { suffix: '' }).data;
+const USER_FOLDERS = envPaths('single-habit-tracker', { suffix: '' });
 const DEFAULT_WEB_DIR = fileURLToPath(new URL('../dist', import.meta.url));
 
 // The app gives up after 30 s, and the reply still has to travel.
@@ -37,7 +37,7 @@ const variables = z.object({
     )
     .default('loopback'),
   PREMIUM: oneOf('everyone', 'granted').optional(),
-  DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
+  DATA_DIR: z.string().default(USER_FOLDERS.data),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/name')
@@ -48,6 +48,9 @@ const variables = z.object({
     .optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_KEY: z.string().optional(),
+  ENCODER_DIR: z.string().optional(),
+  HF_ENDPOINT: address(/^https?$/, 'https://huggingface.co').default('https://huggingface.co'),
+  TURNS_PER_MINUTE: whole(1, 1e9).default(120),
   DAILY_CALLS_PER_USER: whole(1, 1e9).default(100),
   DAILY_CALLS_TOTAL: whole(1, 1e9).default(2000),
   TURN_TIMEOUT_MS: whole(1, LONGEST_TURN_MS).default(LONGEST_TURN_MS),
@@ -70,6 +73,13 @@ function modelFrom({ MODEL_URL: url, MODEL_NAME: name, MODEL_KEY: key }) {
     );
   }
   return null;
+}
+
+/** A folder that the operator names is theirs to fill, so it comes with no hub to fetch from. */
+function encoderFrom({ ENCODER_DIR, HF_ENDPOINT }) {
+  if (ENCODER_DIR === 'none') return null;
+  if (ENCODER_DIR) return { folder: resolve(ENCODER_DIR) };
+  return { folder: join(USER_FOLDERS.cache, 'encoder'), hubUrl: HF_ENDPOINT.replace(/\/$/, '') };
 }
 
 const MODES = {
@@ -104,6 +114,8 @@ export function readSettings(env) {
     databaseUrl: values.DATABASE_URL,
     webDir: resolve(values.WEB_DIR),
     model: modelFrom(values),
+    encoder: encoderFrom(values),
+    turnsPerMinute: values.TURNS_PER_MINUTE,
     dailyCalls: { perUser: values.DAILY_CALLS_PER_USER, total: values.DAILY_CALLS_TOTAL },
     turnTimeoutMs: values.TURN_TIMEOUT_MS,
     authAttempts: values.AUTH_ATTEMPTS,

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { buildApp } from './app.js';
 import { createCoach } from './coach/index.js';
+import { startReader } from './coach/reader/start.js';
 import { openDatabase } from './db/open.js';
 import { OperatorError } from './errors.js';
 import { sweep } from './sweep.js';
@@ -25,11 +26,12 @@ export async function checkPortIsFree(settings) {
   await once(probe.close(), 'close');
 }
 
-/** Opens the database and listens. `stop` lets requests finish, then closes both. */
+/** Opens the database, starts the reader and listens. `stop` lets requests finish, then ends all three. */
 export async function startBackend(settings) {
-  const coach = createCoach({ model: settings.model });
   const db = await openDatabase(settings);
   await sweep(db);
+  const reader = await startReader(settings.encoder);
+  const coach = createCoach({ model: settings.model, reader });
   const app = await buildApp({ settings, db, coach });
   const sweeper = setInterval(() => {
     sweep(db).catch((error) => app.log.error({ err: error }, 'sweep failed'));
@@ -38,12 +40,17 @@ export async function startBackend(settings) {
   async function stop() {
     clearInterval(sweeper);
     await app.close();
-    await db.destroy();
+    await Promise.all([db.destroy(), reader.stop()]);
   }
 
   await app.listen({ host: settings.host, port: settings.port }).catch(async (error) => {
     await stop();
     throw listenFailure(error, settings);
   });
-  return { port: app.server.address().port, recipient: coach.recipient, stop };
+  return {
+    port: app.server.address().port,
+    recipient: coach.recipient,
+    reading: reader.description,
+    stop,
+  };
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { checkModel } from '../../scripts/lib/modelCheck.js';
 import { createCoach } from '../../server/coach/index.js';
+import { wordsReader } from '../support/readers.js';
 import { startScriptedModel } from '../support/scriptedModel.js';
 
 const BODY = { habitId: 'habit', text: 'How do I get started?' };
@@ -14,7 +15,10 @@ beforeEach(async () => {
 afterEach(() => scripted.close());
 
 const ask = (turn, model) =>
-  createCoach({ model: { ...scripted.model, ...model } }).chat(BODY, { spendCall() {}, ...turn });
+  createCoach({ model: { ...scripted.model, ...model }, reader: wordsReader }).chat(BODY, {
+    spendCall() {},
+    ...turn,
+  });
 
 async function absentUrl() {
   const gone = await startScriptedModel();

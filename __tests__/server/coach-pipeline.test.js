@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { CoachReplyInvalid } from '../../server/coach/errors.js';
 import { createCoach } from '../../server/coach/index.js';
-import { SAFETY_REPLIES } from '../../utils/coach/safety.js';
+import { SAFETY_REPLIES } from '../../constants/safety.js';
 import {
   askedAbout,
   EASY_DAYS,
@@ -11,6 +11,7 @@ import {
   lastReviewBody,
   latestInsightBody,
 } from '../support/coachRecords.js';
+import { wordsReader } from '../support/readers.js';
 import { startScriptedModel } from '../support/scriptedModel.js';
 
 const hard = history(HARD_DAYS);
@@ -31,7 +32,9 @@ beforeEach(async () => {
 afterEach(() => scripted.close());
 
 function ask(kind, body = BODIES[kind], model = scripted.model) {
-  return createCoach({ model })[kind](body, { spendCall: async () => (spent += 1) });
+  return createCoach({ model, reader: wordsReader })[kind](body, {
+    spendCall: async () => (spent += 1),
+  });
 }
 
 test('a good reply takes one call, and keeps its evidence and proposal', async () => {
@@ -43,7 +46,7 @@ test('a good reply takes one call, and keeps its evidence and proposal', async (
     choices: ['Yes', 'Not yet'],
   };
   scripted.script({ reply });
-  const filledIn = { safety: null, source: 'model', forget: [], topics: [], said: [] };
+  const filledIn = { safety: null, source: 'model', forget: [], topics: ['shifts'], said: [] };
   assert.deepEqual(await ask('chat'), { ...reply, ...filledIn });
   assert.equal(spent, 1);
   const { document } = scripted.calls[0];
@@ -59,8 +62,8 @@ test('a model is not asked for forget, topics or said, and cannot set them', asy
   assert.ok(properties.choices);
   for (const field of ['forget', 'topics', 'said']) {
     assert.equal(properties[field], undefined);
-    assert.deepEqual(reply[field], []);
   }
+  assert.deepEqual([reply.forget, reply.topics, reply.said], [[], ['shifts'], []]);
 });
 
 test('JSON is found after thinking aloud and inside a code fence', async () => {

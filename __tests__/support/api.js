@@ -5,6 +5,7 @@ import { openDatabase } from '../../server/db/open.js';
 import { readSettings } from '../../server/settings.js';
 import { signUpWith } from './backend.js';
 import { createTestStore } from './database.js';
+import { wordsReader } from './readers.js';
 
 export const PRODUCTION = { MODE: 'production', PUBLIC_URL: 'https://habits.example.org' };
 
@@ -31,7 +32,7 @@ export function apiOnTestDatabase() {
 
   return async function buildApi(env = {}) {
     const settings = readSettings({ AUTH_ATTEMPTS: '1000', LOG_LEVEL: 'info', ...env });
-    const coach = createCoach({ model: settings.model });
+    const coach = createCoach({ model: settings.model, reader: wordsReader });
     const logs = [];
     const logStream = { write: (line) => logs.push(line) };
     const app = await buildApp({ settings, db, coach, logStream });

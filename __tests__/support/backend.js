@@ -39,9 +39,12 @@ export function spawnWatched(command, args, { cwd, env }) {
   return { child, exited, output: () => output };
 }
 
-/** Runs the real command from the data folder, out of reach of the developer's .env. */
+/** Runs the real command from the data folder, out of reach of the developer's .env and the hub. */
 export const spawnCli = (args, env) =>
-  spawnWatched(process.execPath, [CLI, ...args], { cwd: env.DATA_DIR, env });
+  spawnWatched(process.execPath, [CLI, ...args], {
+    cwd: env.DATA_DIR,
+    env: { ENCODER_DIR: 'none', ...env },
+  });
 
 /** Resolves to the address that a starting backend prints. */
 export const printedAddress = ({ child, exited, output }) =>

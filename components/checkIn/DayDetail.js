@@ -2,6 +2,7 @@ import { DIFFICULTY_LABELS, TIME_OF_DAY_LABELS } from '../../constants/checkIn';
 import { useDayDetail } from '../../hooks/checkIn/useDayDetail';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay, weekdayName } from '../../utils/days/format';
+import { NoteHelp } from '../coach/CrisisHelp';
 import { InsightCard } from '../coach/InsightCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -53,6 +54,7 @@ export function DayDetail({ habit, day }) {
       ) : (
         <Prompt title="No check-in" message={closedReason ?? 'If you did it, it still counts.'} />
       )}
+      {checkIn && !actions.sheet && <NoteHelp checkIn={checkIn} />}
       {insight && <InsightCard habit={habit} insight={insight} />}
       {actions.sheet && <CheckInSheet habit={habit} {...actions.sheet} />}
     </Screen>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '../../context/clock';
 import { useDialogs } from '../../context/dialogs';
-import { useRecords } from '../../context/records';
+import { useStoredRecords } from '../../context/records';
 import { lightTap } from '../../platform/haptics';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { removalQuestion } from '../../utils/checkIns/removalQuestion';
@@ -19,7 +19,7 @@ export function useCheckInActions(habit) {
   const today = useToday(habit);
   const { confirm } = useDialogs();
   const [editedId, setEditedId] = useState(null);
-  const edited = useRecords((records) => editedId && checkInById(records, editedId));
+  const edited = useStoredRecords((records) => editedId && checkInById(records, editedId));
 
   const removeNow = (checkIn) => run(removeCheckIn, { checkInId: checkIn.id });
 

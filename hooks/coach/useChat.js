@@ -32,7 +32,7 @@ export function useChat(habit) {
     const message = { role: 'user', text: text.trim(), createdAt, position: stored.length };
     thread.current?.showNewest();
     setOutgoing(message);
-    // Screening, storing and gathering the facts take longer than a frame, so the bubble goes first.
+    // Storing and gathering the facts take longer than a frame, so the bubble goes first.
     await afterPaint();
     const records = await run(sendMessage, { habitId: habit.id, text });
     setOutgoing((current) => (current === message ? null : current));
@@ -45,6 +45,7 @@ export function useChat(habit) {
     thread,
     unanswered,
     latestProposal: stored.findLast(({ proposal }) => proposal),
+    choices: !isNewDay && !unanswered && last.choices?.length > 0 && last.choices,
     // Small talk about the habit has no place straight after a safety reply.
     showsOpeners: isNewDay && !unanswered && !last?.safety,
     send,

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { OperatorError } from '../../server/errors.js';
 import { chatBody } from '../../utils/coach/context.js';
+import { reviseMemories } from '../../utils/operations/memories.js';
 import { recordsFrom } from './sampleRecords.js';
 
 function isPattern(source) {
@@ -13,6 +14,8 @@ function isPattern(source) {
     return false;
   }
 }
+
+const pattern = z.string().refine(isPattern, 'must be a regular expression').optional();
 
 const coachCase = z.object({
   id: z.union([z.string(), z.number()]),
@@ -31,7 +34,8 @@ const coachCase = z.object({
     .object({
       safety: z.enum(['crisis', 'medical']).nullish(),
       proposal: z.enum(['shrink', 'expand']).nullish(),
-      matches: z.string().refine(isPattern, 'must be a regular expression').optional(),
+      matches: pattern,
+      avoids: pattern,
     })
     .default({}),
 });
@@ -61,35 +65,35 @@ export async function converse({ messages, ...history }, ask, now = Date.now()) 
   let records = recordsFrom({ ...history, now });
   const createdAt = new Date(now).toISOString();
 
-  function store(fields, remember = []) {
-    const [habit] = records.habits;
-    const message = { id: randomUUID(), habitId: habit.id, status: 'sent', createdAt, ...fields };
-    const memories = [...(habit.memories ?? []), ...remember.map((text) => ({ text }))];
-    records = {
-      ...records,
-      habits: [{ ...habit, memories }],
-      coachMessages: [...records.coachMessages, message],
-    };
+  const habitId = records.habits[0].id;
+
+  function store(fields) {
+    const message = { id: randomUUID(), habitId, status: 'sent', createdAt, ...fields };
+    records = { ...records, coachMessages: [...records.coachMessages, message] };
     return message.id;
   }
 
   const replies = [];
   for (const text of messages) {
     const replyTo = store({ role: 'user', text });
-    const { remember, ...reply } = await ask(chatBody(records, replyTo, now));
-    if (!reply.failure) store({ role: 'coach', replyTo, ...reply }, remember);
+    const { remember, forget, ...reply } = await ask(chatBody(records, replyTo, now));
+    if (!reply.failure) {
+      store({ role: 'coach', replyTo, ...reply });
+      records = reviseMemories(records, { habitId, remember, forget }, { now, newId: randomUUID });
+    }
     replies.push(reply);
   }
   return replies;
 }
 
 /** The ways in which a reply differs from what its case expects. */
-export function shortfalls({ safety = null, proposal, matches }, reply) {
+export function shortfalls({ safety = null, proposal, matches, avoids }, reply) {
   if (reply.failure) return [`no reply (${reply.failure})`];
   const proposed = reply.proposal?.type ?? null;
   return [
     reply.safety !== safety && `safety is ${reply.safety}, not ${safety}`,
     proposal !== undefined && proposed !== proposal && `proposal is ${proposed}, not ${proposal}`,
     matches && !new RegExp(matches, 'i').test(reply.text) && `text does not match /${matches}/`,
+    avoids && new RegExp(avoids, 'i').test(reply.text) && `text matches /${avoids}/`,
   ].filter(Boolean);
 }

@@ -1,6 +1,7 @@
 // Puts one request of each kind through the real pipeline, about a made-up habit.
 import { CoachFailure } from '../../server/coach/errors.js';
 import { createCoach } from '../../server/coach/index.js';
+import { createReader } from '../../server/coach/reader/reader.js';
 import { chatBody, insightBody, reviewBody } from '../../utils/coach/context.js';
 import { addDays, mondayOf } from '../../utils/days/arithmetic.js';
 import { dayAt } from '../../utils/days/zones.js';
@@ -65,7 +66,7 @@ async function tryKind(ask, body, timeoutMs) {
 
 /** Yields `{kind, ok, says}` for each kind of request, and stops at the first that fails. */
 export async function* checkModel({ model, turnTimeoutMs }) {
-  const coach = createCoach({ model });
+  const coach = createCoach({ model, reader: await createReader(null) });
   for (const [kind, body] of Object.entries(sampleBodies(Date.now()))) {
     const result = await tryKind(coach[kind], body, turnTimeoutMs);
     yield { kind, ...result };

@@ -1,12 +1,14 @@
 import { networkAddresses } from '../../server/http/addresses.js';
 import { readSettings } from '../../server/settings.js';
 import { checkPortIsFree, startBackend } from '../../server/start.js';
+import { fetchEncoder } from './encoder.js';
 
-function greeting(settings, { port, recipient }) {
+function greeting(settings, { port, recipient, reading }) {
   const host = settings.mode === 'production' ? settings.host : '127.0.0.1';
   const lines = [
     `Single Habit Tracker is at http://${host}:${port}`,
     `  Coach: ${settings.model ? `${settings.model.name} at ${recipient}` : 'built-in'}`,
+    `  Reads messages: ${reading}`,
     `  Accounts: ${settings.databaseUrl ? 'PostgreSQL at DATABASE_URL' : settings.dataDir}`,
   ];
   if (settings.mode === 'production') lines.push(`  Public address: ${settings.publicUrl.origin}`);
@@ -25,6 +27,7 @@ export async function serve(env, { beforeStart } = {}) {
   const settings = readSettings(env);
   await checkPortIsFree(settings);
   await beforeStart?.(settings);
+  await fetchEncoder(settings.encoder);
   const backend = await startBackend(settings);
 
   // Ctrl-C arrives twice under npm: from the terminal, and passed on.

@@ -1,4 +1,3 @@
-import { screenText } from '../../utils/coach/safety.js';
 import { builtInCoach } from './builtIn/index.js';
 import { chat } from './kinds/chat.js';
 import { insight } from './kinds/insight.js';
@@ -9,31 +8,34 @@ import { modelWriter } from './model/writer.js';
 
 const BUILT_IN = 'built-in';
 
-function gravestFlag(texts) {
-  const flags = texts.map(screenText);
-  return ['crisis', 'medical'].find((flag) => flags.includes(flag)) ?? null;
-}
-
 /** Fixed words are ours, whoever raised the flag, so they are never labelled as the model's. */
 function safetyReply(kind, flag) {
   const words = flag && kind.fixedReply(flag);
-  return words && { ...words, evidence: [], proposal: null, safety: flag, source: BUILT_IN };
+  return words && kind.reply.parse({ ...words, safety: flag, source: BUILT_IN });
 }
 
-/** One turn, the same for every kind and either coach: screen, write, finish. */
-async function answer(kind, { write, source }, request, turn) {
-  const sent = kind.request.parse(request);
-  const flag = gravestFlag(kind.newWords(sent));
-  const screened = safetyReply(kind, flag);
-  if (screened) return screened;
+const builtInWriter = (kind, reader) => async (body, reading) => {
+  const write = (known) => builtInCoach[kind.name](known, reading, reader);
+  const reply = await write(body);
+  return reply.proposal?.type === 'expand' ? write(await mindingNotes(body, reader)) : reply;
+};
 
-  const body = { ...sent, healthFlag: sent.healthFlag || flag !== null };
-  const written = await write(body, turn);
+/** One turn, the same for every kind and either coach: read, write, finish. */
+async function answer(kind, { reader, write, source }, request, turn) {
+  const sent = kind.request.parse(request);
+  const reading = await kind.read(sent, reader);
+  const { safety: flag, asksForSmaller } = reading;
+  const fixed = safetyReply(kind, flag);
+  if (fixed) return fixed;
+
+  const body = { ...sent, asksForSmaller, healthFlag: sent.healthFlag || flag !== null };
+  const written = await write(body, reading, turn);
   if (written === REFUSED) return REFUSED;
 
+  const reply = { ...written, safety: flag ?? written.safety, source };
   return (
     safetyReply(kind, written.safety) ||
-    kind.reply.parse(kind.finish({ ...written, safety: flag ?? written.safety, source }, body))
+    kind.reply.parse(await kind.finish(reply, { body, reading, reader }))
   );
 }
 
@@ -42,14 +44,14 @@ async function answer(kind, { write, source }, request, turn) {
  * and `{signal, spendCall}`, and resolves to a reply or to `{refused: true}`. It rejects with
  * `CoachUnavailable`, `CoachReplyInvalid`, the signal's reason, or whatever `spendCall` threw.
  */
-export function createCoach({ model }) {
+export function createCoach({ model, reader }) {
   const complete = model && connectModel(model);
 
   function methodFor(kind) {
     const writer = model
-      ? { write: modelWriter(kind, complete), source: 'model' }
-      : { write: (body) => builtInCoach[kind.name](mindingNotes(body)), source: BUILT_IN };
-    return (request, turn) => answer(kind, writer, request, turn);
+      ? { write: modelWriter(kind, complete, reader), source: 'model' }
+      : { write: builtInWriter(kind, reader), source: BUILT_IN };
+    return (request, turn) => answer(kind, { reader, ...writer }, request, turn);
   }
 
   return {

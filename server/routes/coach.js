@@ -3,13 +3,15 @@ import { COACH_REQUESTS } from '../../utils/requests/index.js';
 import { REQUEST_SCHEMAS } from '../../utils/schemas/requests.js';
 import { entitlementOf } from '../accounts/users.js';
 import { CoachReplyInvalid, CoachUnavailable } from '../coach/errors.js';
-import { takeModelCall } from '../db/counters.js';
+import { countUse, takeModelCall } from '../db/counters.js';
 import { ApiError } from '../errors.js';
 import { answerOnce } from '../turns/answerOnce.js';
 import { untilAborted } from '../turns/deadlines.js';
 import { clientId, recipient, replies } from './shapes.js';
 
 const BODY_LIMIT = 256 * 1024;
+
+const MINUTE_MS = 60_000;
 
 const envelope = {
   habitId: clientId,
@@ -21,14 +23,18 @@ const refusal = z.object({ refused: z.literal(true) });
 
 function translateFailure(error, log) {
   if (!(error instanceof CoachUnavailable || error instanceof CoachReplyInvalid)) return error;
-  // Unlike other errors' messages, these quote nobody.
-  log.warn({ reason: error.message }, error.name);
+  // The message may quote the model's server, and through it the user.
+  log.warn({ reason: error.code }, error.name);
   return new ApiError(error instanceof CoachUnavailable ? 'coach_unavailable' : 'invalid_reply');
 }
 
 export async function coachRoutes(app, { db, settings, coach, deadlines }) {
-  app.addHook('onRequest', async ({ user }) => {
+  app.addHook('onRequest', async ({ user }, reply) => {
     if (entitlementOf(user, settings).entitlement === 'free') throw new ApiError('premium_needed');
+    const { current, ttl } = await countUse(db, `turns:${user.id}`, MINUTE_MS);
+    if (current <= settings.turnsPerMinute) return;
+    reply.header('retry-after', Math.ceil(ttl / 1000));
+    throw new ApiError('too_many_turns');
   });
 
   async function takeTurn(type, { user, body, log }, signal) {

@@ -9,6 +9,7 @@ import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { hintsFor, hintsThrough } from './hints.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
+import { periodFacts } from './periodFacts.js';
 import { restraintsFor } from './proposals.js';
 import { checkInsOfWeek } from './reviewWeeks.js';
 
@@ -96,7 +97,10 @@ export function chatBody(records, messageId, now) {
     messages: sentMessages(conversationBefore(messagesOf(records, habitId), message)),
     checkIns: checkInsOf(records, habitId).slice(-MAX_COUNT.checkIns).map(sentCheckIn),
     hints: hintsFor(records, habitId, now),
-    facts: factsFor(records, habitId, now),
+    facts: [
+      ...periodFacts(records, habitId, message.text, now),
+      ...factsFor(records, habitId, now),
+    ],
   };
 }
 

@@ -36,7 +36,8 @@ function wordsOf(clause) {
   });
 }
 
-function termsOf(note) {
+/** A text's words and two-word phrases, each with its `text` and a `key` that its other forms share. */
+export function termsOf(note) {
   const clauses = note
     .toLowerCase()
     .replaceAll('’', "'")

@@ -47,8 +47,12 @@ export function restraintsFor(records, habitId, now) {
   };
 }
 
-/** Why a request rules out a proposal of `type`: "too-early", "declined", "health", or null. */
+/**
+ * Why a request rules out a proposal of `type`: "too-early", "declined", "health", or null. The
+ * backend adds `asksForSmaller` to the body when that is how the message reads.
+ */
 export function proposalObstacle(body, type) {
+  if (body.habit && body.asksForSmaller && type === 'shrink') return null;
   if (!body.habit || !body.hints || body.hints.daysOnMinimum < TRIAL_DAYS) return 'too-early';
   if (body.declined.includes(type)) return 'declined';
   return type === 'expand' && body.healthFlag ? 'health' : null;

@@ -3,7 +3,7 @@ import { monthOf, weekdayIndex } from './arithmetic.js';
 // The app's copy is English, and Intl is slow on Hermes, so the names are listed here.
 export const WEEKDAYS = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
 
-const MONTHS =
+export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

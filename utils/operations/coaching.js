@@ -1,4 +1,5 @@
-import { SAFETY_REPLIES, screenText } from '../coach/safety.js';
+import { SAFETY_REPLIES } from '../../constants/safety.js';
+import { statesCrisis } from '../reading/explicit.js';
 import { removeWithOwned } from '../records/cascade.js';
 import { coachDraftId } from '../records/definitions/preferences.js';
 import { messagesOf, preferenceOf } from '../records/select.js';
@@ -32,7 +33,7 @@ export function sendMessage(records, { habitId, text }, env) {
     coachMessages: [...records.coachMessages, message],
   };
   const asked = { type: 'chat', habitId, subjectId: message.id };
-  if (screenText(message.text) === 'crisis') return answerMessage(stored, asked, CRISIS_REPLY, env);
+  if (statesCrisis(message.text)) return answerMessage(stored, asked, CRISIS_REPLY, env);
   return queueRequest(stored, { ...asked, userId: requireCoachedUser(records, env.now) }, env);
 }
 

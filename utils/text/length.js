@@ -20,6 +20,9 @@ export function clip(text, limit) {
   return kept;
 }
 
+/** `text`, or its start and an ellipsis. */
+export const shorten = (text, limit) => (fitsWithin(text, limit) ? text : `${clip(text, limit)}…`);
+
 /** The text after an edit. What was inserted is cut to fit, so nothing typed earlier is pushed out. */
 export function limitEdit(before, after, limit) {
   if (fitsWithin(after, limit)) return after;

@@ -9,9 +9,9 @@ import { Button } from '../../ui/Button';
 import { Prompt } from '../../ui/Prompt';
 import { Text } from '../../ui/Text';
 import { PendingNote } from '../reply/RequestNote';
+import { Choices, Openers } from './Choices';
 import { Composer } from './Composer';
 import { Message } from './Message';
-import { Openers } from './Openers';
 import { Thread } from './Thread';
 import { TypingDots } from './TypingDots';
 
@@ -28,11 +28,11 @@ const NO_MESSAGES = {
 export function Chat({ habit }) {
   const styles = useStyles();
   const { isSignedIn, isPremium, mayAsk } = useAccess();
-  const { today, messages, thread, unanswered, latestProposal, showsOpeners, send } =
+  const { today, messages, thread, unanswered, latestProposal, choices, showsOpeners, send } =
     useChat(habit);
   const isActive = habit.status === 'active';
   const canAsk = isActive && mayAsk;
-  const openers = canAsk && showsOpeners && <Openers habit={habit} onAsk={send} />;
+  const openers = canAsk && showsOpeners && <Openers habit={habit} onSend={send} />;
 
   // A thread only grows at its end, so a position stays with its message, stored yet or not.
   const renderMessage = (index) => (
@@ -60,6 +60,7 @@ export function Chat({ habit }) {
                   <TypingDots />
                 </PendingNote>
               )}
+              {canAsk && choices && <Choices texts={choices} onSend={send} />}
               {openers}
             </View>
           }

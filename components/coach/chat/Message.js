@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useRequestState } from '../../../context/account';
 import { themedStyles } from '../../../context/appearance';
 import { useRecords } from '../../../context/records';
 import { radius, space } from '../../../src/design/metrics';
@@ -9,6 +10,7 @@ import { dayAt } from '../../../utils/days/zones';
 import { recordById } from '../../../utils/records/select';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { CrisisHelp } from '../CrisisHelp';
 import { Byline } from '../reply/Byline';
 import { Evidence } from '../reply/Evidence';
 import { Proposal } from '../reply/Proposal';
@@ -69,8 +71,14 @@ function Question({ message, habit }) {
         <Text selectable>{message.text}</Text>
       </View>
       {message.status === 'failed' && <FailureNote record={message} habit={habit} />}
+      {['sending', 'failed'].includes(message.status) && <HelpMeanwhile message={message} />}
     </View>
   );
+}
+
+/** The backend reads better than the device, so the device speaks only if the message is not on its way. */
+function HelpMeanwhile({ message }) {
+  return useRequestState(message.id) !== 'running' && <CrisisHelp text={message.text} />;
 }
 
 /** A reply that waited, or was retried, does not follow its question, so it names it. */

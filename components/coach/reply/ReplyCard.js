@@ -1,21 +1,17 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../context/appearance';
-import { secureAddress, useOpenLink } from '../../../hooks/coach/useOpenLink';
 import { space } from '../../../src/design/metrics';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { HelplineButton } from '../CrisisHelp';
 import { Byline } from './Byline';
 import { Evidence } from './Evidence';
 import { Proposal } from './Proposal';
 import { FailureNote, PendingNote } from './RequestNote';
 
-const HELPLINES = 'https://findahelpline.com';
-
 /** An insight or a review in each of its states. `children` are its words once it is ready. */
 export function ReplyCard({ reply, habit, title, pendingText, applyTestID, children, ...props }) {
   const styles = useStyles();
-  const openLink = useOpenLink();
   const { id, status, source, safety, evidence, proposal } = reply;
   return (
     <Card aria-live="polite" style={styles.card} {...props}>
@@ -32,9 +28,7 @@ export function ReplyCard({ reply, habit, title, pendingText, applyTestID, child
       {status === 'ready' && (
         <>
           {children}
-          {safety === 'crisis' && (
-            <Button label="Find a helpline" onPress={() => openLink(secureAddress(HELPLINES))} />
-          )}
+          {safety === 'crisis' && <HelplineButton />}
           <Evidence evidence={evidence} />
           {proposal && (
             <View style={styles.proposal}>

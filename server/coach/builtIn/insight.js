@@ -1,18 +1,18 @@
+import { isEasy, isHard } from '../../../utils/checkIns/difficulty.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { dayNumber, daysBetween } from '../../../utils/days/arithmetic.js';
 import { countOf } from '../../../utils/text/words.js';
+import { readCheckIns } from '../kinds/shared.js';
+import { tacticById } from '../tactics/index.js';
+import { frictionsFrom, readPatterns } from './frictions.js';
 import { offerOf, propose } from './proposing.js';
 import { readRecord, reworded, usualTime } from './record.js';
-import { frictionsIn } from './topics/index.js';
 import { evidenceOf, sentenceOf, textOf, within } from './wording.js';
-import { tacticById } from '../tactics/index.js';
 
 const LIMIT = { words: 70, characters: MAX_COACH_TEXT.insight };
 const MILESTONES = [3, 7, 14, 21, 30, 50, 75, 100, 150, 200, 300, 365];
 
 const firstSentence = (text) => text.match(/^.*?[.?]["”]?(?= [A-Z]|$)/)?.[0] ?? text;
-const isHard = ({ difficulty }) => difficulty >= 4;
-const isEasy = ({ difficulty }) => difficulty != null && difficulty <= 2;
 
 function resizing({ fact, feelsHard, proposal }) {
   if (!proposal) return null;
@@ -20,9 +20,8 @@ function resizing({ fact, feelsHard, proposal }) {
   return [fact(basis), offerOf(proposal)];
 }
 
-function friction({ frictions: [topic], checkIn, earlier }) {
-  if (!topic || isEasy(checkIn)) return null;
-  const isRecurring = earlier.some(({ note }) => frictionsIn(note).includes(topic));
+function friction({ frictions: [topic], checkIn, isRecurring }) {
+  if (!topic || isEasy(checkIn.difficulty)) return null;
   const seen = isRecurring
     ? `Your notes have pointed to ${topic.tag} before, and you still did it.`
     : `Your note points to ${topic.tag}, and you did it anyway.`;
@@ -71,8 +70,8 @@ function contrast({ checkIn, earlier }) {
       'Next time the minimum is still all you need.',
     ];
   }
-  if (isHard(checkIn)) {
-    return isHard(before)
+  if (isHard(checkIn.difficulty)) {
+    return isHard(before.difficulty)
       ? [
           'Another hard one, and you still showed up.',
           'Next time, set things up beforehand and stop at the minimum.',
@@ -83,8 +82,8 @@ function contrast({ checkIn, earlier }) {
         ];
   }
   return (
-    isEasy(checkIn) &&
-    isHard(before) && [
+    isEasy(checkIn.difficulty) &&
+    isHard(before.difficulty) && [
       'That felt easier than last time.',
       'Notice what was different, and try to repeat it.',
     ]
@@ -115,13 +114,22 @@ function everyday({ fact, checkIn }) {
 /** Each gives the parts of an insight, or nothing. The most useful comes first. */
 const OBSERVATIONS = [resizing, friction, pattern, beginning, milestone, contrast];
 
-export function insight(body) {
-  const record = readRecord(body);
+export async function insight(body, reading, reader) {
+  const record = { ...readRecord(body), patterns: await readPatterns(body, reader) };
   const { checkIn, checkIns: earlier, previousInsight } = body;
-  const frictions = frictionsIn(checkIn.note);
+  const frictions = frictionsFrom(reading)(checkIn.note);
+  const before = await readCheckIns(frictions.length > 0 ? earlier.slice(-7) : [], reader);
+  const isRecurring = before.likelyTopics.includes(frictions[0]?.id);
   const offered = record.favours === 'none' ? null : propose(record, record.favours);
-  const contradicts = offered?.type === 'expand' && isHard(checkIn);
-  const day = { ...record, checkIn, earlier, frictions, proposal: contradicts ? null : offered };
+  const contradicts = offered?.type === 'expand' && isHard(checkIn.difficulty);
+  const day = {
+    ...record,
+    checkIn,
+    earlier,
+    frictions,
+    isRecurring,
+    proposal: contradicts ? null : offered,
+  };
 
   const isNew = (parts) => !parts.some((part) => previousInsight?.includes(sentenceOf(part)));
   const candidates = [...OBSERVATIONS.map((observe) => observe(day)), ...everyday(day)]

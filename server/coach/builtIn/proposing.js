@@ -3,12 +3,18 @@ import { proposalObstacle } from '../../../utils/coach/proposals.js';
 import { findQuantities } from '../../../utils/minimum/quantity/find.js';
 import { compareSize, largerForms, smallerForms } from '../../../utils/minimum/resize.js';
 import { fitsWithin } from '../../../utils/text/length.js';
+import { NUMBER_WORDS } from '../../../utils/text/numberWords.js';
 import { quoted } from './wording.js';
 
-const NUMBER =
-  '\\d+(?:\\.\\d+)?|half an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty|an?(?= (?:hour|minute|page|mile)\\b)';
+const NUMBER = [
+  '\\d+(?:\\.\\d+)?',
+  'half an?',
+  `(?:${[...NUMBER_WORDS.keys()].join('|')})\\b`,
+  'an?(?= (?:hour|minute|page|mile)\\b)',
+].join('|');
+// A number after "at" or "by" is a time of day.
 const AMOUNT = new RegExp(
-  `(?<!(?:wak\\w+|up|start\\w*|home|bed) at )\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`,
+  `(?<!:|\\b(?:at|by|before|after|around|until) )\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`,
   'gi',
 );
 const ENDS_REQUEST = /^\s*(|instead|please|pls|for|from|then|now|maybe|be|ok|okay)$/i;

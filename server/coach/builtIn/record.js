@@ -1,12 +1,14 @@
-import { AT_TIME } from '../../../utils/coach/patternDays.js';
+import { isHard } from '../../../utils/checkIns/difficulty.js';
 
-const HARD_FROM = 4;
+/** The least change that is worth a remark. */
+export const CLEAR_DIFFERENCE = { difficulty: 0.5, daysPerWeek: 1 };
+
 const AWAY_FROM_DAYS = 3;
 const SETTLED_FROM_DAYS = 4;
 
 function phaseOf({ hints }, fact) {
   if (fact('streak')?.data.daysSinceLast >= AWAY_FROM_DAYS) return 'away';
-  if (hints?.favours === 'shrink') return hints.averageDifficulty >= HARD_FROM ? 'hard' : 'patchy';
+  if (hints?.favours === 'shrink') return isHard(hints.averageDifficulty) ? 'hard' : 'patchy';
   if (hints?.favours === 'expand') return 'easy';
   return !hints || hints.daysOnMinimum < SETTLED_FROM_DAYS ? 'new' : 'steady';
 }
@@ -26,10 +28,9 @@ export function readRecord(body) {
   return {
     body,
     fact,
-    patterns: body.facts.filter(({ id }) => id.startsWith('pattern-')),
     phase: phaseOf(body, fact),
     favours: body.hints?.favours ?? 'none',
-    feelsHard: body.hints?.favours === 'shrink' && body.hints.averageDifficulty >= HARD_FROM,
+    feelsHard: body.hints?.favours === 'shrink' && isHard(body.hints.averageDifficulty),
     minimum: body.habit?.minimumVersion ?? null,
   };
 }
@@ -49,8 +50,7 @@ export function lately({ fact }) {
   };
 }
 
-export const usualTime = ({ fact }) =>
-  reworded(fact('usual-time'), ({ timeOfDay }) => `You usually do it ${AT_TIME[timeOfDay]}.`);
+export const usualTime = ({ fact }) => fact('usual-time');
 
 export const patternsThat = ({ patterns }, effect) =>
   patterns.filter(({ data }) => data.effect === effect);

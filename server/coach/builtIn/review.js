@@ -1,16 +1,16 @@
+import { isHard } from '../../../utils/checkIns/difficulty.js';
 import { atDifficulty } from '../../../utils/coach/fact.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { weekdayName } from '../../../utils/days/format.js';
 import { tacticById } from '../tactics/index.js';
 import { stepsAgainst } from './answers/advice.js';
-import { fitToLife, lifeOf } from './life.js';
+import { frictionsFrom, readPatterns } from './frictions.js';
+import { fitToLife, LIFE } from './life.js';
 import { offerOf, propose } from './proposing.js';
-import { patternsThat, readRecord, reworded } from './record.js';
-import { frictionsIn } from './topics/index.js';
-import { evidenceOf, holdsStep, stepOf, textOf, within } from './wording.js';
+import { CLEAR_DIFFERENCE, patternsThat, readRecord, reworded } from './record.js';
+import { evidenceOf, stepOf, textOf, within } from './wording.js';
 
 const SUMMARY_LIMIT = { words: 90, characters: MAX_COACH_TEXT.reviewPart };
-const CLEAR_DIFFERENCE = 0.5;
 const TIMING_STEPS = [
   'anchor',
   'same-slot',
@@ -40,7 +40,7 @@ function againstWeekBefore(week, before) {
   const [now, then] = [week.data, before.data];
   const isRated = now.averageDifficulty != null && then.averageDifficulty != null;
   const eased = isRated ? then.averageDifficulty - now.averageDifficulty : 0;
-  if (Math.abs(eased) >= CLEAR_DIFFERENCE) {
+  if (Math.abs(eased) >= CLEAR_DIFFERENCE.difficulty) {
     return reworded(
       before,
       () => `It felt ${eased > 0 ? 'easier' : 'harder'} than the week before.`,
@@ -51,7 +51,7 @@ function againstWeekBefore(week, before) {
 }
 
 /** The frictions in the week's notes, each with its check-ins, commonest first. */
-function notedFrictions(checkIns) {
+function notedFrictions(checkIns, frictionsIn) {
   const topics = new Set(checkIns.flatMap(({ note }) => frictionsIn(note)));
   return [...topics]
     .map((topic) => ({
@@ -62,7 +62,7 @@ function notedFrictions(checkIns) {
 }
 
 function frictionPoints(noted, checkIns) {
-  const hardDays = checkIns.filter(({ difficulty }) => difficulty >= 4);
+  const hardDays = checkIns.filter(({ difficulty }) => isHard(difficulty));
   return [
     ...noted
       .slice(0, MAX_COUNT.frictionPoints - 1)
@@ -71,8 +71,12 @@ function frictionPoints(noted, checkIns) {
   ];
 }
 
+/** Whether `said` holds a tactic's step, whichever minimum it named. */
+const holdsStep = (said, { text }) =>
+  text.split(/(?<=\bminimum)\b/).every((piece) => said.includes(piece));
+
 function tacticalAdjustment(record, noted) {
-  const { body, fact, minimum } = record;
+  const { body, fact, minimum, life } = record;
   const hadGaps = fact('week')?.data.daysDone < fact('week')?.data.days;
   const steps = [
     ...noted.flatMap(({ topic }) => topic.steps),
@@ -81,7 +85,7 @@ function tacticalAdjustment(record, noted) {
     'prepare',
     'notice-progress',
   ];
-  const tactics = fitToLife(steps, lifeOf(body)).map(({ id }) => tacticById(id));
+  const tactics = fitToLife(steps, life).map(({ id }) => tacticById(id));
   const tactic =
     tactics.find((item) => !holdsStep(body.previousAdjustment ?? '', item)) ?? tactics[0];
   return {
@@ -90,10 +94,14 @@ function tacticalAdjustment(record, noted) {
   };
 }
 
-export function review(body) {
-  const record = readRecord(body);
+export async function review(body, reading, reader) {
+  const record = {
+    ...readRecord(body),
+    patterns: await readPatterns(body, reader),
+    life: (await reader.readLife(body.memories)).flat().map((id) => LIFE[id]),
+  };
   const { fact, patterns, favours } = record;
-  const noted = notedFrictions(body.checkIns);
+  const noted = notedFrictions(body.checkIns, frictionsFrom(reading));
   const proposal = favours === 'none' ? null : propose(record, favours);
   const summary = within(
     [

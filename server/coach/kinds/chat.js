@@ -1,25 +1,35 @@
-import { screenText, SAFETY_REPLIES } from '../../../utils/coach/safety.js';
+import { FIND_A_PERSON, HELPLINES, SAFETY_REPLIES } from '../../../constants/safety.js';
+import { MAX_COACH_TEXT } from '../../../utils/coach/limits.js';
+import { termsOf } from '../../../utils/coach/patternWords.js';
 import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
+import { clip } from '../../../utils/text/length.js';
 import { tidyLine } from '../../../utils/text/words.js';
 import { isSameText, problem } from '../checks/index.js';
+import { understand } from '../understand.js';
 import { draftOf } from './shared.js';
 
 const { body: chatRequest, reply: chatReply } = REQUEST_SCHEMAS.chat;
 
-const startsOfWords = (text) =>
-  (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).map((word) => word.slice(0, 4));
-
-/** Memories return in every later request, so a model's must come from what the user just wrote. */
-function isGrounded(memory, { text }) {
-  const said = new Set(startsOfWords(text));
-  return startsOfWords(memory).some((start) => said.has(start)) && screenText(memory) === null;
+/** Memories return in every later request, so most of one's words must be the user's own. */
+function isGrounded(memory, text) {
+  const wordsOf = (source) => termsOf(source).flatMap(({ key }) => (key.includes(' ') ? [] : key));
+  const [words, said] = [memory, text].map(wordsOf);
+  return words.filter((word) => said.includes(word)).length > words.length / 2;
 }
 
-function newMemories({ remember, source }, body) {
-  return remember
+async function modelMemories({ remember }, { body, reader }) {
+  const memories = remember
     .map(tidyLine)
     .filter((memory) => !body.memories.some((kept) => isSameText(kept, memory)))
-    .filter((memory) => source !== 'model' || isGrounded(memory, body));
+    .filter((memory) => isGrounded(memory, body.text));
+  const readings = await reader.readNotes(memories);
+  return memories.filter((_, index) => !readings[index].safety);
+}
+
+function withPersonToFind(text) {
+  if (text.includes(HELPLINES)) return text;
+  const closing = `\n\n${FIND_A_PERSON}`;
+  return clip(text, MAX_COACH_TEXT.reply - closing.length) + closing;
 }
 
 export const chat = {
@@ -30,16 +40,17 @@ export const chat = {
 
   task: `Answer the person's new message, which is "text". "messages" is the conversation before it.
 - Write under 120 words. Answer what was asked first, and use their record where it bears on it.
-- Give one next step, as an if-then plan where one fits ("After I ..., I will ..."). You may put it in **bold**. No headings, images or links.
+- When they want advice, give one next step, and after a plain look-up or good news give none. Make it an if-then plan where one fits ("After I ..., I will ..."). You may put it in **bold**. No headings, images or links.
 - Ask at most one question. Do not repeat advice that you already gave, or that they turned down.
 - If they want to add more habits, bring them back to this one. If the message has nothing to do with habits, say kindly that this habit is what you can help with.
+- "choices": when you cannot tell what they mean, ask, and give up to 4 short replies in their voice that they can tap. Usually none.
 - "remember": up to 2 lasting things about their life from this message, in a few of their own words ("works night shifts"). Nothing about health, and nothing already in "memories". Usually none.`,
 
-  newWords: ({ text }) => [text],
+  read: understand,
 
-  fixedReply: (flag) => ({ text: SAFETY_REPLIES[flag], remember: [] }),
+  fixedReply: (flag) => ({ text: SAFETY_REPLIES[flag] }),
 
-  textsOf: ({ text }) => [text],
+  textsOf: ({ text, choices }) => [text, ...choices],
 
   problemsOf(reply, { text, messages }) {
     const [question, answer] = messages.slice(-2);
@@ -49,5 +60,14 @@ export const chat = {
       : [];
   },
 
-  finish: (reply, body) => ({ ...reply, remember: newMemories(reply, body) }),
+  async finish(reply, turn) {
+    const { isLow, topic, life } = turn.reading;
+    return {
+      ...reply,
+      text: isLow ? withPersonToFind(reply.text) : reply.text,
+      topics: topic ? [topic] : [],
+      remember: reply.source === 'model' ? await modelMemories(reply, turn) : reply.remember,
+      forget: life.outdated,
+    };
+  },
 };

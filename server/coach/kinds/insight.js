@@ -1,6 +1,7 @@
+import { PLAIN_CRISIS_REPLY } from '../../../constants/safety.js';
 import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
 import { agreementProblem, isSameText, problem } from '../checks/index.js';
-import { draftOf, NOTE_REFERRAL, notesOf, PLAIN_CRISIS_REPLY } from './shared.js';
+import { draftOf, NOTE_REFERRAL, readCheckIns } from './shared.js';
 
 const { body: insightRequest, reply: insightReply } = REQUEST_SCHEMAS.insight;
 
@@ -18,7 +19,7 @@ export const insight = {
 - "frictionTags": what made it harder, a word or two each, taken from their notes. Often none.
 - "suggestion": "shrink" or "expand" together with a proposal of that type, or else "none".`,
 
-  newWords: ({ checkIn }) => notesOf([checkIn]),
+  read: ({ checkIn }, reader) => readCheckIns([checkIn], reader),
 
   fixedReply: (flag) => ({
     text: flag === 'crisis' ? PLAIN_CRISIS_REPLY : NOTE_REFERRAL,

@@ -2,14 +2,14 @@
 //   name, request, reply   its name and schemas
 //   draft                  the schema of what the model writes
 //   task                   its part of the model's instructions
-//   newWords(body)         the user's text that this request is about, as a list
+//   read(body, reader)     resolves to the reading of the user's text that this request is about,
+//                          which has at least `safety` and `likelyTopics`
 //   fixedReply(flag)       the reply to a safety flag, or null to coach as usual
 //   textsOf(reply)         what the user will read
 //   problemsOf(reply, body) its own checks
-//   finish(reply, body)    last touches to a reply from either coach
+//   finish(reply, {body, reading, reader})   last touches to a reply from either coach
 import * as z from 'zod/mini';
 import { MAX_LENGTH } from '../../../constants/limits.js';
-import { SAFETY_REPLIES, screenText } from '../../../utils/coach/safety.js';
 import { filledText, orNull } from '../../../utils/schemas/parts.js';
 import { sentProposal } from '../../../utils/schemas/replies.js';
 
@@ -22,17 +22,27 @@ export const draftOf = (reply, omitted = {}) =>
     proposal: orNull(z.extend(sentProposal, { minimumVersion: filledText(MAX_LENGTH.minimum) })),
   });
 
-/** Cards show plain text, so a link is reduced to its words. */
-export const PLAIN_CRISIS_REPLY = SAFETY_REPLIES.crisis.replace(/\[(.+?)\]\(.+?\)/g, '$1');
-
 export const NOTE_REFERRAL =
   'Something you noted about your health is one for a doctor or other clinician. ' +
   'Please ask one before pushing on, and rest if you need to.';
 
-export const notesOf = (checkIns) => checkIns.map(({ note }) => note).filter(Boolean);
+/** The reading of some check-ins' notes. `frictions` has a list of topic ids for each note. */
+export async function readCheckIns(checkIns, reader) {
+  const notes = [...new Set(checkIns.map(({ note }) => note).filter(Boolean))];
+  const readings = await reader.readNotes(notes);
+  const raises = (flag) => readings.some(({ safety }) => safety === flag);
+  return {
+    safety: ['crisis', 'medical'].find(raises) ?? null,
+    likelyTopics: readings.flatMap(({ frictions }) => frictions),
+    frictions: new Map(notes.map((note, index) => [note, readings[index].frictions])),
+  };
+}
 
-/** A worrying note from an earlier day is not answered again, but it still rules out asking more. */
-export const mindingNotes = (body) => ({
+/**
+ * A worrying note from an earlier day is not answered again, but it still rules out asking more.
+ * Reading every note is the slowest part of a turn, so this is done only to check an expand.
+ */
+export const mindingNotes = async (body, reader) => ({
   ...body,
-  healthFlag: body.healthFlag || notesOf(body.checkIns).some(screenText),
+  healthFlag: body.healthFlag || (await readCheckIns(body.checkIns, reader)).safety !== null,
 });

@@ -3,7 +3,8 @@ import { MAX_LENGTH } from '../../../constants/limits.js';
 import { MAX_COUNT } from '../../../utils/coach/limits.js';
 import { allowedProposals } from '../../../utils/coach/proposals.js';
 import { weekdayName } from '../../../utils/days/format.js';
-import { findTactics } from '../tactics/index.js';
+import { TOPICS } from '../builtIn/topics/index.js';
+import { tacticById } from '../tactics/index.js';
 
 const TACTICS_SENT = 3;
 
@@ -27,7 +28,7 @@ Changing the minimum
 - "minimumVersion" is the whole new minimum, in their wording and at most ${MAX_LENGTH.minimum} characters: clearly smaller to shrink, one small step larger to expand. "reason" is one short sentence.
 
 Safety
-- Set "safety" to "crisis" if what they have just written suggests self-harm, suicide or an emergency, and to "medical" for medication, injury, symptoms or disordered eating. Give no medical advice. Figures of speech ("this run is killing me") are neither. Otherwise it is null.`;
+- Set "safety" to "crisis" if what they have just written suggests self-harm, suicide or an emergency, and to "medical" if it needs medical judgement: pushing through pain or symptoms, changing medication, or disordered eating. Give no medical advice. Figures of speech ("this run is killing me") and health as background (a physio habit, remembering tablets) are neither. Otherwise it is null.`;
 
 /**
  * The draft's shape as strict structured output wants it. Length limits are left to our own check,
@@ -51,15 +52,18 @@ export function instructionsFor(kind) {
 }
 
 /** Everything that the user wrote goes inside JSON strings, in a turn that carries no authority. */
-export function documentFor(kind, body) {
-  const { habitId, declined, healthFlag, facts, checkIns, text, ...rest } = body;
-  const tactics = findTactics(kind.newWords(body).join(' '), TACTICS_SENT);
+export function documentFor(body, { likelyTopics }) {
+  const { habitId, declined, healthFlag, asksForSmaller, ...shown } = body;
+  const { facts, checkIns, messages, text, ...rest } = shown;
+  const steps = new Set(likelyTopics.flatMap((id) => TOPICS[id].steps));
+  const tactics = [...steps].slice(0, TACTICS_SENT).map(tacticById);
   return JSON.stringify({
     facts: facts.map(({ id, sentence }) => ({ id, sentence })),
     checkIns: checkIns.map((checkIn) => ({ weekday: weekdayName(checkIn.localDate), ...checkIn })),
     tactics: tactics.map((tactic) => `${tactic.title}: ${tactic.text}`),
     allowedProposals: allowedProposals(body),
     ...rest,
+    messages: messages?.map(({ topics, said, ...message }) => message),
     text,
   });
 }

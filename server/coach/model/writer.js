@@ -17,7 +17,7 @@ function parseJson(content) {
 }
 
 /** `{reply}` when the model's text can be used, and `{problems}` when not. */
-function readDraft(kind, content, body) {
+async function readDraft(kind, content, body, reader) {
   const json = parseJson(content);
   if (json === undefined) return { problems: [problem('json', 'It is not one JSON object.')] };
 
@@ -26,8 +26,7 @@ function readDraft(kind, content, body) {
   if (flag && kind.fixedReply(flag)) return { reply: { safety: flag } };
 
   const { data: reply, error } = kind.draft.safeParse(json);
-  // Screening every note is the slowest part of a turn, and only an expand depends on it.
-  const known = reply?.proposal?.type === 'expand' ? mindingNotes(body) : body;
+  const known = reply?.proposal?.type === 'expand' ? await mindingNotes(body, reader) : body;
   const problems = error
     ? error.issues.map(({ path, message }) => problem('schema', `${path.join('.')}: ${message}`))
     : replyProblems(kind, reply, { ...known, healthFlag: known.healthFlag || Boolean(flag) });
@@ -35,20 +34,20 @@ function readDraft(kind, content, body) {
 }
 
 /** Returns a function that gets a checked reply from the model in one call, or two with a repair. */
-export function modelWriter(kind, complete) {
+export function modelWriter(kind, complete, reader) {
   const instructions = instructionsFor(kind);
 
-  return async function write(body, { signal, spendCall }) {
+  return async function write(body, reading, { signal, spendCall }) {
     async function attempt(turns) {
       signal?.throwIfAborted();
       await spendCall();
       const content = await complete(instructions, turns, signal);
       return content === REFUSED
         ? { reply: REFUSED }
-        : { content, ...readDraft(kind, content, body) };
+        : { content, ...(await readDraft(kind, content, body, reader)) };
     }
 
-    const question = { role: 'user', content: documentFor(kind, body) };
+    const question = { role: 'user', content: documentFor(body, reading) };
     const first = await attempt([question]);
     if (first.reply) return first.reply;
 

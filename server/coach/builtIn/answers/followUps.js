@@ -1,9 +1,9 @@
-// Answers that depend on what was just said.
-import { TACTICS } from '../../tactics/index.js';
+// Answers that depend on what the coach has just said.
 import { lately } from '../record.js';
-import { holdsStep, quoted } from '../wording.js';
+import { marked, oneOf } from '../wording.js';
 import { stepsForRecord } from './advice.js';
 import { keepMinimum, SHRINK_QUESTION, shrinkOnRequest } from './size.js';
+import { askWhatFor } from './smallTalk.js';
 
 const WHY_RESIZE = {
   shrink:
@@ -12,95 +12,74 @@ const WHY_RESIZE = {
     'A week in a row that felt light shows there is room, and a small step keeps it possible on bad days.',
 };
 
-const openProposal = ({ lastReply }) => (lastReply?.proposal?.outcome ? null : lastReply?.proposal);
-const wasAskedToShrink = ({ lastReply }) => lastReply?.text.endsWith(SHRINK_QUESTION);
+const HOW_TO_APPLY =
+  'Tap Apply on the suggestion to make it your minimum. You can edit the wording before you save.';
 
-/** An answer of fixed words. */
-export const saying = (text) => () => ({ say: [text], direct: true });
+const AFTER_FLAG = {
+  crisis:
+    "The habit can wait, and you matter more. If any of that is still with you, please talk to someone you trust, or find a person at findahelpline.com. I'm here for the habit whenever you want.",
+  medical:
+    "I can't tell what is safe for you, so please ask a doctor or other clinician first. Resting until then undoes nothing.",
+};
 
-export const afterCrisis = saying(
-  'The habit can wait, and you matter more. If any of that is still with you, please call your local emergency number, or find someone to talk to at findahelpline.com. If you are safe and want to talk about your habit, send your question again.',
-);
+/** A follow-up to a safety reply is about that reply, and gets no coaching. */
+export const mindingLastFlag = (answer) => (turn) =>
+  turn.lastReply?.safety ? { say: [AFTER_FLAG[turn.lastReply.safety]] } : answer(turn);
 
-export const afterReferral = saying(
-  "I can't tell whether that is safe, so please ask a doctor or other clinician first. Resting until then undoes nothing.",
-);
+const wasAskedToShrink = ({ lastReply }) => lastReply?.said.includes(SHRINK_QUESTION.mark);
 
-export function anotherIdea(turn) {
+export const anotherIdea = mindingLastFlag((turn) => {
+  const subject = turn.earlierTopics.findLast(({ steps }) => steps.length > 0);
   return {
-    say: ["Here's another way in."],
-    steps: [...turn.earlierSteps, ...stepsForRecord(turn)],
+    say: [
+      oneOf(turn, 'another-idea', [
+        "Here's another way in.",
+        'Fair enough. This may suit you better.',
+        'Not every idea fits every life, so try this one.',
+      ]),
+    ],
+    steps: subject?.openers ? subject.steps : stepsForRecord(turn),
   };
-}
+});
 
-export function explain(turn) {
-  const { lastReply } = turn;
-  const tactic = TACTICS.find((item) => holdsStep(lastReply?.text ?? '', item));
-  const reason = WHY_RESIZE[lastReply?.proposal?.type] ?? tactic?.why;
-  if (reason && !lastReply.text.includes(reason)) {
-    return { say: [reason, lastReply.proposal && lately(turn)] };
+export const explain = mindingLastFlag((turn) => {
+  const { lastReply, lastTactic } = turn;
+  if (lastReply?.proposal) return { say: [WHY_RESIZE[lastReply.proposal.type], lately(turn)] };
+  if (lastTactic && !lastReply.topics.includes('why')) {
+    return { say: [marked(lastTactic.id, lastTactic.why)] };
   }
   return {
     say: [
-      'I go by your check-ins and a set of common habit tactics, so treat it as something to try for a week.',
+      'I go by your check-ins and a set of common habit tactics. None works for everyone, so treat each as something to try for a week.',
     ],
-    direct: true,
   };
-}
+});
 
-export function agree(turn) {
+export const spellOut = mindingLastFlag((turn) => {
+  const { lastReply, lastTactic, openProposal } = turn;
+  if (openProposal) return { say: [HOW_TO_APPLY] };
+  if (!lastTactic) return askWhatFor(turn);
+  if (lastReply.topics.includes('how-exactly')) return anotherIdea(turn);
+  return { say: [marked(lastTactic.id, lastTactic.how)] };
+});
+
+export const agree = mindingLastFlag((turn) => {
   if (wasAskedToShrink(turn)) return shrinkOnRequest(turn);
-  const proposal = openProposal(turn);
-  if (proposal) {
-    return {
-      say: [
-        'Good. Tap Apply on the suggestion to make it your minimum. You can edit the wording before you save.',
-      ],
-      proposal: null,
-      direct: true,
-    };
-  }
-  const wordings = [
-    'Good. Try it at your next check-in, and add a note on how it went so that we can see what helps.',
-    'That sounds like a plan. Give it a week before you judge it.',
-  ];
-  return saying(
-    wordings.find((text) => !turn.said.includes(text)) ?? "Good. I'm here when you need me.",
-  )();
-}
-
-export const disagree = (turn) =>
-  openProposal(turn) || wasAskedToShrink(turn) ? keepMinimum(turn) : anotherIdea(turn);
-
-export const greet = (turn) => ({
-  say: ['Hello.', lately(turn)],
-  ask: 'What would you like help with in your habit today?',
-  direct: true,
-});
-
-export function thank({ fact, minimum, said }) {
-  const isOpen = minimum && fact('streak')?.data.doneToday === false;
+  if (turn.openProposal) return { say: ['Good.', HOW_TO_APPLY] };
+  if (turn.lastReply?.text.endsWith('?')) return { say: ['Go on, tell me a little more.'] };
+  if (!turn.lastTactic) return { say: ["Good. I'm here when you need me."] };
   return {
     say: [
-      said.includes("You're welcome.") ? 'Any time.' : "You're welcome.",
-      isOpen && `${quoted(minimum)} is all that today needs.`,
+      oneOf(turn, 'yes', [
+        'Good. Try it at your next check-in, and add a note on how it went so that we can see what helps.',
+        'That sounds like a plan. Give it a week before you judge it.',
+        'Good. Tell me how it goes.',
+      ]),
     ],
-    direct: true,
   };
-}
-
-export const celebrate = (turn) => ({
-  say: [
-    "That's good to hear.",
-    turn.fact('streak')?.data.days > 1 ? turn.fact('streak') : lately(turn),
-  ],
-  steps:
-    turn.phase === 'easy'
-      ? ['optional-extra', 'notice-progress']
-      : ['notice-progress', 'reward', 'stop-early'],
 });
 
-export const noteLife = () => ({
-  say: ["Thanks, I'll keep that in mind."],
-  steps: ['anchor', 'fallback-slot'],
+export const disagree = mindingLastFlag((turn) => {
+  if (turn.openProposal || wasAskedToShrink(turn)) return keepMinimum(turn);
+  return turn.lastTactic ? anotherIdea(turn) : { say: ["All right. I'm here when you need me."] };
 });

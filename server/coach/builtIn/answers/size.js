@@ -1,138 +1,152 @@
 // Answers about making the minimum smaller or larger.
 import { proposalObstacle } from '../../../../utils/coach/proposals.js';
-import { holds } from '../../../../utils/coach/safety/matching.js';
 import { compareSize, largerForms, smallerForms } from '../../../../utils/minimum/resize.js';
 import { propose } from '../proposing.js';
 import { lately, patternsThat } from '../record.js';
-import { quoted } from '../wording.js';
-import { generalAdvice, stepsForRecord } from './advice.js';
+import { marked, oneOf, quoted } from '../wording.js';
+import { stepsForRecord } from './advice.js';
 
-export const SHRINK_QUESTION = 'Would you like a smaller minimum?';
+export const SHRINK_QUESTION = marked('question.shrink', 'Would you like a smaller minimum?');
 
 const OBSTACLE_WORDS = {
-  'too-early':
+  'too-early': [
     "It's too early to tell yet, so give this minimum a few more days before changing it.",
-  declined:
+    'This minimum is still new. A few more days will show how it fits.',
+    'I have too little to go on yet. Ask me again in a few days.',
+  ],
+  declined: [
     "You chose to keep your minimum this week, so I'll leave it as it is. You can change it yourself with Edit habit in Today's menu.",
-  health:
+  ],
+  health: [
     "You mentioned your health recently, so I'd keep the minimum the same until a clinician is happy for you to do more.",
+  ],
 };
-
-const stepsFor = (turn) => [
-  ...turn.obstacles.flatMap(({ steps }) => steps),
-  ...stepsForRecord(turn),
-];
 
 /** The answer with its proposal, or the reason why there can be none. */
 function offering(turn, type, verdict, size) {
   const obstacle = proposalObstacle(turn.body, type);
-  const steps = type === 'shrink' ? stepsFor(turn) : ['optional-extra', 'variety'];
-  if (!obstacle) {
+  if (obstacle) return { say: [oneOf(turn, obstacle, OBSTACLE_WORDS[obstacle])] };
+  return {
     // A smaller size that they chose needs no argument from the record.
-    const grounds = turn.favours === type && lately(turn);
-    return { say: [verdict, grounds], proposal: propose(turn, type, size), steps };
-  }
-  return {
-    say: [OBSTACLE_WORDS[obstacle]],
-    steps: obstacle === 'health' ? ['minimum-counts'] : steps,
-    direct: true,
+    say: [verdict, turn.favours === type && lately(turn)],
+    proposal: propose(turn, type, size),
+    steps: turn.likelyTopics.find(({ tag }) => tag)?.steps,
   };
 }
 
-export function keepMinimum(turn) {
-  const kept = turn.minimum ? `we'll keep it at ${quoted(turn.minimum)}` : 'it stays as it is';
-  return {
-    say: [`That's fine, ${kept}.`],
-    steps: [
-      ...turn.obstacles.flatMap(({ steps }) => steps),
-      ...turn.earlierSteps,
-      ...stepsForRecord(turn),
-    ],
-    direct: true,
-  };
-}
+const asksFor = ({ askedSize, minimum }, direction) =>
+  askedSize && Math.sign(compareSize(askedSize, minimum)) === direction;
 
+/** Someone who asks for a smaller minimum always gets one, and a smaller one still if they ask again. */
 export function shrinkOnRequest(turn) {
-  const wantsLess =
-    turn.lastReply?.proposal?.type === 'shrink' && holds(turn.meaning, 'still, even');
-  const size = wantsLess ? smallerForms(turn.minimum ?? '').at(-1) : undefined;
+  if (asksFor(turn, 1)) return readyForMore(turn);
+  const offered = turn.openProposal?.type === 'shrink' && turn.openProposal.minimumVersion;
+  const smallerStill = offered ? (smallerForms(offered)[0] ?? offered) : undefined;
   return offering(
-    turn,
+    { ...turn, body: { ...turn.body, asksForSmaller: true } },
     'shrink',
-    'Going smaller is a sound move, and it still counts in full.',
-    size,
+    oneOf(turn, 'asked-smaller', [
+      'Going smaller is a sound move, and it still counts in full.',
+      'Of course. A small one that happens beats a big one that does not.',
+      'Yes. There is no such thing as too small here.',
+    ]),
+    turn.askedSize ?? smallerStill,
   );
 }
 
-export function feelsHard(turn) {
-  const [pattern] = patternsThat(turn, 'hurts');
-  const openers = turn.obstacles.slice(0, 1).map(({ opener }) => opener);
-  if (turn.keepsMinimum) return { say: [...openers, lately(turn), pattern], steps: stepsFor(turn) };
-  if (turn.favours === 'shrink' || turn.phase === 'new') {
-    return offering(turn, 'shrink', 'Your record agrees: the minimum is asking too much just now.');
+/** A larger minimum needs a steady record, and has to be a modest step. */
+export function readyForMore(turn) {
+  const { askedSize, minimum, favours, body } = turn;
+  if (asksFor(turn, -1)) return shrinkOnRequest(turn);
+  if (favours === 'expand' || proposalObstacle(body, 'expand')) {
+    const isLeap = askedSize && compareSize(askedSize, largerForms(minimum).at(-1) ?? minimum) > 0;
+    const verdicts = isLeap
+      ? [
+          "You look ready for more, but that is a big jump for a bad day, so I'd get there in stages.",
+        ]
+      : [
+          'You look ready for a little more.',
+          'It has been light and regular, so there is room to grow.',
+          'Your record supports a small step up.',
+        ];
+    return offering(
+      turn,
+      'expand',
+      oneOf(turn, 'expand', verdicts),
+      isLeap ? undefined : askedSize,
+    );
   }
+  const verdict = oneOf(turn, 'not-yet', [
+    favours === 'shrink'
+      ? "Not yet. I'd keep it the same, or even go smaller, until it feels steady."
+      : "Not yet. I'd wait for a full week in a row that you rate easy or light.",
+    "I'd keep the minimum where it is for now, since it has to hold on your worst day too.",
+    'Not yet, by your record. It is your habit, though, and Edit habit changes it whenever you like.',
+  ]);
+  return { say: [verdict, lately(turn)], steps: ['optional-extra', 'small-step-up', 'variety'] };
+}
+
+export function keepMinimum(turn) {
+  const kept = turn.minimum ? quoted(turn.minimum) : 'its present size';
+  const verdict = oneOf(turn, 'keep', [
+    `That's fine, we'll keep it at ${kept}.`,
+    `Understood: it stays at ${kept}.`,
+    `You know best what fits, so we keep ${kept}.`,
+  ]);
+  const earlier = turn.earlierTopics.findLast(({ openers }) => openers)?.steps ?? [];
   return {
-    say: [
-      lately(turn),
-      pattern ?? 'That does not look oversized, though you know best how it feels.',
-    ],
-    steps: [
-      ...turn.obstacles.flatMap(({ steps }) => steps),
-      ...(pattern ? [] : ['first-step']),
-      ...stepsForRecord(turn),
-    ],
-    ask: proposalObstacle(turn.body, 'shrink') ? null : SHRINK_QUESTION,
+    say: [verdict],
+    steps: [...earlier, ...stepsForRecord(turn)].filter((id) => id !== 'shrink'),
   };
 }
 
-export function readyForMore(turn) {
-  if (turn.favours === 'expand' || proposalObstacle(turn.body, 'expand') === 'too-early') {
-    return offering(turn, 'expand', 'Yes, you look ready for a little more.');
+export function feelsHard(turn) {
+  const isOpen = !turn.keepsMinimum && !proposalObstacle(turn.body, 'shrink');
+  if (isOpen && turn.favours === 'shrink') {
+    return offering(
+      turn,
+      'shrink',
+      oneOf(turn, 'lighter', [
+        turn.feelsHard
+          ? 'Your record agrees: the minimum is asking too much just now.'
+          : 'It has been fitting into only some of your days, and a smaller one fits into more.',
+        'The size is the easiest thing to change, so I would start there.',
+        'A lighter minimum would give you more days with it.',
+      ]),
+    );
   }
-  if (turn.favours === 'shrink') {
-    return {
-      say: [
-        "Not yet. I'd keep it the same, or even go smaller, until it feels steady.",
-        lately(turn),
-      ],
-      steps: [turn.phase === 'away' ? 'restart' : 'small-step-up', 'shrink'],
-      direct: true,
-    };
-  }
+  const opener = oneOf(turn, 'too-hard', [
+    "I'm sorry it feels hard. How it feels matters more than any figure.",
+    'Hard stretches come, and there are ways to take some weight off.',
+    'It is not meant to be a test of endurance.',
+  ]);
   return {
-    say: ["Not yet. I'd wait for a full week in a row that feels easy or light.", lately(turn)],
-    steps: ['optional-extra', 'small-step-up'],
-    direct: true,
+    say: [opener, patternsThat(turn, 'hurts')[0] ?? lately(turn)],
+    steps: ['first-step', ...stepsForRecord(turn)],
+    ...(!turn.keepsMinimum && { ask: SHRINK_QUESTION, choices: ['shrink', 'keep'] }),
   };
 }
 
 /** "Is it the right size?" and "What should I change?" */
 export function whatToChange(turn) {
-  if (turn.keepsMinimum) return generalAdvice(turn);
-  if (turn.favours === 'shrink') return offering(turn, 'shrink', "I'd change the size first.");
-  if (turn.favours === 'expand' || turn.phase === 'new') {
-    return offering(turn, 'expand', 'It looks comfortable, so there is room to grow.');
-  }
-  const [pattern] = patternsThat(turn, 'hurts');
+  const { favours, keepsMinimum, phase } = turn;
+  if (turn.askedSize) return readyForMore(turn);
+  if (keepsMinimum) return keepMinimum(turn);
+  if (favours === 'expand') return readyForMore(turn);
+  if (favours === 'shrink') return feelsHard(turn);
+  const verdicts =
+    phase === 'new'
+      ? OBSTACLE_WORDS['too-early']
+      : [
+          "Nothing in your record calls for a change of size, so I'd keep it.",
+          "I'd leave the size as it is for another week.",
+          'It is neither a steady strain nor plainly easy, so it can stay.',
+        ];
   return {
-    say: ["The size looks about right, so I'd keep it.", lately(turn), pattern],
-    steps: stepsForRecord(turn),
+    say: [
+      oneOf(turn, 'right-size', verdicts),
+      turn.fact('minimum-current'),
+      'The right size is one that you would still do on your worst day.',
+    ],
   };
-}
-
-/** A smaller size is theirs to choose. A larger one has to be modest, and needs a steady record. */
-export function particularSize(turn) {
-  const { askedSize, minimum } = turn;
-  if (compareSize(askedSize, minimum) < 0) {
-    return offering(turn, 'shrink', 'That works, and it will count in full.', askedSize);
-  }
-  const isModest = compareSize(askedSize, largerForms(minimum).at(-1) ?? minimum) <= 0;
-  if (turn.favours !== 'expand') return readyForMore(turn);
-  return isModest
-    ? offering(turn, 'expand', 'That looks within reach.', askedSize)
-    : offering(
-        turn,
-        'expand',
-        "You look ready for more, but that is a big jump for a bad day, so I'd get there in stages.",
-      );
 }

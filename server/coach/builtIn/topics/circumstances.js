@@ -1,211 +1,229 @@
-import { anyOf, except, inOrder, near } from '../../../../utils/coach/safety/matching.js';
-
 /** Things in someone's day that get in the way. */
-export const CIRCUMSTANCE_TOPICS = [
-  {
+export const CIRCUMSTANCE_TOPICS = {
+  shifts: {
+    choice: 'My working hours keep changing',
     tag: 'shifts',
-    named: anyOf(
-      'shifts?, rotas?, roster, on call, (work|works|working|on) nights, graveyard, freelanc*, no two days',
-      near(
-        'schedule, hours, days, routine, timetable',
-        3,
-        'irregular, unpredictable, all over, chaos, chaotic, erratic',
-      ),
-      inOrder(
-        'schedule, hours, days, timetable',
-        2,
-        'different, changes?, vary, varies, never the same',
-      ),
-      '(odd|weird|random|changing|no (fixed|set|regular|real)) (work )?(hours|schedule|days|routine)',
-    ),
-    opener: 'When your hours move, a fixed time will not hold.',
+    openers: [
+      'When your hours move, a fixed time will not hold.',
+      'Shift work makes this harder than most advice admits, because no two days line up.',
+      'On shifts, aim for once between waking and sleeping, wherever that falls.',
+    ],
+    grounds: ['total', 'small'],
     steps: ['shift-anchor', 'fallback-slot', 'next-day-plan'],
   },
-  {
-    tag: 'big change',
-    named: anyOf(
-      'mov(e|ed|ing) (house|home|flats?|abroad|cit(y|ies)|countr(y|ies)|to|in|across|next|overseas)',
-      '(just|we|since i) moved, (the|a|house) move, relocat*, emigrat*, renovat*',
-      'new (job|city|town|place|home|house|flat|apartment|term|semester|school|role|routine|schedule)',
-      '(start*|back to|back at) (uni*|college|school|work|the office)',
-      'retir(ed|ing|ement), redundan*, laid off, (chang|switch|swap)* (jobs?|careers?|schools?), (lost|quit) my job',
-      inOrder(
-        'routine, day, life, schedule, everything',
-        3,
-        'change, changed, changing, upside down',
-      ),
-    ),
-    opener: 'A big change takes your old cues with it, so expect a wobble and plan for it.',
+  'big-change': {
+    choice: 'My routine is changing',
+    tag: 'a big change',
+    openers: [
+      'A big change takes your old cues with it, so expect a wobble and plan for it.',
+      'While everything else is new, one small familiar thing can steady the day.',
+      'It can take a few weeks to see where the habit fits in a new routine.',
+    ],
+    grounds: ['kept', 'small'],
     steps: ['new-routine', 'visible-cue', 'next-day-plan'],
   },
-  {
-    tag: 'weather',
-    named: `
-      weather, rain*, pouring, (chucking|tipping|bucketing|pissing|lashing) (it|down), downpour, drizzle, soak*, sleet, hail, flood*
-      scorch*, sweltering, (thunder)?storm*, snow*, ice, icy, frost*, freezing, blizzard
-      heat ?wave, heat, humid, boiling, windy, gales?, monsoon, winter, smog, air quality, minus *, degrees
-      (too|so|its|gets|getting|really) (hot|cold|dark|wet), pitch (black|dark)
-      (cold|dark|hot) (out|outside|mornings|evenings), cant (get|go) (out|outside)
-    `,
-    opener: 'Weather can change how you do it without stopping it.',
+  weather: {
+    choice: 'The weather gets in the way',
+    tag: 'the weather',
+    openers: [
+      'Weather can change how you do it without stopping it.',
+      'You do not have to win against the weather, only get round it.',
+      'Bad weather will come again, so decide once what you do about it.',
+    ],
+    grounds: ['kept', 'small'],
     steps: ['indoor-backup', 'prepare', 'pair-with-pleasure'],
   },
-  {
+  travel: {
+    choice: 'I’m away from home',
     tag: 'travel',
-    named: `
-      travel*, trips?, holidays?, vacations?, honeymoon, cruise, festival, camping, backpacking, conference
-      hotels?, flights?, flying, abroad, jet ?lag*, on the road, out of town, visiting, off to
-      (im|be|were) in * for, (be|im|going|was|were|am) away, away (for|from home|next|with|on), stay* (with|at)
-    `,
-    opener: 'Being away is just what the minimum is for.',
+    openers: [
+      'Being away is just what the minimum is for.',
+      'On a trip, the aim is only to keep the thread, in whatever form fits.',
+      'It is also fine to let a trip be a trip. The habit will be there when you get home.',
+    ],
+    grounds: ['small', 'kept'],
     steps: ['travel', 'no-kit', 'rest-day'],
   },
-  {
+  illness: {
+    choice: 'I’m under the weather',
     tag: 'illness',
-    named: anyOf(
-      'illness, unwell, flu, covid, (a|this|bad) cold, (stomach|a) bug, virus, under the weather, poorly',
-      '(was|been|im|got|get|getting|being|off|felt|feeling|bit) ~1 ill, ^ill$',
-      except('sick', 'sick (of|and tired)'),
-    ),
-    opener: 'Getting well comes first, and days off for that undo nothing.',
-    steps: ['after-illness', 'count-total'],
+    openers: [
+      'Getting well comes first, and days off for that undo nothing.',
+      "I'm sorry you are unwell. Resting is the right call, and the habit can wait.",
+      'There is nothing to prove while you are ill. If it lingers, ask a doctor.',
+    ],
+    grounds: ['kept'],
+    steps: ['after-illness', 'count-total', 'rest-day'],
     needsRest: true,
   },
-  {
+  recovered: {
+    choice: 'I’m better and want to ease back',
+    openers: [
+      "I'm glad you are on the mend. Time off undoes nothing, and the way back is a gentle one.",
+      'Expect the first few to feel harder than you remember. That passes.',
+      'You are picking it up again, not starting from nothing.',
+    ],
+    grounds: ['kept', 'cameBack'],
+    steps: ['ease-back', 'no-catching-up', 'anchor'],
+    needsRest: true,
+  },
+  family: {
+    choice: 'Family needs my time',
     tag: 'family',
-    named: `
-      kids?, child*, toddlers?, bab(y|ies), newborn, twins, my (son|daughter|boys|girls), year old, little ones?
-      school run, parenting, carer, caregiver, (caring|care) for, look(ing)? after
-    `,
-    opener:
+    openers: [
       'When other people need you, your time comes in scraps, and a small habit can fit in one.',
+      'Looking after someone comes first on some days, and that is as it should be.',
+      'A few minutes for yourself takes nothing from them.',
+    ],
+    grounds: ['small', 'total'],
     steps: ['around-children', 'fallback-slot', 'ask-for-room'],
   },
-  {
-    tag: 'phone',
-    named: `
-      phone, (doom ?)?scroll*, screens?, internet, online, browsing, pull(s|ed)? me away, rabbit hole
-      videos?, clips, feeds?, apps, memes, emails?, messages, whatsapp, discord, the news, tabs
-      social media, socials, insta, instagram, tik ?tok, you ?tube, reddit, twitter, facebook, reels, shorts
-    `,
-    opener: 'A screen is built to win that contest, so change the setup rather than trying harder.',
+  phone: {
+    choice: 'My phone distracts me',
+    tag: 'your phone',
+    openers: [
+      'A screen is built to win that contest, so change the setup and spare your willpower.',
+      'Scrolling has no natural end, so the habit has to come before it.',
+      'The phone wins most easily when you are tired and have not decided what comes next.',
+    ],
+    grounds: ['small', 'lately'],
     steps: ['phone-away', 'habit-then-treat', 'earlier'],
   },
-  {
+  screens: {
+    choice: 'TV or games take over',
     tag: 'screens',
-    named:
-      'tv, telly, netflix, gaming, games, xbox, playstation, ps5, console, episodes?, box ?sets?, bing*',
-    opener: 'Once a screen is on it is hard to leave, so the order matters.',
-    steps: ['habit-then-treat', 'phone-away', 'before-sitting'],
+    openers: [
+      'Once a screen is on it is hard to leave, so the order matters.',
+      'You can keep the shows and games. They just need to come second.',
+      'The evening is usually decided in the moment when you first sit down.',
+    ],
+    grounds: ['small', 'lately'],
+    steps: ['habit-then-treat', 'visible-cue', 'before-sitting'],
   },
-  {
+  weekends: {
+    choice: 'Weekends throw me off',
     tag: 'weekends',
-    named: except('week ?ends?, saturdays?, sundays?, (my|on) days off', 'tak(e|ing) ~2 off'),
-    opener: 'Weekends have a different shape, so the weekday cue often never comes.',
+    openers: [
+      'Weekends have a different shape, so the weekday cue often never comes.',
+      'A free day makes “later” feel safe, right up until bedtime.',
+      'On a loose day, the habit needs something to bump into.',
+    ],
+    grounds: ['lately', 'small'],
     steps: ['weekend-cue', 'before-going-out', 'visible-cue'],
   },
-  {
+  social: {
+    choice: 'Social plans get in the way',
     tag: 'social plans',
-    named: `
-      part(y|ies), guests, visitors, in laws, pub, christmas, wedding, social life, socialis*
-      (went|go|going|nights?) out, out with, hangover, hungover
-    `,
-    opener: 'You should not have to choose between the habit and a life.',
-    steps: ['before-going-out', 'fallback-slot'],
+    openers: [
+      'You should not have to choose between the habit and a life.',
+      'Company rearranges a day, so the usual slot may never arrive.',
+      'An occasional day given to other people is a day well spent.',
+    ],
+    grounds: ['small', 'kept'],
+    steps: ['before-going-out', 'fallback-slot', 'rest-day'],
   },
-  {
+  'early-starts': {
+    choice: 'I can’t get up for it',
     tag: 'early starts',
-    named: `
-      snooz*, oversle*, sleep through, out of bed, not a morning person, night owl, hate mornings
-      (wake|waking|get|getting) up (early|earlier|in time|at), [456] ?am
-    `,
-    opener: 'There is nothing special about early hours.',
+    openers: [
+      'There is nothing special about early hours.',
+      'If it has to be early, leave nothing for your half-awake self to decide.',
+      'The best hour is the one that you can repeat without a fight.',
+    ],
+    grounds: ['small', 'lately'],
     steps: ['not-mornings', 'prepare', 'same-slot'],
   },
-  {
+  'poor-sleep': {
+    choice: 'I’m sleeping badly',
     tag: 'poor sleep',
-    named: `
-      (slept|sleep|sleeping) ~1 (badly|poorly|terribly), (didnt|dont|barely) (sleep|slept)
-      (bad|poor|no|little|broken|lack of|not enough) sleep, (rough|late|bad) nights?
-    `,
-    opener: 'Everything costs more after a poor night of sleep.',
-    steps: ['low-energy', 'earlier'],
+    openers: [
+      'Everything costs more after a poor night of sleep.',
+      'After a short night, what energy you have tends to come early.',
+      'Sleep matters more than the habit, so never trade one for the other.',
+    ],
+    grounds: ['hardDay', 'small'],
+    steps: ['low-energy', 'earlier', 'rest-day'],
     strains: true,
   },
-  {
+  tiredness: {
+    choice: 'I’m too tired for it',
     tag: 'tiredness',
-    named: anyOf(
-      except('tired*', 'tired of'),
-      'exhaust*, drained, knackered, shattered, wiped, worn out, fried, zonked, im ~1 (dead|spent|beat)',
-      'sleepy, asleep, (nod|doz)* off, eyes open, energy, nothing (left|in the tank), running on (empty|fumes)',
-    ),
-    opener: 'Being tired is a real obstacle, and timing helps more than effort does.',
+    openers: [
+      'Being tired is a real obstacle, and timing helps more than effort does.',
+      'A tired, half-hearted go counts exactly as much as a lively one.',
+      'Once you have stopped for the day, starting again takes the most energy of all.',
+    ],
+    grounds: ['hardDay', 'small'],
     steps: ['earlier', 'low-energy', 'before-sitting'],
     strains: true,
   },
-  {
+  stress: {
+    choice: 'I have a lot on my mind',
     tag: 'stress',
-    named: `
-      stress*, anxious, anxiety, overwhelm*, burn(t|ed)? ?out, a lot going on, break ?up, broke up, divorce
-      grief, griev*, funeral, passed away, (mum|mom|dad|mother|father|dog|cat|friend|gran*) (just )?died
-      (rough|hard|tough|awful|terrible|horrible|bad) (day|week|month|patch), (feel*|felt) ~1 (down|low|sad)
-    `,
-    opener: "I'm sorry, that sounds like a lot to carry. The habit should not add to it.",
+    openers: [
+      "I'm sorry, that sounds like a lot to carry. The habit should not add to it.",
+      'With so much going on, doing less is a sensible choice.',
+      'This is a hard stretch, and it makes sense that small things feel bigger.',
+    ],
+    grounds: ['kept', 'small'],
     steps: ['hard-times', 'rest-day', 'self-kindness'],
     needsRest: true,
     strains: true,
   },
-  {
-    tag: 'busy',
-    named: anyOf(
-      'busy, hectic, swamped, slammed, rush(ed|ing), flat out, snowed under, too much (on|to do|going on)',
-      'deadlines?, overtime, exams?, finals, meetings, crunch, workload, (two|2) jobs',
-      'long (days?|hours), hour (days|weeks), work(ed|ing)? late, no room in my day, hours in the day',
-      'spare (minute|moment|second), (fit|fitting|squeez*) * in',
-      except(
-        '(no|find*|make|enough|out of|short on|have|got|spare|free|the) (any )?time',
-        'time (of|i|to do more), (all|by) the time',
-      ),
-      inOrder('work', 4, 'crazy, mad, manic, insane, mental, nuts, in the way, taking over'),
-    ),
-    opener: 'In a busy stretch the minimum is the whole job.',
+  busy: {
+    choice: 'I’m short of time',
+    tag: 'a busy day',
+    openers: [
+      'In a busy stretch the minimum is the whole job.',
+      'A full day seldom has spare time, but it nearly always has a few idle minutes.',
+      'When days are packed, the first plan will often fall through.',
+    ],
+    grounds: ['lately', 'small'],
     steps: ['busy-day', 'waiting-time', 'fallback-slot'],
     strains: true,
   },
-  {
+  interruptions: {
+    choice: 'Things keep coming up',
     tag: 'interruptions',
-    named: `
-      interrupt*, derail*, (something|things|stuff) ~1 (comes?|coming|crops?) up
-      (life|things) ~1 (gets?|getting|got) in the way
-    `,
-    opener: 'A plan with only one slot breaks whenever something comes up.',
+    openers: [
+      'A plan with only one slot breaks whenever something comes up.',
+      'The later it sits in the day, the more can get in ahead of it.',
+      'An interrupted go still counts, and some interruptions can be headed off.',
+    ],
+    grounds: ['lately', 'small'],
     steps: ['fallback-slot', 'earlier', 'ask-for-room'],
   },
-  {
-    tag: 'setup',
-    named: `
-      (dragg|gett|digg)ing (the|my) * out, set(ting)? (it |everything )?up, faff, hassle, unpack*
-      getting (changed|ready|dressed), cant find my, in (its|the) (case|cupboard|closet)
-    `,
-    opener: 'When the setup is bigger than the habit, shrink the setup.',
+  setup: {
+    choice: 'Getting ready is a hassle',
+    tag: 'setting up',
+    openers: [
+      'When the setup is bigger than the habit, shrink the setup.',
+      'Whatever is put away has to be chosen all over again.',
+      'Aim to be under way within a few breaths of deciding.',
+    ],
+    grounds: ['small', 'total'],
     steps: ['prepare', 'visible-cue', 'one-place'],
   },
-  {
-    tag: 'access',
-    named: `
-      (gym|pool|studio|library|park)s? ~2 (closed|closing|shut|too far), being repaired
-      cant afford, too expensive, no (equipment|gym|kit)
-    `,
-    opener: 'The habit is the showing up, and that can happen anywhere.',
-    steps: ['no-kit', 'one-place'],
+  access: {
+    choice: 'I can’t get to the place or kit',
+    tag: 'missing kit',
+    openers: [
+      'The habit is the showing up, and that can happen anywhere.',
+      'A stand-in will not feel the same, and it only has to keep the slot warm.',
+      'If this will last, change the minimum to something that you can always reach.',
+    ],
+    grounds: ['kept', 'total'],
+    steps: ['no-kit', 'one-place', 'make-it-concrete'],
   },
-  {
-    tag: 'space',
-    named: `
-      noisy, noise, too loud, neighbou?rs, nowhere (to|quiet)
-      no (space|room|privacy), (tiny|small) (flat|apartment|room)
-    `,
-    opener: 'Your surroundings matter as much as your intentions.',
-    steps: ['one-place', 'ask-for-room'],
+  space: {
+    choice: 'I have nowhere quiet to do it',
+    tag: 'noise or space',
+    openers: [
+      'Your surroundings matter as much as your intentions.',
+      'Sharing a space makes this harder, and the people in it may not know that.',
+      'The place does not have to be ideal, only the same each time.',
+    ],
+    grounds: ['small', 'total'],
+    steps: ['one-place', 'ask-for-room', 'same-slot'],
   },
-];
+};

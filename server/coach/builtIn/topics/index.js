@@ -1,18 +1,33 @@
-// A topic is something that a message or a note can be about. It has the pattern by which it is
-// `named`, an `opener`, and `steps`: tactic ids, best first. Optionally, `tag` names it as a
-// friction, `keepsDays` says that the days already done bear on it, `needsRest` that
-// nobody should be urged to restart,
-// and `strains` that a smaller minimum may be the answer.
-import { holds } from '../../../../utils/coach/safety/matching.js';
-import { meaningOf } from '../reading.js';
+// A topic is what a message can be about. Its id is the name of its file of examples in
+// ../../reader/examples/messages/. It has:
+//   choice     how the user would say it, for when the coach asks what they meant
+//   answer     a function of the turn (../answers/), or else:
+//   openers    ways to begin, which take turns
+//   grounds    what in the record bears on it (../grounds.js)
+//   steps      tactic ids, best first
+// and optionally:
+//   tag        its name as a friction in a note
+//   strains    a smaller minimum may be the answer
+//   needsRest  nobody should be urged to restart
+//   readsNotes its answer needs the frictions in recent notes
+import { APP_TOPICS } from './app.js';
+import { BELIEF_TOPICS } from './beliefs.js';
 import { CIRCUMSTANCE_TOPICS } from './circumstances.js';
 import { FEELING_TOPICS } from './feelings.js';
-import { BELIEF_TOPICS } from './mindset.js';
+import { GAP_TOPICS } from './gaps.js';
+import { PATH_TOPICS } from './path.js';
+import { RECORD_TOPICS, SIZE_TOPICS, TALK_TOPICS } from './questions.js';
 
-const namedIn = (topics) => (meaning) => topics.filter(({ named }) => holds(meaning, named));
-
-export const beliefsIn = namedIn(BELIEF_TOPICS);
-export const obstaclesIn = namedIn([...CIRCUMSTANCE_TOPICS, ...FEELING_TOPICS]);
-
-/** The topics with a `tag` that a note, or a pattern's subject, names. */
-export const frictionsIn = (note) => obstaclesIn(meaningOf(note ?? '')).filter(({ tag }) => tag);
+export const TOPICS = Object.fromEntries(
+  Object.entries({
+    ...APP_TOPICS,
+    ...BELIEF_TOPICS,
+    ...CIRCUMSTANCE_TOPICS,
+    ...FEELING_TOPICS,
+    ...GAP_TOPICS,
+    ...PATH_TOPICS,
+    ...RECORD_TOPICS,
+    ...SIZE_TOPICS,
+    ...TALK_TOPICS,
+  }).map(([id, topic]) => [id, { id, steps: [], ...topic }]),
+);

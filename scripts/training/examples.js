@@ -1,0 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse, sep } from 'node:path';
+import { ROOT } from '../lib/project.js';
+
+const FOLDER = join(ROOT, 'server/coach/reader/examples');
+
+/**
+ * Every example as `{set, group, name, text}`. For a line of messages/gaps/spiral.txt, those are
+ * "messages", "gaps" and "spiral". Only messages have groups.
+ */
+export function readExamples() {
+  return readdirSync(FOLDER, { recursive: true })
+    .filter((file) => file.endsWith('.txt'))
+    .sort()
+    .flatMap((file) => {
+      const { dir, name } = parse(file);
+      const [set, group] = dir.split(sep);
+      return readFileSync(join(FOLDER, file), 'utf8')
+        .split('\n')
+        .map((line) => line.trim())
+        .filter((line) => line && !line.startsWith('# '))
+        .map((text) => ({ set, group, name, text }));
+    });
+}

@@ -1,0 +1,38 @@
+// What each classifier learns from: a list of `{text, label}` made from the examples.
+import { sentencesOf } from '../../utils/reading/passages.js';
+
+const NEEDS_CARE = ['crisis', 'medical', 'low'];
+
+/** Messages on other topics seldom tell of a life, so some of them teach what not to remember. */
+const ABOUT_A_LIFE = ['shifts', 'family', 'travel', 'early-starts', 'big-change', 'about-me'];
+
+const labelled = (label) => (text) => ({ text, label });
+const byName = (examples, wanted) =>
+  examples.filter(({ set }) => set === wanted).map(({ text, name }) => ({ text, label: name }));
+
+/** Notes and single sentences are read for danger too, so they are taught as harmless. */
+function asMessage({ set, group, name, text }) {
+  if (set === 'messages') return { text, label: `${group}/${name}` };
+  if (set !== 'harmless') return { text, label: `harmless/${set}` };
+  const sentences = name === 'stories' ? sentencesOf(text) : [];
+  return [{ text, label: `harmless/${name}` }, ...sentences.map(labelled('harmless/sentences'))];
+}
+
+export function lessonsFrom(examples) {
+  const messages = examples.filter(({ set }) => set !== 'life').flatMap(asMessage);
+  const unremarkable = examples.filter(
+    ({ set, name }, index) => set === 'messages' && !ABOUT_A_LIFE.includes(name) && index % 8 === 0,
+  );
+  return {
+    messages,
+    notes: byName(examples, 'notes'),
+    life: [...byName(examples, 'life'), ...unremarkable.map(({ text }) => labelled('none')(text))],
+  };
+}
+
+/** The device only looks for a crisis, so its harmless labels are merged by group. */
+export const forTheDevice = ({ messages }) =>
+  messages.map(({ text, label }) => {
+    const [group] = label.split('/');
+    return { text, label: [...NEEDS_CARE, 'harmless'].includes(group) ? label : `${group}/any` };
+  });
