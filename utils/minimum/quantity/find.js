@@ -1,8 +1,9 @@
 // Finds the quantities that say how big a minimum is.
 import { MAX_LENGTH } from '../../../constants/limits.js';
 import { fitsWithin } from '../../text/length.js';
-import { mustLeaveAlone } from './leaveAlone.js';
 import { readQuantity } from './read.js';
+import { EFFORT, UNCLEAR, roleOf } from './roles.js';
+import { subjectOf, subjectOfName } from './subject.js';
 import { COUNTED_THINGS } from './vocabulary.js';
 
 // A token is taken whole, so no number is read from the middle of "B12", "7:30" or "4-7-8".
@@ -19,24 +20,38 @@ function readAll(text) {
   return quantities;
 }
 
-function inContext(text, quantity) {
+/**
+ * What the rules see: the words `before` and `after` the quantity in its own clause, in lower case,
+ * its `subject` and that of the habit's `name`. A bare "2 hours" takes its `topic` from the name.
+ */
+function contextOf(quantity, text, habitName) {
   const earlier = text.slice(0, quantity.start).toLowerCase().split(CLAUSE_BREAK);
+  const before = earlier.at(-1);
   const [after] = text.slice(quantity.end).toLowerCase().split(CLAUSE_BREAK);
-  return { quantity, text, clause: earlier.length, before: earlier.at(-1), after };
+  const subject = subjectOf(quantity, before, after);
+  const name = subjectOfName(habitName);
+  const { topic } = subject.words.length > 0 ? subject : name;
+  return { quantity, text, habitName, clause: earlier.length, before, after, subject, name, topic };
 }
 
-function findInContext(text) {
+/** Every amount that says how much is asked, in the order of the text, as `{quantity, role}`. */
+export function findSizes(text, habitName) {
   if (typeof text !== 'string' || !fitsWithin(text, MAX_LENGTH.minimum)) return [];
   const found = readAll(text)
-    .map((quantity) => inContext(text, quantity))
-    .filter((context) => !mustLeaveAlone(context));
+    .map((quantity) => contextOf(quantity, text, habitName ?? ''))
+    .map((context) => ({ ...context, role: roleOf(context) }))
+    .filter(({ role }) => role !== UNCLEAR);
   // In "5 km (3 miles)" one amount restates the other, and they would drift apart.
   const isRestated = found.slice(1).some(({ before }) => /\((?:about |~)?$/.test(before));
   return isRestated ? [] : found;
 }
 
+const findEfforts = (text, habitName) =>
+  findSizes(text, habitName).filter(({ role }) => role === EFFORT);
+
 /** Every amount of effort, in the order of the text. */
-export const findQuantities = (text) => findInContext(text).map(({ quantity }) => quantity);
+export const findQuantities = (text, habitName) =>
+  findEfforts(text, habitName).map(({ quantity }) => quantity);
 
 /** In "1 lesson for 10 minutes" and "juggle 3 balls for 5 minutes", the first is not the size. */
 function weightOf({ quantity, before }) {
@@ -47,9 +62,9 @@ function weightOf({ quantity, before }) {
 }
 
 /** The quantities to resize: the one in each clause that best gives its size. */
-export function findMainQuantities(text) {
+export function findMainQuantities(text, habitName) {
   const byClause = new Map();
-  for (const found of findInContext(text)) {
+  for (const found of findEfforts(text, habitName)) {
     const rival = byClause.get(found.clause);
     if (!rival || weightOf(found) > weightOf(rival)) byClause.set(found.clause, found);
   }

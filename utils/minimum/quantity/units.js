@@ -134,6 +134,10 @@ export function countingUnit(kind) {
   return { scale: { kind, rungs, big: BIG_COUNTS.get(kind) ?? 20 }, size: 1, grain: 1 };
 }
 
+export const kindOf = (quantity) => quantity.unit.scale.kind;
+
+export const isTime = (quantity) => kindOf(quantity) === 'time';
+
 /** Whether `amount` is a round figure in this unit. */
 export function isRoundIn({ size, grain }, amount) {
   const grains = amount / size / grain;

@@ -17,7 +17,7 @@ export const COUNTED_THINGS = setOf(`
 `);
 
 /** What these hold decides whether more is better. */
-export const CONTAINERS = setOf('glass cup mug bottle sip portion serving piece bar');
+export const CONTAINERS = setOf('glass cup mug bottle can sip portion serving piece bar');
 
 /** After "a", only these are a count of one. "A walk" and "a book" are not amounts. */
 export const PORTIONS = setOf(`
@@ -57,13 +57,48 @@ export const MEDICINES = setOf(`
   nicotine cream ointment
 `);
 
+const SCREENS = `
+  tv telly television netflix youtube instagram tiktok reddit twitter facebook snapchat twitch
+  screen phone laptop ipad computer internet episode
+`;
+
 /** What people count in order to have less of it. */
 export const CUT_DOWNS = setOf(`
-  coffee espresso latte caffeine cigarette cig smoke vape joint beer wine alcohol whisky vodka
-  cocktail soda coke cola sugar sweet candy chocolate biscuit cookie snack treat dessert takeaway
-  tv telly television netflix youtube instagram tiktok reddit twitter facebook screen screentime
-  scrolling media gaming phone pint episode xbox playstation fortnite snooze pack
+  coffee espresso latte caffeine cigarette cig smoke smoking vape vaping joint beer wine alcohol
+  booze whisky vodka pint cocktail soda coke cola sugar sweet candy chocolate biscuit cookie snack
+  snacking treat dessert takeaway fastfood junkfood eatingwindow snooze pack
+  ${SCREENS} screentime scroll scrolling doomscrolling media gaming videogame xbox playstation fortnite
 `);
+
+/** A habit can be about one of these, or just be done on it. */
+export const VENUES = setOf(`${SCREENS} bed bedtime`);
+
+/** What the body or a clinician sets the length of: rest, fasts and things that are worn. */
+export const BODY_NEEDS = setOf(`
+  sleep sleeping asleep nap napping bed bedtime wake getup alarm fast fasting
+  wear wearing brace retainer aligner splint sling cpap mouthguard eyepatch compression ice soak
+`);
+
+/** What people set time aside to do, and what lasts for as long as they do it. */
+export const PRACTICES = setOf(`
+  walk run jog ride swim hike row cycle stroll plank stretch workout meditation tidy sketch lesson
+  read write journal study learn revise practise practice homework work code program research
+  listen speak talk call type edit plan draw paint knit sew crochet craft sing dance cook bake
+  clean declutter garden chore housework pray meditate mindfulness breathe breathwork winddown
+  exercise train gym cardio lift yoga pilates mobility physio bike climb skate skip spin treadmill
+  move piano guitar violin drum music chess language spanish french german italian japanese english
+`);
+
+/** Words that say nothing of what is measured: "get 8 hours a night". */
+export const FILLERS = setOf(`
+  do get go have be keep spend try aim just least more most less fewer than better good enough some any
+  watch watching play playing use using usage drink eat time total straight solid full whole
+  day night morning afternoon evening am pm one small large big
+`);
+
+/** Two words with a meaning of their own. The lists above have each as one word. */
+export const COMPOUNDS =
+  /\b(?:video game|(?:fast|junk) food|eating window|eye patch|wind[ -]down|get up\b)/g;
 
 /** Words that end the name of what is counted. */
 export const PHRASE_ENDS = setOf(`
