@@ -5,8 +5,10 @@ import * as fc from 'fast-check';
 import { exportOf } from '../../utils/backup/exportFile.js';
 import { readExport } from '../../utils/backup/readExport.js';
 import { currentStreak } from '../../utils/checkIns/streaks.js';
+import { versionFacts } from '../../utils/coach/minimumFacts.js';
 import { addDays, daysBetween } from '../../utils/days/arithmetic.js';
 import { closedDayReason, todayFor } from '../../utils/days/habitDays.js';
+import { comparisonSentence } from '../../utils/minimum/comparison.js';
 import { difficultyChart } from '../../utils/minimum/difficultyChart.js';
 import { versionStats } from '../../utils/minimum/versionStats.js';
 import { addCheckIn, editCheckIn } from '../../utils/operations/checkIns.js';
@@ -15,6 +17,7 @@ import { removeCheckIn } from '../../utils/operations/removal.js';
 import { restoreRecords } from '../../utils/operations/restore.js';
 import { recordsAsOf } from '../../utils/records/asOf.js';
 import { NO_RECORDS } from '../../utils/records/kinds.js';
+import { assertOwnVersions } from '../support/chart.js';
 import { apply } from '../support/records.js';
 
 const HOUR_MS = 3_600_000;
@@ -52,8 +55,10 @@ const withoutDerivedFields = (file) => ({
   checkIns: file.checkIns.map(({ versionId, ...checkIn }) => checkIn),
 });
 
-const lineOf = ({ version, firstDay, lastDay, daysDone, averageDifficulty }) =>
-  `${version.minimumVersion}: ${firstDay.slice(5)} to ${lastDay.slice(5)}, ${daysDone} at ${averageDifficulty}`;
+const lineOf = ({ version, firstDay, lastDay, hasDays, daysDone, averageDifficulty }) =>
+  hasDays
+    ? `${version.minimumVersion}: ${firstDay.slice(5)} to ${lastDay.slice(5)}, ${daysDone} at ${averageDifficulty}`
+    : `${version.minimumVersion}: no days`;
 
 /** Plays steps at their instants in 2027, and checks the history before and after a restore. */
 function expectHistory(steps, expected) {
@@ -80,9 +85,9 @@ test('several changes in one day are all kept, and the day goes to the one it wa
     },
     [
       '20 pages: 01-01 to 01-02, 0 at null',
-      '10 pages: 01-03 to 01-03, 0 at null',
+      '10 pages: no days',
       '5 pages: 01-03 to 01-03, 1 at 3',
-      '1 page: 01-03 to 01-03, 0 at null',
+      '1 page: no days',
     ],
   );
   assert.deepEqual(
@@ -100,7 +105,7 @@ test('a hard day and then a shrink counts against the old minimum, even if rated
       '01-02T08:10': done({ difficulty: 5 }),
       '01-03T08:00': done({ difficulty: 1, didFull: true }),
     },
-    ['20 pages: 01-01 to 01-02, 1 at 5', '1 page: 01-02 to 01-03, 1 at 1'],
+    ['20 pages: 01-01 to 01-02, 1 at 5', '1 page: 01-03 to 01-03, 1 at 1'],
   );
   assert.equal(currentStreak(records.checkIns, '2027-01-03'), 2);
 });
@@ -188,6 +193,48 @@ test('a new name, a new full version or other spacing makes no version', () => {
   );
 });
 
+/** Steps that do each day of January from `first` to `last`. */
+const doneDaily = (first, last, difficulty) =>
+  Object.fromEntries(
+    Array.from({ length: last - first + 1 }, (_, index) => [
+      `01-${String(first + index).padStart(2, '0')}T20:00`,
+      done({ difficulty }),
+    ]),
+  );
+
+function chartNames({ records, stats }) {
+  const { spans } = difficultyChart(stats, records.checkIns, stats.at(-1).lastDay);
+  return spans.map(({ version }) => version.minimumVersion);
+}
+
+test('a minimum changed before the first check-in does not name the days that follow', () => {
+  const history = expectHistory(
+    { '01-01T08:00': start('20 pages'), '01-01T08:01': change('1 page'), ...doneDaily(1, 10, 2) },
+    ['20 pages: no days', '1 page: 01-01 to 01-10, 10 at 2'],
+  );
+  assert.deepEqual(chartNames(history), ['1 page']);
+});
+
+test('a typo corrected at once is kept, and the comparison, chart and coach look past it', () => {
+  const { records, stats } = expectHistory(
+    {
+      '01-01T08:00': start('20 pages'),
+      ...doneDaily(1, 7, 4),
+      '01-07T21:00': change('1 pgae'),
+      '01-07T21:01': change('1 page'),
+      ...doneDaily(8, 14, 2),
+    },
+    ['20 pages: 01-01 to 01-07, 7 at 4', '1 pgae: no days', '1 page: 01-08 to 01-14, 7 at 2'],
+  );
+  assert.equal(comparisonSentence(stats, 2), 'Easier than before (4.0 to 2.0).');
+  assert.deepEqual(chartNames({ records, stats }), ['20 pages', '1 page']);
+  const { habits, habitVersions, checkIns } = records;
+  assert.deepEqual(
+    versionFacts(habits[0], habitVersions, checkIns, '2027-01-14').map(({ label }) => label),
+    ['7 days done at “1 page”', '7 days done at “20 pages”'],
+  );
+});
+
 const ZONES = ['UTC', 'Pacific/Kiritimati', 'Pacific/Honolulu', 'Europe/Berlin'];
 
 const backfill = (daysAgo) => (records, at) => {
@@ -238,7 +285,15 @@ test('whatever happens, each check-in and each day belongs to exactly one versio
     }
     assert.equal(sumOf(stats, 'daysDone'), checkIns.length);
     assert.equal(sumOf(stats, 'fullDays'), checkIns.filter(({ didFull }) => didFull).length);
-    assert.equal(sumOf(difficultyChart(stats, checkIns, today).bars, 'daysDone'), checkIns.length);
+    const chart = difficultyChart(stats, checkIns, today);
+    assert.equal(sumOf(chart.bars, 'daysDone'), checkIns.length);
+    assertOwnVersions(chart, checkIns);
+
+    const dated = stats.filter((entry) => entry.hasDays);
+    assert.deepEqual(
+      [...dated.map((entry) => entry.firstDay), addDays(today, 1)],
+      [habits[0].startDate, ...dated.map((entry) => addDays(entry.lastDay, 1))],
+    );
 
     const isDoneToday = checkIns.at(-1)?.localDate === today;
     const daysLived = daysBetween(habits[0].startDate, today) + Number(isDoneToday);

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import * as fc from 'fast-check';
 import { addDays } from '../../utils/days/arithmetic.js';
 import { comparisonSentence } from '../../utils/minimum/comparison.js';
 import { MOST_BARS, difficultyChart } from '../../utils/minimum/difficultyChart.js';
 import { versionStats } from '../../utils/minimum/versionStats.js';
+import { assertOwnVersions } from '../support/chart.js';
 import { recordsFrom } from '../support/records.js';
 
 const TODAY = '2027-01-06';
@@ -50,12 +52,19 @@ describe('the comparison', () => {
   for (const [before, after, sentence] of cases) {
     test(`${before} then ${after}`, () => {
       const { stats } = historyOf({ days: before + after, changes: { [before.length]: '1 page' } });
-      assert.equal(comparisonSentence(stats[0], stats[1]), sentence);
+      assert.equal(comparisonSentence(stats, 1), sentence);
     });
   }
 
   test('the first version has none', () => {
-    assert.equal(comparisonSentence(undefined, historyOf({ days: '2222222' }).stats[0]), null);
+    assert.equal(comparisonSentence(historyOf({ days: '2222222' }).stats, 0), null);
+  });
+
+  test('reaches past a short-lived version, and names the one that it means', () => {
+    const changes = { 7: '1 pgae', 8: '1 page' };
+    const sentenceFor = (days) => comparisonSentence(historyOf({ days, changes }).stats, 2);
+    assert.equal(sentenceFor('444444432222222'), 'Easier than “10 pages” (4.0 to 2.0).');
+    assert.equal(sentenceFor('x.x.x.xxxxxxxxx'), 'Since “10 pages”, days a week went from 4 to 7.');
   });
 });
 
@@ -92,9 +101,8 @@ describe('the chart', () => {
       changes: { 29: '1 page' },
     });
     checkIns[29].versionId = habitVersions[0].id;
-    const today = checkIns[29].localDate;
-    const stats = versionStats(habits[0], habitVersions, checkIns, today);
-    const chart = difficultyChart(stats, checkIns, today);
+    const stats = versionStats(habits[0], habitVersions, checkIns, TODAY);
+    const chart = difficultyChart(stats, checkIns, TODAY);
     assert.deepEqual(edgesOf(chart).at(-1), ['1 page', 30]);
     assert.equal(chart.places, 31);
   });
@@ -111,6 +119,31 @@ describe('the chart', () => {
         Number(length),
       );
     }
+  });
+
+  test('every bar carries its own check-ins’ version, at any length and in any order', () => {
+    const run = fc.tuple(fc.integer({ min: 1, max: 90 }), fc.constantFrom('3', '.', '4.', 'x'));
+    const property = fc.property(
+      fc.array(run, { minLength: 1, maxLength: 8 }),
+      fc.array(fc.tuple(fc.nat(), fc.nat()), { maxLength: 3 }),
+      fc.constantFrom(MOST_BARS, Infinity),
+      (runs, strays, mostDays) => {
+        let days = 'x';
+        const changes = {};
+        for (const [length, marks] of runs) {
+          changes[days.length] = `${length} lines`;
+          days += marks.repeat(length);
+        }
+        const records = recordsFrom({ now: Date.parse(TODAY), days, changes });
+        const { habits, habitVersions: versions, checkIns } = records;
+        for (const [day, version] of strays) {
+          checkIns[day % checkIns.length].versionId = versions[version % versions.length].id;
+        }
+        const stats = versionStats(habits[0], versions, checkIns, TODAY);
+        assertOwnVersions(difficultyChart(stats, checkIns, TODAY, mostDays), checkIns);
+      },
+    );
+    fc.assert(property, { seed: 3, numRuns: 150 });
   });
 
   test('can show only the last days, with the versions in force then', () => {

@@ -17,13 +17,17 @@ function shortQuote(text) {
   return start === text ? `“${text}”` : `“${start}…”`;
 }
 
+function periodOf({ firstDay, lastDay, hasDays }, minimum, isCurrent, today) {
+  if (!hasDays) return `Your minimum is now “${minimum}”`;
+  return isCurrent
+    ? `Your minimum has been “${minimum}” since ${formatDay(firstDay, today)}`
+    : `Your minimum was “${minimum}” (${formatDayRange(firstDay, lastDay, today)})`;
+}
+
 function versionFact(stats, index, today) {
-  const { version, firstDay, lastDay, daysDone, fullDays } = stats;
+  const { version, daysDone, fullDays } = stats;
   const minimumVersion = clip(version.minimumVersion, MAX_LENGTH.minimum);
-  const period =
-    index === 0
-      ? `Your minimum has been “${minimumVersion}” since ${formatDay(firstDay, today)}`
-      : `Your minimum was “${minimumVersion}” (${formatDayRange(firstDay, lastDay, today)})`;
+  const period = periodOf(stats, minimumVersion, index === 0, today);
   const done = `${countOf(daysDone, 'day')} done`;
   const full = fullDays > 0 ? ` You did the full version on ${fullDays} of them.` : '';
   return fact(
@@ -41,9 +45,10 @@ function versionFact(stats, index, today) {
   );
 }
 
-/** The latest versions, newest first. */
+/** The current version and the latest that had a day, newest first. */
 export const versionFacts = (habit, versions, checkIns, today) =>
   versionStats(habit, versions, checkIns, today)
+    .filter((stats, index) => stats.hasDays || index === versions.length - 1)
     .slice(-VERSION_IDS.length)
     .reverse()
     .map((stats, index) => versionFact(stats, index, today));

@@ -13,13 +13,13 @@ export const formatDaysPerWeek = (days) => String(Number(days.toFixed(1)));
 /** The change between two figures as they are shown, so that the words agree with them. */
 const shownChange = (from, to) => Math.round((to.toFixed(1) - from.toFixed(1)) * 10) / 10;
 
-function compareDifficulty(before, after) {
+function compareDifficulty(before, after, name) {
   if (Math.min(before.ratedDays, after.ratedDays) < RATINGS_FOR_A_COMPARISON) return null;
   const [from, to] = [before.averageDifficulty, after.averageDifficulty];
   const change = shownChange(from, to);
-  if (Math.abs(change) < NOTICEABLE_DIFFICULTY) return 'Felt about the same as before';
+  if (Math.abs(change) < NOTICEABLE_DIFFICULTY) return `Felt about the same as ${name}`;
   const figures = `${formatDifficulty(from)} to ${formatDifficulty(to)}`;
-  return `${change < 0 ? 'Easier' : 'Harder'} than before (${figures})`;
+  return `${change < 0 ? 'Easier' : 'Harder'} than ${name} (${figures})`;
 }
 
 function compareDays({ daysPerWeek: from }, { daysPerWeek: to }) {
@@ -27,11 +27,22 @@ function compareDays({ daysPerWeek: from }, { daysPerWeek: to }) {
   return `went from ${formatDaysPerWeek(from)} to ${formatDaysPerWeek(to)}`;
 }
 
-/** One sentence on two entries of `versionStats`, or null unless both have had enough days. */
-export function comparisonSentence(before, after) {
-  if (before?.daysPerWeek == null || after.daysPerWeek == null) return null;
-  const difficulty = compareDifficulty(before, after);
+/**
+ * One sentence on an entry of `versionStats`, against the latest earlier one that had enough days.
+ * Null when there is none, or this one has had too few.
+ */
+export function comparisonSentence(stats, index) {
+  const after = stats[index];
+  const earlier = stats.slice(0, index).filter((entry) => entry.hasDays);
+  const before = earlier.findLast((entry) => entry.daysPerWeek !== null);
+  if (!before || after.daysPerWeek === null) return null;
+
+  // With a short-lived version between the two, "before" would seem to mean that one.
+  const isNext = before === earlier.at(-1);
+  const name = isNext ? 'before' : `“${before.version.minimumVersion}”`;
+  const difficulty = compareDifficulty(before, after, name);
   const days = compareDays(before, after);
   if (difficulty) return days ? `${difficulty}, and days a week ${days}.` : `${difficulty}.`;
-  return days ? `Days a week ${days}.` : 'Days a week stayed about the same as before.';
+  if (!days) return `Days a week stayed about the same as ${name}.`;
+  return isNext ? `Days a week ${days}.` : `Since ${name}, days a week ${days}.`;
 }

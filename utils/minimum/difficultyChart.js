@@ -1,8 +1,9 @@
 // What the difficulty chart draws. A bar covers more days as the history grows, so the number of
-// bars stays bounded. Places along the chart are fractions from 0 to 1.
+// bars stays bounded, and it ends where its version does. Places along the chart are fractions from
+// 0 to 1.
 import { averageDifficulty } from '../checkIns/difficulty.js';
-import { checkInOn, checkInsBetween } from '../checkIns/lookup.js';
-import { addDays, daysBetween, earlierDay } from '../days/arithmetic.js';
+import { checkInsBetween } from '../checkIns/lookup.js';
+import { addDays, daysBetween, earlierDay, laterDay } from '../days/arithmetic.js';
 import { formatDayRange } from '../days/format.js';
 import { formatDifficulty } from './comparison.js';
 
@@ -44,18 +45,47 @@ function describeChanges(count) {
   return `The minimum changed ${count === 1 ? 'once' : `${count} times`}, as listed below.`;
 }
 
-/** A day that was done before the change belongs to the old version, so the mark goes after it. */
-function firstOwnDay({ version, firstDay }, checkIns) {
-  const checkIn = checkInOn(checkIns, firstDay);
-  return checkIn && checkIn.versionId !== version.id ? addDays(firstDay, 1) : firstDay;
+/** The days from `firstDay` on, as runs under one version each: `{version, firstDay, lastDay}`. */
+function runsOf(stats, checkIns, firstDay) {
+  const { lastDay } = stats.at(-1);
+  const versions = new Map(stats.map(({ version }) => [version.id, version]));
+  const versionFrom = new Map();
+  for (const entry of stats.filter((shown) => shown.hasDays && shown.lastDay >= firstDay)) {
+    const start = laterDay(entry.firstDay, firstDay);
+    versionFrom.set(start, entry.version);
+    // A wrong clock can leave a check-in among the days of another version. It keeps its own.
+    for (const { versionId, localDate } of checkInsBetween(checkIns, start, entry.lastDay)) {
+      if (versionId === entry.version.id) continue;
+      versionFrom.set(localDate, versions.get(versionId)).set(addDays(localDate, 1), entry.version);
+    }
+  }
+  return [...versionFrom]
+    .filter(([day, version], index, all) => day <= lastDay && version !== all[index - 1]?.[1])
+    .map(([day, version], index, all) => ({
+      version,
+      firstDay: day,
+      lastDay: all[index + 1] ? addDays(all[index + 1][0], -1) : lastDay,
+    }));
 }
 
-/** One span for each bar in which a version began. Of several in one bar, the last stands. */
-function spansOf(stats, starts, places) {
-  const versionAt = new Map(stats.map(({ version }, index) => [starts[index], version]));
-  const edges = [...versionAt.keys()].sort((a, b) => a - b);
+function barsOf({ version, firstDay, lastDay }, checkIns, period) {
+  const length = Math.ceil((daysBetween(firstDay, lastDay) + 1) / period.days);
+  return Array.from({ length }, (_, index) => {
+    const first = addDays(firstDay, index * period.days);
+    const last = earlierDay(addDays(first, period.days - 1), lastDay);
+    const done = checkInsBetween(checkIns, first, last);
+    const difficulty = averageDifficulty(done);
+    return { version, firstDay: first, lastDay: last, daysDone: done.length, difficulty };
+  });
+}
+
+/** Where each version's bars lie. The last span takes the places that are still empty. */
+function spansOf(bars, places) {
+  const edges = [...bars.keys()].filter(
+    (index) => bars[index].version && bars[index].version !== bars[index - 1]?.version,
+  );
   return edges.map((edge, index) => ({
-    version: versionAt.get(edge),
+    version: bars[edge].version,
     from: edge / places,
     to: (edges[index + 1] ?? places) / places,
   }));
@@ -63,35 +93,25 @@ function spansOf(stats, starts, places) {
 
 /**
  * `{period, dates, places, bars, spans, summary}` for the entries of `versionStats`, over the last
- * `mostDays` days. A bar is `{firstDay, lastDay, daysDone, difficulty}`, and `summary` says in
- * words what the chart shows.
+ * `mostDays` days. A bar is `{version, firstDay, lastDay, daysDone, difficulty}`, and `summary` says
+ * in words what the chart shows. With too many versions to give each a bar, the chart names none.
  */
-export function difficultyChart(allStats, checkIns, today, mostDays = Infinity) {
-  const { lastDay } = allStats.at(-1);
-  const length = Math.min(daysSpanned(allStats), mostDays);
+export function difficultyChart(stats, checkIns, today, mostDays = Infinity) {
+  const { lastDay } = stats.at(-1);
+  const length = Math.min(daysSpanned(stats), mostDays);
   const firstDay = addDays(lastDay, 1 - length);
-  const stats = allStats.filter((entry) => entry.lastDay >= firstDay);
   const period = periodFor(length);
 
-  const bars = Array.from({ length: Math.ceil(length / period.days) }, (_, index) => {
-    const first = addDays(firstDay, index * period.days);
-    const last = earlierDay(addDays(first, period.days - 1), lastDay);
-    const done = checkInsBetween(checkIns, first, last);
-    const difficulty = averageDifficulty(done);
-    return { firstDay: first, lastDay: last, daysDone: done.length, difficulty };
-  });
-
-  const barOf = (day) => Math.max(Math.floor(daysBetween(firstDay, day) / period.days), 0);
-  const starts = stats.map((entry) => barOf(firstOwnDay(entry, checkIns)));
-  // A version whose first own day is tomorrow needs a place beyond the last bar.
-  const places = Math.max(bars.length, FEWEST_PLACES, Math.max(...starts) + 1);
+  const runs = runsOf(stats, checkIns, firstDay);
+  const drawn = runs.length > MOST_BARS ? [{ version: null, firstDay, lastDay }] : runs;
+  const bars = drawn.flatMap((run) => barsOf(run, checkIns, period));
+  const places = Math.max(bars.length, FEWEST_PLACES);
 
   const dates = formatDayRange(firstDay, lastDay, today);
   const summary = [
     `Difficulty by ${period.name}, ${dates}, where 1 is easy and 5 is very hard.`,
     describeDifficulty(bars),
-    describeChanges(stats.length - 1),
+    describeChanges(runs.length - 1),
   ].join(' ');
-  const spans = spansOf(stats, starts, places);
-  return { period: period.name, dates, places, bars, spans, summary };
+  return { period: period.name, dates, places, bars, spans: spansOf(bars, places), summary };
 }

@@ -2,7 +2,8 @@
 // other day counts for the version in force at its end, so no day is counted twice.
 import { averageDifficulty } from '../checkIns/difficulty.js';
 import { countBefore } from '../checkIns/lookup.js';
-import { addDays, daysBetween, earlierDay, laterDay } from '../days/arithmetic.js';
+import { firstDayOf, fullVersionOn } from '../checkIns/version.js';
+import { addDays, daysBetween, earlierDay } from '../days/arithmetic.js';
 
 /** A rate from less than a week would mostly say which weekdays it happened to cover. */
 const DAYS_FOR_A_RATE = 7;
@@ -19,33 +20,50 @@ function emptyDays(checkIns, first, end) {
   return daysBetween(first, end) - (countBefore(checkIns, end) - countBefore(checkIns, first));
 }
 
+/** Each version's first day, then the day after the record ends. They never run backwards. */
+function startsOf(versions, checkIns, openDay) {
+  const starts = [addDays(openDay, 1)];
+  for (const version of [...versions].reverse()) {
+    starts.push(earlierDay(firstDayOf(version, versions, checkIns), starts.at(-1)));
+  }
+  return starts.reverse();
+}
+
 /**
- * One entry for each version, oldest first. `daysCounted` is the days done and the days that ended
- * without a check-in. `ratedDays` is how many check-ins `averageDifficulty` rests on.
+ * One entry for each version, oldest first. Every day of the habit lies from `firstDay` to `lastDay`
+ * of exactly one. `hasDays` is false for a version that was replaced at once or starts tomorrow.
+ * `daysCounted` is the days done and the days that ended without a check-in. `ratedDays` is how many
+ * check-ins `averageDifficulty` rests on. `earlierFullVersions` are the full versions, since edited
+ * or cleared, that some of its `fullDays` were marked under.
  */
 export function versionStats(habit, versions, checkIns, today) {
   // Today, or the day of archiving, never ended for this habit, so it cannot have been missed.
   const openDay = habit.endDate ?? today;
   const groups = groupByVersion(versions, checkIns);
+  const starts = startsOf(versions, checkIns, openDay);
 
   return versions.map((version, index) => {
     const own = groups.get(version.id);
-    const firstDay = version.localDate;
-    const replacedOn = versions[index + 1]?.localDate;
-    const inForceUntil = laterDay(firstDay, replacedOn ? addDays(replacedOn, -1) : openDay);
-    const daysCounted =
-      own.length + emptyDays(checkIns, firstDay, earlierDay(replacedOn ?? openDay, openDay));
+    const [firstDay, nextStart] = [starts[index], starts[index + 1]];
+    const daysCounted = own.length + emptyDays(checkIns, firstDay, earlierDay(nextStart, openDay));
+    const { fullVersion = null } = version === versions.at(-1) ? habit : version;
+    const marks = own
+      .filter((checkIn) => checkIn.didFull)
+      .map((checkIn) => fullVersionOn(checkIn, habit, versions));
 
     return {
       version,
       firstDay,
-      lastDay: laterDay(inForceUntil, own.at(-1)?.localDate ?? firstDay),
+      lastDay: addDays(nextStart, -1),
+      hasDays: firstDay < nextStart,
       daysDone: own.length,
       daysCounted,
       daysPerWeek: daysCounted < DAYS_FOR_A_RATE ? null : (7 * own.length) / daysCounted,
       averageDifficulty: averageDifficulty(own),
       ratedDays: own.filter((checkIn) => checkIn.difficulty != null).length,
-      fullDays: own.filter((checkIn) => checkIn.didFull).length,
+      fullVersion,
+      earlierFullVersions: [...new Set(marks)].filter((text) => text && text !== fullVersion),
+      fullDays: marks.length,
     };
   });
 }
