@@ -14,3 +14,10 @@ export function watchKeyboard(listener) {
 
 /** A phone's multiline input grows by itself, and its return key starts a new line. */
 export const messageInputProps = () => ({});
+
+/** For a multiline input that holds one long line: the return key ends the typing. */
+export const wrappedLineProps = {
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  scrollEnabled: false,
+};

@@ -24,7 +24,7 @@ test('a starter is resized and used again, and its history survives export and r
   await tap(page, 'save-habit');
 
   await expect(rows).toHaveText([
-    /^3 slow breathsSince 6 January.*0days done/,
+    /^3 slow breathsCounts from tomorrow.*0days done/,
     /^1 slow breath.*“<b>Busy<\/b> week”/,
     /^3 slow breaths.*1day done4\.0difficulty.*full version on 1 of 1 day/,
   ]);
@@ -65,5 +65,25 @@ test('the longest minimums fit the narrowest phone', async ({ page }) => {
   await openWith(page, sample({ habit, days: '35.2'.repeat(20), changes }), { at });
   await tap(page, 'minimum-version');
   await expect(page.getByTestId('version-row')).toHaveCount(2);
+  await expectAccessible(page);
+});
+
+test('the editor shows the whole of a long text, and Enter starts no line', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWith(page, sample({ days: '33' }), { at });
+  await tap(page, 'minimum-version', 'change-minimum');
+  for (const id of ['habit-name-input', 'minimum-input', 'reason-input', 'full-input']) {
+    const input = page.getByTestId(id);
+    const text = 'one page of whatever is lying on the table beside my bed';
+    await input.fill(text);
+    await input.press('Enter');
+    await expect(input).toHaveValue(text);
+    await expect(input).not.toBeFocused();
+    const hidden = (box) => [
+      box.scrollWidth - box.clientWidth,
+      box.scrollHeight - box.clientHeight,
+    ];
+    expect(await input.evaluate(hidden)).toEqual([0, 0]);
+  }
   await expectAccessible(page);
 });

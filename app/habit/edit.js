@@ -4,10 +4,10 @@ import { NotFound } from '../../components/shell/NotFound';
 import { useRecords } from '../../context/records';
 import { activeHabitOf } from '../../utils/records/select';
 
-/** `minimum` prefills that field. `replyId` prefills it from the proposal on that coach reply. */
+/** The minimum is prefilled from the version `versionId`, or the proposal on the reply `replyId`. */
 export default function EditHabitRoute() {
-  const { minimum, replyId } = useLocalSearchParams();
+  const { versionId, replyId } = useLocalSearchParams();
   const habit = useRecords(activeHabitOf);
   if (!habit) return <NotFound />;
-  return <HabitEditor key={habit.id} habit={habit} minimum={minimum} replyId={replyId} />;
+  return <HabitEditor key={habit.id} habit={habit} versionId={versionId} replyId={replyId} />;
 }

@@ -4,32 +4,44 @@ import { useHabitEditor } from '../../hooks/editor/useHabitEditor';
 import { space } from '../../src/design/metrics';
 import { ReminderRows } from '../reminders/ReminderRows';
 import { Button } from '../ui/Button';
-import { Field } from '../ui/Field';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { LineField } from './LineField';
+import { OutgrownChips } from './OutgrownChips';
 import { ProposalNote } from './ProposalNote';
 import { SizeChips } from './SizeChips';
 import { Starters } from './Starters';
 
 /** Creates a habit or, given `habit`, edits it. */
-export function HabitEditor({ habit, minimum, replyId }) {
-  const editor = useHabitEditor({ habit, minimum, replyId });
-  const { values, proposal, isNewMinimum, change, fieldProps } = editor;
+export function HabitEditor({ habit, versionId, replyId }) {
+  const editor = useHabitEditor({ habit, versionId, replyId });
+  const {
+    values,
+    proposal,
+    isCoachIdea,
+    isNewMinimum,
+    fullInputRef,
+    outgrown,
+    change,
+    fieldProps,
+  } = editor;
   return (
     <Screen
       header={<Header back title="Your habit" />}
       footer={<Button testID="save-habit" label="Save" onPress={editor.save} />}
     >
-      {proposal && <ProposalNote proposal={proposal} current={habit.minimumVersion} />}
-      <Field
+      {proposal && (
+        <ProposalNote proposal={proposal} current={habit.minimumVersion} isFollowed={isCoachIdea} />
+      )}
+      <LineField
         testID="habit-name-input"
         label="Habit name"
         placeholder="What do you want to do each day?"
         limit={MAX_LENGTH.name}
         {...fieldProps('name')}
       />
-      <View style={styles.minimum}>
-        <Field
+      <View style={styles.withChips}>
+        <LineField
           testID="minimum-input"
           label="Minimum version"
           hint="The smallest form you’ll do even on a bad day."
@@ -37,13 +49,13 @@ export function HabitEditor({ habit, minimum, replyId }) {
           {...fieldProps('minimumVersion')}
         />
         <SizeChips
-          minimum={values.minimumVersion}
+          values={values}
           offerLarger={Boolean(habit)}
           onChoose={(minimumVersion) => change({ minimumVersion })}
         />
       </View>
       {isNewMinimum && (
-        <Field
+        <LineField
           testID="reason-input"
           label="Why the change?"
           optional
@@ -52,14 +64,21 @@ export function HabitEditor({ habit, minimum, replyId }) {
           {...fieldProps('reason')}
         />
       )}
-      <Field
-        testID="full-input"
-        label="Full version"
-        optional
-        hint="What you do on a good day. Both count the same."
-        limit={MAX_LENGTH.minimum}
-        {...fieldProps('fullVersion')}
-      />
+      <View style={styles.withChips}>
+        <LineField
+          ref={fullInputRef}
+          testID="full-input"
+          label="Full version"
+          optional
+          hint="What you do on a good day. Both count the same."
+          limit={MAX_LENGTH.minimum}
+          {...fieldProps('fullVersion')}
+          {...(outgrown && { error: 'Your minimum asks more than this. Choose one:' })}
+        />
+        {outgrown && (
+          <OutgrownChips {...outgrown} onChoose={(fullVersion) => change({ fullVersion })} />
+        )}
+      </View>
       {editor.showsStarters && <Starters onChoose={change} />}
       <ReminderRows
         time={values.reminderTime}
@@ -69,4 +88,4 @@ export function HabitEditor({ habit, minimum, replyId }) {
   );
 }
 
-const styles = StyleSheet.create({ minimum: { gap: space.sm } });
+const styles = StyleSheet.create({ withChips: { gap: space.sm } });

@@ -1,18 +1,20 @@
-import { largerForms, looksBig, smallerForms } from '../../utils/minimum/resize';
+import { largerWithinFull } from '../../utils/minimum/change';
+import { looksBig, smallerForms } from '../../utils/minimum/resize';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
 const named = (forms, names) => forms.map((form, index) => ({ form, name: names[index] }));
 
 /** One-tap other sizes of the minimum being typed. */
-export function SizeChips({ minimum, offerLarger, onChoose }) {
+export function SizeChips({ values, offerLarger, onChoose }) {
+  const { minimumVersion, name: habitName } = values;
   const sizes = [
-    ...named(smallerForms(minimum), ['Smaller', 'Tiny']),
-    ...named(offerLarger ? largerForms(minimum) : [], ['A bit more', 'Larger']),
+    ...named(smallerForms(minimumVersion, habitName), ['Smaller', 'Tiny']),
+    ...named(offerLarger ? largerWithinFull(values) : [], ['A bit more', 'Larger']),
   ];
   return (
     <>
-      {looksBig(minimum) && (
+      {looksBig(minimumVersion, habitName) && (
         <Text testID="looks-big" variant="small" aria-live="polite">
           That’s a lot for a bad day. A smaller minimum still counts, and you can always do more.
         </Text>

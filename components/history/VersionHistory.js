@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useVersionHistory } from '../../hooks/history/useVersionHistory';
 import { space } from '../../src/design/metrics';
-import { isSameMinimum } from '../../utils/operations/habits';
+import { isSameMinimum } from '../../utils/minimum/sameMinimum';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
@@ -11,21 +11,22 @@ import { VersionRow } from './VersionRow';
 /** Enough to fill a tall phone. The rest are drawn as they come near. */
 const FIRST_ROWS = 4;
 
-const idOf = ({ entry }) => entry.version.id;
+const idOf = (entry) => entry.version.id;
 
 export function VersionHistory({ habit }) {
-  const { today, rows, chart, zoom, changeMinimum, reuseMinimum } = useVersionHistory(habit);
+  const { today, rows, comparisonOf, chart, zoom, changeMinimum, reuseVersion } =
+    useVersionHistory(habit);
   const isActive = habit.status === 'active';
 
-  function renderRow({ item: { entry, before }, index }) {
+  function renderRow({ item: entry, index }) {
     const canReuse = isActive && !isSameMinimum(entry.version.minimumVersion, habit.minimumVersion);
     return (
       <VersionRow
         entry={entry}
-        before={before}
+        comparison={comparisonOf(entry)}
         today={today}
         isCurrent={isActive && index === 0}
-        onReuse={canReuse ? reuseMinimum : undefined}
+        onReuse={canReuse ? reuseVersion : undefined}
       />
     );
   }

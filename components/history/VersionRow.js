@@ -2,9 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/appearance';
 import { radius, space } from '../../src/design/metrics';
-import { formatDay, formatDayRange } from '../../utils/days/format';
-import { comparisonSentence } from '../../utils/minimum/comparison';
-import { countOf } from '../../utils/text/words';
+import { datesOf, fullVersionLines } from '../../utils/minimum/versionWording';
 import { Card } from '../ui/Card';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -12,16 +10,17 @@ import { VersionFigures } from './VersionFigures';
 
 const SOURCE_LABELS = { user: 'You', coach_suggestion: 'Coach’s idea' };
 
-/** `entry` and `before` come from `versionStats`. Without `onReuse` there is nothing to press. */
-export const VersionRow = memo(function VersionRow({ entry, before, today, isCurrent, onReuse }) {
+/** `entry` comes from `versionStats`. Without `onReuse` there is nothing to press. */
+export const VersionRow = memo(function VersionRow({
+  entry,
+  comparison,
+  today,
+  isCurrent,
+  onReuse,
+}) {
   const styles = useStyles();
-  const { version, firstDay, lastDay, daysDone, fullDays } = entry;
-  const { minimumVersion, source, reason } = version;
-  const remarks = [
-    reason && `“${reason}”`,
-    comparisonSentence(before, entry),
-    fullDays > 0 && `Led to the full version on ${fullDays} of ${countOf(daysDone, 'day')}.`,
-  ].filter(Boolean);
+  const { id, minimumVersion, source, reason } = entry.version;
+  const remarks = [reason && `“${reason}”`, comparison, ...fullVersionLines(entry)].filter(Boolean);
 
   return (
     <View testID="version-row" style={styles.row}>
@@ -33,16 +32,14 @@ export const VersionRow = memo(function VersionRow({ entry, before, today, isCur
               {minimumVersion}
             </Text>
             <Text variant="small" tone="muted">
-              {isCurrent
-                ? `Since ${formatDay(firstDay, today)}`
-                : formatDayRange(firstDay, lastDay, today)}
+              {datesOf(entry, isCurrent, today)}
             </Text>
           </View>
           <View style={styles.source}>
             <Text variant="caption">{SOURCE_LABELS[source]}</Text>
           </View>
         </View>
-        <VersionFigures entry={entry} />
+        {(entry.hasDays || isCurrent) && <VersionFigures entry={entry} />}
         {remarks.map((remark) => (
           <Text key={remark} tone="muted">
             {remark}
@@ -52,7 +49,7 @@ export const VersionRow = memo(function VersionRow({ entry, before, today, isCur
           <Tappable
             testID="use-again"
             aria-label={`Use this again: ${minimumVersion}`}
-            onPress={() => onReuse(minimumVersion)}
+            onPress={() => onReuse(id)}
             style={styles.reuse}
           >
             <Text variant="strong">Use this again</Text>

@@ -10,13 +10,15 @@ export function useProposal({ id: replyId, proposal }, habitId) {
   const run = useRun();
   const versions = useRecords((records) => versionsOf(records, habitId));
   const index = versions.findLastIndex(({ id }) => id === proposal.versionId);
+  const next = index >= 0 ? versions[index + 1] : undefined;
   // The user may have reworded it in the editor, so what was saved is what is shown.
-  const saved = proposal.outcome === 'applied' && index >= 0 ? versions[index + 1] : undefined;
+  const saved = proposal.outcome === 'applied' ? next : undefined;
 
   return {
     from: versions[index]?.minimumVersion,
     to: (saved ?? proposal).minimumVersion,
     isOpen: useRecords((records) => isOffered(proposal, records, habitId)),
+    wasChangedByUser: next?.source === 'user',
     apply: () => router.navigate({ pathname: '/habit/edit', params: { replyId } }),
     decline: () => run(decideProposal, { replyId, outcome: 'declined' }),
   };

@@ -2,51 +2,70 @@ import { useRef, useState } from 'react';
 import { MAX_LENGTH } from '../../constants/limits';
 import { STARTER_HABITS } from '../../constants/starterHabits';
 import { useStore } from '../../context/records';
-import { createHabit, editHabit, isSameMinimum } from '../../utils/operations/habits';
+import { followsProposal, outgrowsFull } from '../../utils/minimum/change';
+import { isSameMinimum } from '../../utils/minimum/sameMinimum';
+import { createHabit, editHabit } from '../../utils/operations/habits';
 import { offeredProposal } from '../../utils/operations/proposals';
+import { versionsOf } from '../../utils/records/select';
 import { textProblem } from '../../utils/text/fields';
 import { clip } from '../../utils/text/length';
 import { goBack, goHome } from '../shell/navigation';
 import { useLeaveGuard } from '../shell/useLeaveGuard';
 import { useRun } from '../shell/useRun';
+import { useOutgrownFull } from './useOutgrownFull';
 
 const HABIT_FIELDS = ['name', 'minimumVersion', 'fullVersion'];
 
-function openingState(records, { habit, minimum, replyId }) {
+function openingState(records, { habit, versionId, replyId }) {
   const proposal = habit && offeredProposal(records, habit.id, replyId);
-  const prefill = proposal ? (proposal.minimumVersion ?? '') : minimum;
+  const reused = versionsOf(records, habit?.id).find(({ id }) => id === versionId);
   const values = {
     name: habit?.name ?? '',
-    minimumVersion: clip(String(prefill ?? habit?.minimumVersion ?? ''), MAX_LENGTH.minimum),
+    minimumVersion: (proposal ?? reused ?? habit)?.minimumVersion ?? '',
     fullVersion: habit?.fullVersion ?? '',
-    reason: clip(proposal?.reason ?? '', MAX_LENGTH.reason),
+    // Null until the user types one.
+    reason: null,
     reminderTime: habit?.reminderTime ?? null,
   };
+  // An old minimum that passes today's full version brings its own back with it.
+  if (reused?.fullVersion && outgrowsFull(values)) values.fullVersion = reused.fullVersion;
   return { proposal, values };
 }
 
 const matches = (values, other) => HABIT_FIELDS.every((field) => values[field] === other[field]);
 
-export function useHabitEditor({ habit, minimum, replyId }) {
+export function useHabitEditor({ habit, versionId, replyId }) {
   const store = useStore();
   const run = useRun();
   const [opening] = useState(() =>
-    openingState(store.getState().records, { habit, minimum, replyId }),
+    openingState(store.getState().records, { habit, versionId, replyId }),
   );
-  const [values, setValues] = useState(opening.values);
+  const [typed, setTyped] = useState(opening.values);
   const [showsProblems, setShowsProblems] = useState(false);
   const isSaving = useRef(false);
+
+  const { proposal } = opening;
+  const isNewMinimum = Boolean(habit) && !isSameMinimum(typed.minimumVersion, habit.minimumVersion);
+  const isCoachIdea = Boolean(proposal) && followsProposal(proposal, habit.minimumVersion, typed);
+  // The coach's reason goes only with the coach's change.
+  const coachReason = clip((isCoachIdea && proposal.reason) || '', MAX_LENGTH.reason);
+  const values = { ...typed, reason: typed.reason ?? coachReason };
+  const { inputRef: fullInputRef, outgrown } = useOutgrownFull(values, habit);
 
   const isUntyped = [opening.values, ...(habit ? [] : STARTER_HABITS)].some((untyped) =>
     matches(values, untyped),
   );
-  const isChanged = (field) => values[field] !== opening.values[field];
-  const allowLeaving = useLeaveGuard(!isUntyped || ['reason', 'reminderTime'].some(isChanged));
-  const change = (changes) => setValues((current) => ({ ...current, ...changes }));
+  const hasNewReminder = typed.reminderTime !== opening.values.reminderTime;
+  const allowLeaving = useLeaveGuard(!isUntyped || Boolean(typed.reason) || hasNewReminder);
+  const change = (changes) => setTyped((current) => ({ ...current, ...changes }));
 
   async function save() {
     setShowsProblems(true);
     if (isSaving.current || HABIT_FIELDS.some((field) => textProblem(field, values[field]))) return;
+    if (outgrown) {
+      fullInputRef.current.focus();
+      return;
+    }
     isSaving.current = true;
     const saved = await (habit
       ? run(editHabit, { ...values, habitId: habit.id, replyId })
@@ -60,8 +79,11 @@ export function useHabitEditor({ habit, minimum, replyId }) {
 
   return {
     values,
-    proposal: opening.proposal,
-    isNewMinimum: Boolean(habit) && !isSameMinimum(values.minimumVersion, habit.minimumVersion),
+    proposal,
+    isCoachIdea,
+    isNewMinimum,
+    fullInputRef,
+    outgrown,
     // A starter fills every field, so it is offered only while that would overwrite nothing typed.
     showsStarters: !habit && isUntyped,
     fieldProps: (field) => ({

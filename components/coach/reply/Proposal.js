@@ -11,8 +11,9 @@ const OUTCOMES = { applied: 'Applied', declined: 'You said not now' };
 /** A reply's offer to resize the minimum, and afterwards what came of it. */
 export function Proposal({ reply, habitId, isLatest = true, applyTestID = 'apply-proposal' }) {
   const { type, outcome } = reply.proposal;
-  const { from, to, isOpen, apply, decline } = useProposal(reply, habitId);
-  const closing = isOpen ? 'A newer suggestion follows' : 'No longer on offer';
+  const { from, to, isOpen, wasChangedByUser, apply, decline } = useProposal(reply, habitId);
+  const lapse = `No longer on offer${wasChangedByUser ? ': you made your own change' : ''}`;
+  const closing = isOpen ? 'A newer suggestion follows' : lapse;
   return (
     <View testID="proposal" style={styles.proposal}>
       <Text variant="overline" tone="muted">

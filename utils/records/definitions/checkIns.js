@@ -26,5 +26,7 @@ export const checkIns = {
       backfilled: z.boolean(),
       timeOfDayChosen: z.nullish(z.boolean()),
       didFull: z.nullish(z.boolean()),
+      // What `didFull` stood for, kept here once the habit's full version has been changed.
+      fullVersion: z.nullish(text(MAX_LENGTH.minimum)),
     }),
 };

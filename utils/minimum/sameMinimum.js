@@ -1,0 +1,6 @@
+import { tidyLine } from '../text/words.js';
+
+const comparable = (text) => tidyLine(text).replace(/(\d) (?=[a-z])/gi, '$1');
+
+/** Extra spaces change nothing, nor does the one in "20 pages". Any other can: "1 5 minute walk". */
+export const isSameMinimum = (a, b) => comparable(a) === comparable(b);
