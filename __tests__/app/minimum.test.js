@@ -136,6 +136,16 @@ describe('recording', () => {
       expect((await storedVersions()).at(-1).source).toBe('coach_suggestion');
     });
 
+    test('is the user’s own change when rewritten the other way', async () => {
+      await openProposal();
+      await type('minimum-input', '12 pages');
+      expect(screen.getByTestId('proposal-note')).toHaveTextContent(/^Your own change/);
+      await tap('save-habit');
+      expect((await storedVersions()).at(-1)).toMatchObject({ source: 'user', reason: null });
+      await tap('tab-coach');
+      expect(await screen.findByTestId('proposal')).toHaveTextContent(/→ 2 pages.*own change$/);
+    });
+
     test('records nothing when cancelled', async () => {
       await openProposal();
       await tap('back');

@@ -9,6 +9,7 @@ import {
 import { MAX_LENGTH } from '../../constants/limits';
 import { useToday } from '../../context/clock';
 import { useCheckInDraft } from '../../hooks/checkIn/useCheckInDraft';
+import { useFullVersion } from '../../hooks/checkIn/useFullVersion';
 import { space } from '../../src/design/metrics';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay } from '../../utils/days/format';
@@ -23,6 +24,9 @@ import { Text } from '../ui/Text';
 export function CheckInSheet({ habit, checkIn, onClosed }) {
   const today = useToday(habit);
   const { draft, error, change, close } = useCheckInDraft(checkIn, onClosed);
+  const fullVersion = useFullVersion(habit, checkIn);
+  // A day that is marked can always be unmarked, and the switch stays while the sheet is open.
+  const [offersFull] = useState(Boolean(fullVersion || checkIn.didFull));
   const isToday = checkIn.localDate === today;
   const title = isToday ? 'Checked in' : `Done on ${formatDay(checkIn.localDate, today)}`;
   const { difficulty, note, timeOfDay, didFull } = {
@@ -72,10 +76,11 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
             />
           ))}
         </ChipGroup>
-        {Boolean(habit.fullVersion) && (
+        {offersFull && (
           <SwitchRow
             testID="did-full"
             label="I did the full version"
+            detail={fullVersion}
             value={Boolean(didFull)}
             onChange={(value) => change({ didFull: value })}
             style={styles.full}

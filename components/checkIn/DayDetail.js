@@ -1,5 +1,6 @@
 import { DIFFICULTY_LABELS, TIME_OF_DAY_LABELS } from '../../constants/checkIn';
 import { useDayDetail } from '../../hooks/checkIn/useDayDetail';
+import { useFullVersion } from '../../hooks/checkIn/useFullVersion';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay, weekdayName } from '../../utils/days/format';
 import { NoteHelp } from '../coach/CrisisHelp';
@@ -50,7 +51,7 @@ export function DayDetail({ habit, day }) {
         </Card>
       )}
       {checkIn ? (
-        <Details checkIn={checkIn} />
+        <Details habit={habit} checkIn={checkIn} />
       ) : (
         <Prompt title="No check-in" message={closedReason ?? 'If you did it, it still counts.'} />
       )}
@@ -61,12 +62,14 @@ export function DayDetail({ habit, day }) {
   );
 }
 
-function Details({ checkIn }) {
+function Details({ habit, checkIn }) {
   const { difficulty, didFull, backfilled, note } = checkIn;
+  const fullVersion = useFullVersion(habit, checkIn);
   const time = knownTimeOfDay(checkIn);
   return (
     <RowGroup note={backfilled && 'Added afterwards. It counts the same.'}>
       <Row label={didFull ? 'Done, the full version' : 'Done'} detail={TIME_OF_DAY_LABELS[time]} />
+      {didFull && fullVersion ? <Row label="Full version that day" detail={fullVersion} /> : null}
       <Row label="Difficulty">
         <Text testID="day-difficulty" tone="muted">
           {difficulty ? `${difficulty} · ${DIFFICULTY_LABELS[difficulty]}` : 'Not recorded'}

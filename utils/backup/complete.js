@@ -4,7 +4,7 @@ import { PROPOSAL_TYPES } from '../coach/proposals.js';
 import { earlierDay, laterDay } from '../days/arithmetic.js';
 import { dayAt } from '../days/zones.js';
 import { smallerForms, largerForms } from '../minimum/resize.js';
-import { checkInsOf, versionsOf } from '../records/select.js';
+import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 
 const sortedBy = (list, keyOf) => [...list].sort((a, b) => keyOf(a) - keyOf(b));
 
@@ -35,12 +35,12 @@ function completeVersions(habit, versions) {
 }
 
 /** A shrink or expand that comes with no proposal gets one, so that it can be applied. */
-function withProposal(reply, type, versions) {
+function withProposal(reply, type, records, habitId) {
   if (reply.proposal !== undefined || reply.status !== 'ready') return reply;
   if (!PROPOSAL_TYPES.includes(type)) return reply;
-  const version = versionInForceAt(versions, reply.createdAt);
+  const version = versionInForceAt(versionsOf(records, habitId), reply.createdAt);
   const resize = type === 'shrink' ? smallerForms : largerForms;
-  const [minimumVersion = null] = resize(version.minimumVersion);
+  const [minimumVersion = null] = resize(version.minimumVersion, habitById(records, habitId).name);
   return { ...reply, proposal: { type, minimumVersion, versionId: version.id } };
 }
 
@@ -49,10 +49,10 @@ function completeReplies(records) {
   return {
     ...records,
     insights: records.insights.map((insight) =>
-      withProposal(insight, insight.suggestion, versionsOf(records, owners.get(insight.checkInId))),
+      withProposal(insight, insight.suggestion, records, owners.get(insight.checkInId)),
     ),
     weeklyReviews: records.weeklyReviews.map((review) =>
-      withProposal(review, review.adjustmentType, versionsOf(records, review.habitId)),
+      withProposal(review, review.adjustmentType, records, review.habitId),
     ),
   };
 }

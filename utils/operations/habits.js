@@ -1,13 +1,15 @@
 import { daysBetween, daysFrom, laterDay } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { dayAt, isClockTime } from '../days/zones.js';
+import { isSameMinimum } from '../minimum/sameMinimum.js';
 import { recordsAsOf } from '../records/asOf.js';
 import { withChanges } from '../records/change.js';
 import { SKIPPED_DAYS } from '../records/definitions/preferences.js';
 import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
+import { recordFullVersion } from './fullVersion.js';
 import { requireActiveHabit, requireText } from './guards.js';
 import { setPreference } from './preferences.js';
-import { decideProposal, offeredProposal } from './proposals.js';
+import { decideProposal, takesProposal } from './proposals.js';
 import { Refusal } from './refusal.js';
 
 function requireReminderTime(time = null) {
@@ -66,25 +68,25 @@ export function createHabit(records, input, env) {
 
 /**
  * Changes the fields that are given. A new minimum adds a version, which is the coach's when
- * `replyId` names the message, insight or review that proposes a change.
+ * `replyId` names the message, insight or review that proposed a change in that direction.
  */
 export function editHabit(records, { habitId, reason, replyId, ...changes }, env) {
   const habit = requireActiveHabit(records, habitId);
   const details = requireDetails({ ...habit, ...changes });
   const edited = changeHabit(records, habitId, details);
-  if (isSameMinimum(details.minimumVersion, habit.minimumVersion)) return edited;
+  if (isSameMinimum(details.minimumVersion, habit.minimumVersion)) {
+    return recordFullVersion(edited, habit, details.fullVersion);
+  }
 
-  const proposed = offeredProposal(records, habitId, replyId);
+  const closed = recordFullVersion(edited, habit, habit.fullVersion ?? null);
+  const proposed = takesProposal(records, habit, replyId, details);
   return addVersion(
-    proposed ? decideProposal(edited, { replyId, outcome: 'applied' }, env) : edited,
+    proposed ? decideProposal(closed, { replyId, outcome: 'applied' }, env) : closed,
     habitId,
     { source: proposed ? 'coach_suggestion' : 'user', reason: requireText('reason', reason) },
     env,
   );
 }
-
-/** Minimums that differ only in their spaces are the same one. */
-export const isSameMinimum = (a, b) => a.replace(/\s/g, '') === b.replace(/\s/g, '');
 
 export function switchToDeviceZone(records, { habitId }, { now, deviceZone }) {
   const counted = recordsAsOf(records, now);

@@ -1,4 +1,5 @@
 import { isOffered } from '../coach/proposals.js';
+import { followsProposal } from '../minimum/change.js';
 import { withChanges } from '../records/change.js';
 import { coachRecordById } from '../records/select.js';
 
@@ -6,6 +7,12 @@ import { coachRecordById } from '../records/select.js';
 export function offeredProposal(records, habitId, replyId) {
   const proposal = replyId && coachRecordById(records, replyId)?.record.proposal;
   return proposal && isOffered(proposal, records, habitId) ? proposal : null;
+}
+
+/** Whether editing `habit` to `details` takes up the proposal on this reply. */
+export function takesProposal(records, habit, replyId, details) {
+  const proposal = offeredProposal(records, habit.id, replyId);
+  return Boolean(proposal) && followsProposal(proposal, habit.minimumVersion, details);
 }
 
 /** Records that a reply's proposal was "applied" or "declined". The first decision stands. */
