@@ -30,6 +30,13 @@ describe('the same minimum', () => {
   }
 });
 
+test('a file whose minimum was respaced without a version still opens', () => {
+  const records = recordsFrom({ habit: { minimumVersion: '5 pushups' } });
+  records.habits[0].minimumVersion = '5 push ups';
+  const { habits } = readExport(Buffer.from(JSON.stringify(exportOf(records, 0))));
+  assert.equal(habits[0].minimumVersion, '5 push ups');
+});
+
 describe('following a proposal', () => {
   const cases = [
     ['shrink', 'Read', '10 pages', '3 pages', true],

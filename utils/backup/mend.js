@@ -1,6 +1,6 @@
 // Makes a sound set of records from what is left of a damaged store, keeping every check-in.
 import { mapValues } from '../objects/mapValues.js';
-import { isSameMinimum } from '../operations/habits.js';
+import { isSameButForSpaces } from '../minimum/sameMinimum.js';
 import { failUnasked } from '../operations/restore.js';
 import { DEFINITIONS } from '../records/definitions/index.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
@@ -53,7 +53,7 @@ function withRebuiltVersions(records, { now, newId }) {
   const known = new Set(records.habitVersions.map(({ id }) => id));
   const added = records.habits.flatMap(({ id: habitId, minimumVersion, fullVersion }) => {
     const latest = versionsOf(records, habitId).at(-1);
-    if (!latest || isSameMinimum(latest.minimumVersion, minimumVersion)) return [];
+    if (!latest || isSameButForSpaces(latest.minimumVersion, minimumVersion)) return [];
     const since = Date.parse(latest.changedAt);
     const first = checkInsOf(records, habitId).find(
       ({ versionId, createdAt }) => !known.has(versionId) && Date.parse(createdAt) > since,

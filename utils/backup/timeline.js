@@ -2,7 +2,7 @@
 // the app itself stores such dates and every one of its exports has to open.
 import { BACKFILL_DAYS } from '../../constants/limits.js';
 import { addDays, earlierDay } from '../days/arithmetic.js';
-import { isSameMinimum } from '../operations/habits.js';
+import { isSameButForSpaces } from '../minimum/sameMinimum.js';
 import { checkInsOf, versionsOf } from '../records/select.js';
 
 const utcDayOf = (instant) => new Date(instant).toISOString().slice(0, 10);
@@ -52,7 +52,7 @@ export function* timelineFaults(habit, records, exportedAt) {
   if (early) yield `${name} has a check-in for ${early.localDate}, before its first day`;
 
   const latest = versions.at(-1)?.minimumVersion;
-  if (latest && !isSameMinimum(latest, habit.minimumVersion)) {
+  if (latest && !isSameButForSpaces(latest, habit.minimumVersion)) {
     yield `the minimum of ${name} is “${habit.minimumVersion}”, but its latest version is “${latest}”`;
   }
 }
