@@ -1,3 +1,4 @@
+import { addDays } from '../../utils/days/arithmetic.js';
 import { expect, expectAccessible, openWith, tap, test } from '../support/browser.js';
 import { recordsFrom } from '../support/records.js';
 
@@ -42,7 +43,11 @@ for (const [locale, day] of [
     test(`${day} is in the calendar’s first column`, async ({ page }) => {
       await openWith(page, historyIn('Australia/Sydney', AT), { at: AT });
       await tap(page, 'tab-calendar');
-      await expect(page.getByTestId(`day-${day}`).and(page.locator(':first-child'))).toBeVisible();
+      const [before, first, seventh] = await Promise.all(
+        [-1, 0, 6].map((count) => page.getByTestId(`day-${addDays(day, count)}`).boundingBox()),
+      );
+      expect(first.y).toBeGreaterThan(before.y);
+      expect(seventh.y).toBe(first.y);
     });
   });
 }

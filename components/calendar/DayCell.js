@@ -1,20 +1,31 @@
 import { View } from 'react-native';
 import { DIFFICULTY_LABELS } from '../../constants/checkIn';
 import { themedStyles } from '../../context/appearance';
+import { openDay } from '../../hooks/calendar/openDay';
 import { cover, radius, space } from '../../src/design/metrics';
 import { dayOfMonth, formatDayInFull } from '../../utils/days/format';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-export function DayCell({ day, checkIn, isToday, isFuture, minimumChanged, onOpen }) {
+/** Just under a seventh of a row, so that rounding never wraps the seventh day. */
+export const COLUMN_PERCENT = 14.28;
+const GAP_PERCENT = 1;
+
+/** The `shade` that picks a day's styles, and the `state` that a screen reader says. */
+function lookOf(checkIn, isFuture, wasActive) {
+  if (isFuture) return { shade: 'None', state: checkIn && 'check-in dated after today' };
+  if (checkIn) return { shade: checkIn.difficulty ?? 0, state: 'done' };
+  if (wasActive) return { shade: 'None', state: 'no check-in' };
+  return { shade: 'Outside', state: 'not part of this habit' };
+}
+
+export function DayCell({ habitId, day, checkIn, isToday, isFuture, wasActive, minimumChanged }) {
   const styles = useStyles();
-  const isDatedAhead = isFuture && Boolean(checkIn);
-  const shade = checkIn && !isFuture ? (checkIn.difficulty ?? 0) : 'None';
+  const { shade, state } = lookOf(checkIn, isFuture, wasActive);
   const label = [
     formatDayInFull(day),
     isToday && 'today',
-    !isFuture && (checkIn ? 'done' : 'no check-in'),
-    isDatedAhead && 'check-in dated after today',
+    state,
     DIFFICULTY_LABELS[checkIn?.difficulty],
     minimumChanged && 'minimum changed',
   ];
@@ -23,14 +34,15 @@ export function DayCell({ day, checkIn, isToday, isFuture, minimumChanged, onOpe
       testID={`day-${day}`}
       aria-label={label.filter(Boolean).join(', ')}
       disabled={isFuture && !checkIn}
-      onPress={() => onOpen(day)}
+      onPress={() => openDay(habitId, day)}
       style={[styles.cell, styles[`fill${shade}`]]}
     >
       {isToday && <View style={styles.today} />}
-      {isDatedAhead && <View style={styles.ahead} />}
-      <Text variant="day" style={styles[`ink${shade}`]}>
+      {isFuture && checkIn && <View style={styles.ahead} />}
+      <Text variant={wasActive || checkIn ? 'day' : 'dayOutside'} style={styles[`ink${shade}`]}>
         {dayOfMonth(day)}
       </Text>
+      {shade === 0 && <View style={styles.tick} />}
       {minimumChanged && <View style={[styles.dot, styles[`dot${shade}`]]} />}
     </Tappable>
   );
@@ -44,8 +56,9 @@ const shadeStyles = (shade, fill, ink) => ({
 
 const useStyles = themedStyles((colors) => ({
   cell: {
-    flex: 1,
+    width: `${COLUMN_PERCENT - GAP_PERCENT}%`,
     minWidth: 0,
+    marginHorizontal: `${GAP_PERCENT / 2}%`,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
@@ -58,9 +71,22 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
+  // Two sides of a turned box. A month can hold 31 ticks, and an icon for each would cost more.
+  tick: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.sm,
+    width: 5,
+    height: 9,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.onDone[0],
+    transform: 'rotate(45deg)',
+  },
   dot: { position: 'absolute', bottom: space.xs, width: 4, height: 4, borderRadius: radius.round },
   ...Object.assign(
-    shadeStyles('None', 'transparent', colors.muted),
+    shadeStyles('None', 'transparent', colors.text),
+    shadeStyles('Outside', 'transparent', colors.faint),
     ...colors.done.map((fill, shade) => shadeStyles(shade, fill, colors.onDone[shade])),
   ),
 }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFutureRecords } from '../../hooks/calendar/useFutureRecords';
 import { formatDay } from '../../utils/days/format';
 import { Row, RowGroup } from '../ui/Rows';
@@ -5,7 +6,7 @@ import { Text } from '../ui/Text';
 
 const MOST_ROWS = 5;
 
-export function FutureRecords({ habit }) {
+export const FutureRecords = memo(function FutureRecords({ habit }) {
   const { today, entries, remove } = useFutureRecords(habit);
   if (entries.length === 0) return null;
   return (
@@ -30,4 +31,4 @@ export function FutureRecords({ habit }) {
       )}
     </RowGroup>
   );
-}
+});

@@ -1,4 +1,5 @@
-// `done` is indexed by difficulty. Index 0 is a day that was done with no difficulty recorded.
+// `done` is indexed by difficulty. Index 0 is a day that was done with no difficulty recorded, and
+// has a hue of its own because any sage would read as a rating.
 
 const light = {
   page: '#F6F6F6',
@@ -8,10 +9,11 @@ const light = {
   outline: '#85858A',
   text: '#17171A',
   muted: '#5C5C60',
+  faint: '#757579',
   inverse: '#FFFFFF',
   danger: '#B3261E',
   scrim: 'rgba(0, 0, 0, 0.55)',
-  done: ['#A9C6B4', '#C9DCD0', '#A9C6B4', '#4F755B', '#3C5C47', '#273F30'],
+  done: ['#ADC9D9', '#C9DCD0', '#A9C6B4', '#4F755B', '#3C5C47', '#273F30'],
   onDone: ['#17171A', '#17171A', '#17171A', '#FFFFFF', '#FFFFFF', '#FFFFFF'],
 };
 
@@ -23,10 +25,11 @@ const dark = {
   outline: '#77777C',
   text: '#F5F5F4',
   muted: '#B9B9BB',
+  faint: '#86868B',
   inverse: '#0E0E10',
   danger: '#F2A19A',
   scrim: 'rgba(0, 0, 0, 0.7)',
-  done: ['#4A6A57', '#3B5244', '#4A6A57', '#7C9C89', '#A0BCAB', '#CFE2D6'],
+  done: ['#426478', '#3B5244', '#4A6A57', '#7C9C89', '#A0BCAB', '#CFE2D6'],
   onDone: ['#F5F5F4', '#F5F5F4', '#F5F5F4', '#0E0E10', '#0E0E10', '#0E0E10'],
 };
 

@@ -14,6 +14,8 @@ const ROLES = {
   caption: { points: 12, line: 16, weight: 400 },
   overline: { points: 12, line: 16, weight: 600, letterSpacing: 0.6, textTransform: 'uppercase' },
   day: { points: 15, line: 22, weight: 400, grows: 1.6 },
+  dayOutside: { points: 12, line: 16, weight: 400, grows: 1.6 },
+  period: { points: 17, line: 23, weight: 600, grows: 1.5 },
   segment: { points: 13, line: 18, weight: 600, grows: 1.5 },
   tab: { points: 12, line: 16, weight: 400, grows: 1.5 },
 };

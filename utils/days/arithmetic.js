@@ -39,18 +39,3 @@ export function addMonths(month, count) {
   date.setUTCMonth(date.getUTCMonth() + count);
   return date.toISOString().slice(0, 7);
 }
-
-/**
- * The month's weeks, with null for a place that belongs to another month. Each starts on the day
- * whose `weekdayIndex` is `firstWeekday`.
- */
-export function weeksOfMonth(month, firstWeekday) {
-  const first = `${month}-01`;
-  const before = (weekdayIndex(first) - firstWeekday + 7) % 7;
-  const places = before + daysBetween(first, `${addMonths(month, 1)}-01`);
-  return Array.from({ length: Math.ceil(places / 7) }, (_, week) =>
-    daysFrom(addDays(first, week * 7 - before), 7).map((day) =>
-      monthOf(day) === month ? day : null,
-    ),
-  );
-}
