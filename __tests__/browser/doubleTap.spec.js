@@ -76,6 +76,10 @@ const USERS = {
       'Sign in': ['open-settings', 'sign-in', 'create-account'],
     },
   },
+  'a user of several years': {
+    records: recordsFrom({ days: '3'.padEnd(800, '.'), now }),
+    screens: { Year: ['tab-calendar', 'open-year', 'close-year'] },
+  },
   'a signed-in user': {
     records,
     async prepare(page) {

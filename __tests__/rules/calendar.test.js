@@ -4,7 +4,12 @@ import { test } from 'node:test';
 import { PALETTES } from '../../src/design/colors.js';
 import { monthTotals, yearTotals } from '../../utils/checkIns/totals.js';
 import { daysBetween, daysFrom, weekdayIndex } from '../../utils/days/arithmetic.js';
-import { daysOfMonth, monthsOfYear, placesBefore, yearsOfCalendar } from '../../utils/days/months.js';
+import {
+  daysOfMonth,
+  monthsOfYear,
+  placesBefore,
+  yearsOfCalendar,
+} from '../../utils/days/months.js';
 import { recordsFrom } from '../support/records.js';
 
 const checkInsFrom = (days) => recordsFrom({ days, now: Date.parse('2027-01-06') }).checkIns;
@@ -38,7 +43,10 @@ test('totals count the period’s own days, and average only those that were rat
 });
 
 test('no total is a zero', () => {
-  assert.equal(inWords(monthTotals(checkInsFrom('x'), '2027-01')), '1 day in January, 1 day in all');
+  assert.equal(
+    inWords(monthTotals(checkInsFrom('x'), '2027-01')),
+    '1 day in January, 1 day in all',
+  );
   assert.equal(inWords(monthTotals(checkInsFrom('33.....'), '2027-01')), '2 days in all');
   assert.deepEqual(yearTotals([], '2027'), []);
 });

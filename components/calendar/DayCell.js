@@ -74,8 +74,7 @@ const useStyles = themedStyles((colors) => ({
   // Two sides of a turned box. A month can hold 31 ticks, and an icon for each would cost more.
   tick: {
     position: 'absolute',
-    top: space.xs,
-    right: space.sm,
+    top: 2,
     width: 5,
     height: 9,
     borderRightWidth: 2,

@@ -15,6 +15,7 @@ const OUTLINES = {
   check: 'M5 12.5l4.5 4.5L19 7.5',
   left: 'M14.5 6l-6 6 6 6',
   right: 'M9.5 6l6 6-6 6',
+  down: 'M6 9.5l6 6 6-6',
   up: 'M12 19V5M6 11l6-6 6 6',
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
   info: `${circle(12, 12, 9)}M12 11v5M12 7.9v.2`,

@@ -27,7 +27,10 @@ export function useCalendar(habit) {
   const month = chosenMonth ?? lastMonth;
   const years = year ? yearsOfCalendar(firstMonth, lastMonth, stored) : [];
   const { previous, next } = year
-    ? { previous: years.findLast((other) => other < year), next: years.find((other) => other > year) }
+    ? {
+        previous: years.findLast((other) => other < year),
+        next: years.find((other) => other > year),
+      }
     : monthsBeside(month, firstMonth, lastMonth, stored);
 
   function showMonth(other) {
