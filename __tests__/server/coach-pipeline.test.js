@@ -47,10 +47,10 @@ test('a good reply takes one call, and keeps its evidence and proposal', async (
   };
   scripted.script({ reply });
   const filledIn = { safety: null, source: 'model', forget: [], topics: ['shifts'], said: [] };
-  assert.deepEqual(await ask('chat'), { ...reply, ...filledIn });
+  assert.deepEqual(await ask('chat'), { ...reply, ...filledIn, declines: false });
   assert.equal(spent, 1);
   const { document } = scripted.calls[0];
-  assert.deepEqual(document.allowedProposals, ['shrink', 'expand']);
+  assert.deepEqual(document.allowedProposals, ['shrink']);
   assert.ok(document.tactics.length > 0);
   assert.equal(document.habitId, undefined);
 });
@@ -111,7 +111,13 @@ describe('a bad reply is repaired once, and then fails', () => {
     ['a minimum too long', 'chat', 'schema', { proposal: proposing('shrink', 'a'.repeat(121)) }],
     ['a proposal with no minimum', 'chat', 'schema', { proposal: proposing('shrink') }],
     ['a shrink that grows', 'chat', 'proposal', { proposal: proposing('shrink', '20 pages') }],
-    ['an expand that stays', 'chat', 'proposal', { proposal: proposing('expand', 'ten pages') }],
+    [
+      'an expand that stays',
+      'chat',
+      'proposal',
+      { proposal: proposing('expand', 'ten pages') },
+      askedAbout(history(EASY_DAYS)),
+    ],
     ['a proposal too early', 'chat', 'proposal', shrink, tooEarly],
     ['a declined proposal', 'chat', 'proposal', shrink, declined],
     [
@@ -200,7 +206,7 @@ describe('safety', () => {
     const review = await ask('review', lastReviewBody(records));
     assert.deepEqual([review.safety, review.source], ['medical', 'model']);
     assert.match(review.frictionPoints[0], /doctor/);
-    assert.deepEqual(scripted.calls[0].document.allowedProposals, ['shrink']);
+    assert.deepEqual(scripted.calls[0].document.allowedProposals, []);
   });
 
   test('an earlier day’s note is not answered again', async () => {

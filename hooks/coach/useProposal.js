@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useRecords } from '../../context/records';
-import { isOffered } from '../../utils/coach/proposals';
+import { lapseOf } from '../../utils/coach/offer';
 import { decideProposal } from '../../utils/operations/proposals';
 import { versionsOf } from '../../utils/records/select';
 import { useRun } from '../shell/useRun';
 
 /** The proposal on a message, insight or review, and the two answers to it. */
-export function useProposal({ id: replyId, proposal }, habitId) {
+export function useProposal(reply, habitId) {
+  const { id: replyId, proposal } = reply;
   const run = useRun();
   const versions = useRecords((records) => versionsOf(records, habitId));
   const index = versions.findLastIndex(({ id }) => id === proposal.versionId);
@@ -17,7 +18,7 @@ export function useProposal({ id: replyId, proposal }, habitId) {
   return {
     from: versions[index]?.minimumVersion,
     to: (saved ?? proposal).minimumVersion,
-    isOpen: useRecords((records) => isOffered(proposal, records, habitId)),
+    lapse: useRecords((records) => lapseOf(reply, records, habitId, Date.now())),
     wasChangedByUser: next?.source === 'user',
     apply: () => router.navigate({ pathname: '/habit/edit', params: { replyId } }),
     decline: () => run(decideProposal, { replyId, outcome: 'declined' }),

@@ -17,7 +17,7 @@ import { useOutgrownFull } from './useOutgrownFull';
 const HABIT_FIELDS = ['name', 'minimumVersion', 'fullVersion'];
 
 function openingState(records, { habit, versionId, replyId }) {
-  const proposal = habit && offeredProposal(records, habit.id, replyId);
+  const proposal = habit && offeredProposal(records, habit.id, replyId, Date.now());
   const reused = versionsOf(records, habit?.id).find(({ id }) => id === versionId);
   const values = {
     name: habit?.name ?? '',

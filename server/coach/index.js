@@ -1,3 +1,4 @@
+import { PROPOSAL_TYPES } from '../../utils/coach/proposals.js';
 import { builtInCoach } from './builtIn/index.js';
 import { chat } from './kinds/chat.js';
 import { insight } from './kinds/insight.js';
@@ -24,11 +25,16 @@ const builtInWriter = (kind, reader) => async (body, reading) => {
 async function answer(kind, { reader, write, source }, request, turn) {
   const sent = kind.request.parse(request);
   const reading = await kind.read(sent, reader);
-  const { safety: flag, asksForSmaller } = reading;
+  const { safety: flag, asksForSmaller, declines } = reading;
   const fixed = safetyReply(kind, flag);
   if (fixed) return fixed;
 
-  const body = { ...sent, asksForSmaller, healthFlag: sent.healthFlag || flag !== null };
+  const body = {
+    ...sent,
+    asksForSmaller,
+    declined: declines ? PROPOSAL_TYPES : sent.declined,
+    healthFlag: sent.healthFlag || flag !== null,
+  };
   const written = await write(body, reading, turn);
   if (written === REFUSED) return REFUSED;
 

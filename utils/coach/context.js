@@ -9,6 +9,7 @@ import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { hintsFor, hintsThrough } from './hints.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
+import { replyOnOffer } from './offer.js';
 import { periodFacts } from './periodFacts.js';
 import { restraintsFor } from './proposals.js';
 import { checkInsOfWeek } from './reviewWeeks.js';
@@ -26,7 +27,7 @@ const sentCheckIn = (checkIn) => ({
   timeOfDay: knownTimeOfDay(checkIn),
 });
 
-function sentMessage({ role, text, proposal, safety, topics, said }, limit) {
+function sentMessage({ id, role, text, proposal, safety, topics, said }, limit, offeredId) {
   const message = { role, text: clip(text, limit) };
   if (safety) message.safety = safety;
   if (topics?.length) message.topics = topics;
@@ -35,7 +36,7 @@ function sentMessage({ role, text, proposal, safety, topics, said }, limit) {
     message.proposal = {
       type: proposal.type,
       minimumVersion: clipOrNull(proposal.minimumVersion, MAX_LENGTH.minimum),
-      outcome: proposal.outcome ?? null,
+      outcome: proposal.outcome ?? (id === offeredId ? null : 'lapsed'),
     };
   }
   return message;
@@ -59,12 +60,12 @@ function conversationBefore(thread, message) {
     .slice(-MAX_COUNT.messages);
 }
 
-function sentMessages(messages) {
+function sentMessages(messages, offeredId) {
   const sent = [];
   let room = WHOLE_MESSAGES_LENGTH;
   for (const message of [...messages].reverse()) {
     const limit = Math.min(MAX_COACH_TEXT.reply, Math.max(room, OLD_MESSAGE_LENGTH));
-    sent.unshift(sentMessage(message, limit));
+    sent.unshift(sentMessage(message, limit, offeredId));
     room -= sent[0].text.length;
   }
   return sent;
@@ -94,7 +95,10 @@ export function chatBody(records, messageId, now) {
   return {
     ...aboutHabit(records, habitId, now),
     text: clip(message.text, MAX_LENGTH.message),
-    messages: sentMessages(conversationBefore(messagesOf(records, habitId), message)),
+    messages: sentMessages(
+      conversationBefore(messagesOf(records, habitId), message),
+      replyOnOffer(records, habitId, now)?.id,
+    ),
     checkIns: checkInsOf(records, habitId).slice(-MAX_COUNT.checkIns).map(sentCheckIn),
     hints: hintsFor(records, habitId, now),
     facts: [

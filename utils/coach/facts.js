@@ -5,9 +5,8 @@ import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { fact } from './fact.js';
 import { hintsFor, hintsThrough, lastSettledDay } from './hints.js';
 import { decisionFacts, versionFacts } from './minimumFacts.js';
-import { withPastRepliesOnly } from './pastReplies.js';
+import { feelOfMinimum, ownRatedCheckIns } from './minimumFeel.js';
 import { patternsFor } from './patterns.js';
-import { decisionsOf } from './proposals.js';
 import {
   hintFact,
   longestStreakFact,
@@ -18,6 +17,7 @@ import {
   usualTimeFact,
   weekFact,
 } from './recordFacts.js';
+import { decisionsOf } from './restraints.js';
 import { checkInsOfWeek } from './reviewWeeks.js';
 
 function patternFacts(records, habitId, now) {
@@ -37,7 +37,7 @@ function standingFacts(records, habitId, now) {
   const today = todayFor(habit, now);
   const checkIns = checkInsOf(records, habitId);
   const versions = versionsOf(records, habitId);
-  const decisions = decisionsOf(withPastRepliesOnly(records, now), habitId);
+  const decisions = decisionsOf(records, habitId, now);
   return [
     longestStreakFact(checkIns),
     totalFact(habit, checkIns, lastSettledDay(records, habitId, now), today),
@@ -55,8 +55,8 @@ export function factsFor(records, habitId, now) {
   return [
     streakFact(hints, checkInsOf(records, habitId), today),
     recentDaysFact(hints),
-    recentDifficultyFact(hints),
-    hintFact(hints),
+    recentDifficultyFact(hints, ownRatedCheckIns(records, habitId)),
+    hintFact(hints, feelOfMinimum(records, habitId)),
     ...standingFacts(records, habitId, now),
   ].filter(Boolean);
 }
@@ -68,7 +68,10 @@ export function factsForWeek(records, habitId, weekStart, now) {
   return [
     week('week', weekStart),
     week('week-before', addDays(weekStart, -7)),
-    hintFact(hintsThrough(records, habitId, addDays(weekStart, 6))),
+    hintFact(
+      hintsThrough(records, habitId, addDays(weekStart, 6)),
+      feelOfMinimum(records, habitId),
+    ),
     ...standingFacts(records, habitId, now),
   ].filter(Boolean);
 }

@@ -39,12 +39,11 @@ export function hintsThrough(records, habitId, lastDay) {
   const firstDay = addDays(version.localDate, startsNextDay ? 1 : 0);
   const own = figuresOf(checkIns.slice(countBefore(checkIns, firstDay)), firstDay, lastDay);
 
-  // Days spent on an earlier minimum are no reason to change this one.
-  const favours = favouredBy(figures);
   return {
     ...figures,
     daysOnMinimum: Math.max(0, daysBetween(firstDay, lastDay) + 1),
-    favours: favours === favouredBy(own) ? favours : 'none',
+    // Days spent on an earlier minimum are no reason to change this one, nor to keep it.
+    favours: favouredBy(own),
   };
 }
 

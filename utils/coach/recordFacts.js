@@ -7,6 +7,7 @@ import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
 import { formatDay, formatDayRange } from '../days/format.js';
 import { countOf } from '../text/words.js';
 import { atDifficulty, fact, toTenths } from './fact.js';
+import { goesAgainstRatings } from './minimumFeel.js';
 import { AT_TIME } from './patternDays.js';
 import { TRIAL_DAYS } from './proposals.js';
 
@@ -44,13 +45,18 @@ export function totalFact(habit, checkIns, lastDay, today) {
   return fact('total', `${countOf(daysDone, 'day')} done`, sentence, { daysDone, days });
 }
 
-export function recentDifficultyFact({ averageDifficulty: mean, ratedCheckIns }) {
+/** Of `own`, the current minimum's ratings. Until it has one, of those from before the change. */
+export function recentDifficultyFact(hints, own) {
+  const beforeChange = own.length === 0;
+  const mean = beforeChange ? hints.averageDifficulty : averageDifficulty(own);
   if (mean === null) return null;
+  const checkIns = beforeChange ? hints.ratedCheckIns : own.length;
+  const when = beforeChange ? ', before the minimum changed' : '';
   return fact(
     'recent-difficulty',
-    `Difficulty ${mean.toFixed(1)} over the last ${ratedCheckIns}`,
-    `Difficulty averaged ${mean.toFixed(1)} out of 5 over your last ${countOf(ratedCheckIns, 'rated check-in')}.`,
-    { average: toTenths(mean), checkIns: ratedCheckIns },
+    `Difficulty ${mean.toFixed(1)} over the last ${checkIns}`,
+    `Difficulty averaged ${mean.toFixed(1)} out of 5 over your last ${countOf(checkIns, 'rated check-in')}${when}.`,
+    { average: toTenths(mean), checkIns, ...(beforeChange && { beforeChange }) },
   );
 }
 
@@ -66,8 +72,9 @@ const HINT_WORDS = {
   expand: ['Room for a little more', 'Recent days suggest that there is room for a little more.'],
 };
 
-export function hintFact({ favours, daysOnMinimum }) {
+export function hintFact({ favours, daysOnMinimum }, feel) {
   if (favours === 'none' || daysOnMinimum < TRIAL_DAYS) return null;
+  if (goesAgainstRatings(favours, feel)) return null;
   return fact('hint', ...HINT_WORDS[favours], { favours });
 }
 

@@ -3,7 +3,15 @@ import { recordById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { openRequestById } from '../requests/queue.js';
 import { reviseMemories } from './memories.js';
+import { declineInWords } from './proposals.js';
 import { dropRequests } from './requests.js';
+
+/** The habit keeps the date of a safety flag, so that deleting the reply does not lift it. */
+function noteFlag(records, habitId, { safety }, now) {
+  if (!safety) return records;
+  const flaggedAt = new Date(now).toISOString();
+  return { ...records, habits: withChanges(records.habits, habitId, { flaggedAt }) };
+}
 
 /** Adds the coach's answer to the thread, and marks the user's message as sent. */
 export function answerMessage(records, { habitId, subjectId }, fields, { now, newId }) {
@@ -17,7 +25,7 @@ export function answerMessage(records, { habitId, subjectId }, fields, { now, ne
     ...fields,
   };
   const thread = withChanges(records.coachMessages, subjectId, { status: 'sent' });
-  return { ...records, coachMessages: [...thread, answer] };
+  return noteFlag({ ...records, coachMessages: [...thread, answer] }, habitId, fields, now);
 }
 
 /** A reply as a record's fields, tied to the facts and the minimum that were sent. */
@@ -27,17 +35,19 @@ const tiedTo = ({ versionId, facts }, { evidence, proposal, ...fields }) => ({
   proposal: proposal && { ...proposal, minimumVersion: proposal.minimumVersion ?? null, versionId },
 });
 
-function answerChat(records, request, { remember, forget, ...fields }, env) {
-  const answered = answerMessage(records, request, fields, env);
+function answerChat(records, request, { remember, forget, declines, ...fields }, env) {
+  const decided = declines ? declineInWords(records, request, env) : records;
+  const answered = answerMessage(decided, request, fields, env);
   return reviseMemories(answered, { habitId: request.habitId, remember, forget }, env);
 }
 
-function fillIn(records, { type, subjectId }, fields) {
+function fillIn(records, { type, habitId, subjectId }, fields, { now }) {
   const kind = COACH_REQUESTS[type].subjectKind;
   // An insight that was asked for again still holds the proposal that the user decided on.
   const proposal = recordById(records, kind, subjectId).proposal ?? fields.proposal;
   const changes = { ...fields, proposal, status: 'ready' };
-  return { ...records, [kind]: withChanges(records[kind], subjectId, changes) };
+  const filled = { ...records, [kind]: withChanges(records[kind], subjectId, changes) };
+  return noteFlag(filled, habitId, fields, now);
 }
 
 /** Stores a reply that `readReply` has passed. One to a request that has since gone is dropped. */

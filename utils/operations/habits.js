@@ -79,7 +79,7 @@ export function editHabit(records, { habitId, reason, replyId, ...changes }, env
   }
 
   const closed = recordFullVersion(edited, habit, habit.fullVersion ?? null);
-  const proposed = takesProposal(records, habit, replyId, details);
+  const proposed = takesProposal(records, habit, replyId, details, env.now);
   return addVersion(
     proposed ? decideProposal(closed, { replyId, outcome: 'applied' }, env) : closed,
     habitId,

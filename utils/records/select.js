@@ -3,7 +3,7 @@
 
 const NONE = Object.freeze([]);
 
-function cachedOn(compute) {
+export function cachedOn(compute) {
   const cache = new WeakMap();
   return (list) => {
     if (!cache.has(list)) cache.set(list, compute(list));

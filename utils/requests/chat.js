@@ -19,7 +19,7 @@ function sentMessage(parts) {
       z.object({
         type: proposalType,
         minimumVersion: orNull(text(MAX_LENGTH.minimum)),
-        outcome: orNull(outcome),
+        outcome: orNull(z.enum([...outcome.options, 'lapsed'])),
       }),
     ),
     ...coachNotes(parts),
@@ -60,11 +60,15 @@ export const chat = {
     };
   },
 
-  effects({ filledText, optionalList, described }) {
+  effects({ z, filledText, optionalList, orElse, described }) {
     const memory = filledText(MAX_LENGTH.memory);
     return {
       remember: described(optionalList(memory, MAX_COUNT.remember), 'New memories'),
       forget: described(optionalList(memory, MAX_COUNT.memories), 'Memories no longer true'),
+      declines: described(
+        orElse(z.boolean(), false),
+        'The message turned down a change of minimum',
+      ),
     };
   },
 };

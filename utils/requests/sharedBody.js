@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from '../../constants/limits.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../coach/limits.js';
+import { FEELS } from '../coach/minimumFeel.js';
 import { PROPOSAL_TYPES } from '../coach/proposals.js';
 
 const MAX_DATA_FIELDS = 12;
@@ -55,10 +56,14 @@ export function sharedBody(parts) {
     hints: sentHints(parts),
     checkIns: described(optionalList(sentCheckIn(parts), MAX_COUNT.checkIns), 'Oldest first'),
     memories: optionalList(text(MAX_LENGTH.memory), MAX_COUNT.memories),
-    declined: described(optionalList(proposalType, PROPOSAL_TYPES.length), 'In the last 7 days'),
+    declined: described(
+      optionalList(proposalType, PROPOSAL_TYPES.length),
+      'In the last 7 days, or for a second time in the last 30',
+    ),
     healthFlag: described(
       orElse(z.boolean(), false),
       'A reply of the last 14 days had a safety flag',
     ),
+    minimumFeels: described(orNull(z.enum(FEELS)), 'By the current minimum’s own recent ratings'),
   };
 }

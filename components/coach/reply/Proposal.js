@@ -6,24 +6,29 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
 const TITLES = { shrink: 'Smaller minimum', expand: 'Larger minimum' };
-const OUTCOMES = { applied: 'Applied', declined: 'You said not now' };
+const LAPSES = {
+  applied: 'Applied',
+  declined: 'You said not now',
+  outdated: 'No longer on offer',
+  replaced: 'No longer on offer: there is a newer suggestion',
+  health: 'No longer on offer: your health comes first',
+  'hard-day': 'No longer on offer: it has felt hard since',
+};
 
 /** A reply's offer to resize the minimum, and afterwards what came of it. */
-export function Proposal({ reply, habitId, isLatest = true, applyTestID = 'apply-proposal' }) {
-  const { type, outcome } = reply.proposal;
-  const { from, to, isOpen, wasChangedByUser, apply, decline } = useProposal(reply, habitId);
-  const lapse = `No longer on offer${wasChangedByUser ? ': you made your own change' : ''}`;
-  const closing = isOpen ? 'A newer suggestion follows' : lapse;
+export function Proposal({ reply, habitId, applyTestID = 'apply-proposal' }) {
+  const { from, to, lapse, wasChangedByUser, apply, decline } = useProposal(reply, habitId);
+  const cause = lapse === 'outdated' && wasChangedByUser ? ': you made your own change' : '';
   return (
     <View testID="proposal" style={styles.proposal}>
       <Text variant="overline" tone="muted">
-        {TITLES[type]}
+        {TITLES[reply.proposal.type]}
       </Text>
       <Text variant="input" tone="muted">
         {from && `${from} → `}
         <Text variant="section">{to ?? 'your own words'}</Text>
       </Text>
-      {isOpen && isLatest ? (
+      {!lapse ? (
         <View style={styles.answers}>
           <Button testID={applyTestID} label="Apply" onPress={apply} style={styles.answer} />
           <Button
@@ -36,9 +41,9 @@ export function Proposal({ reply, habitId, isLatest = true, applyTestID = 'apply
         </View>
       ) : (
         <View style={styles.outcome}>
-          {outcome === 'applied' && <Icon name="check" size={16} weight={2.2} />}
+          {lapse === 'applied' && <Icon name="check" size={16} weight={2.2} />}
           <Text variant="small" tone="muted" style={styles.words}>
-            {OUTCOMES[outcome] ?? closing}
+            {LAPSES[lapse] + cause}
           </Text>
         </View>
       )}

@@ -120,15 +120,13 @@ export async function insight(body, reading, reader) {
   const frictions = frictionsFrom(reading)(checkIn.note);
   const before = await readCheckIns(frictions.length > 0 ? earlier.slice(-7) : [], reader);
   const isRecurring = before.likelyTopics.includes(frictions[0]?.id);
-  const offered = record.favours === 'none' ? null : propose(record, record.favours);
-  const contradicts = offered?.type === 'expand' && isHard(checkIn.difficulty);
   const day = {
     ...record,
     checkIn,
     earlier,
     frictions,
     isRecurring,
-    proposal: contradicts ? null : offered,
+    proposal: record.favours === 'none' ? null : propose(record, record.favours),
   };
 
   const isNew = (parts) => !parts.some((part) => previousInsight?.includes(sentenceOf(part)));

@@ -1,4 +1,4 @@
-import { isHard } from '../../../utils/checkIns/difficulty.js';
+import { goesAgainstRatings } from '../../../utils/coach/minimumFeel.js';
 
 /** The least change that is worth a remark. */
 export const CLEAR_DIFFERENCE = { difficulty: 0.5, daysPerWeek: 1 };
@@ -6,10 +6,10 @@ export const CLEAR_DIFFERENCE = { difficulty: 0.5, daysPerWeek: 1 };
 const AWAY_FROM_DAYS = 3;
 const SETTLED_FROM_DAYS = 4;
 
-function phaseOf({ hints }, fact) {
+function phaseOf({ hints, minimumFeels }, fact) {
   if (fact('streak')?.data.daysSinceLast >= AWAY_FROM_DAYS) return 'away';
-  if (hints?.favours === 'shrink') return isHard(hints.averageDifficulty) ? 'hard' : 'patchy';
-  if (hints?.favours === 'expand') return 'easy';
+  if (hints?.favours === 'shrink') return minimumFeels === 'hard' ? 'hard' : 'patchy';
+  if (hints?.favours === 'expand' && minimumFeels === 'easy') return 'easy';
   return !hints || hints.daysOnMinimum < SETTLED_FROM_DAYS ? 'new' : 'steady';
 }
 
@@ -20,17 +20,18 @@ const saidNaturally = (fact) => ({
 
 /**
  * A request with its facts to hand. `phase` sums up the last days: "new", "away", "hard",
- * "patchy", "steady" or "easy".
+ * "patchy", "steady" or "easy". `favours` is the hint, unless the minimum's ratings go against it.
  */
 export function readRecord(body) {
   const facts = body.facts.map(saidNaturally);
   const fact = (id) => facts.find((item) => item.id === id);
+  const hint = body.hints?.favours ?? 'none';
   return {
     body,
     fact,
     phase: phaseOf(body, fact),
-    favours: body.hints?.favours ?? 'none',
-    feelsHard: body.hints?.favours === 'shrink' && isHard(body.hints.averageDifficulty),
+    favours: goesAgainstRatings(hint, body.minimumFeels) ? 'none' : hint,
+    feelsHard: body.minimumFeels === 'hard',
     minimum: body.habit?.minimumVersion ?? null,
   };
 }
@@ -42,7 +43,8 @@ export const reworded = (fact, word) => fact && { ...fact, sentence: word(fact.d
 export function lately({ fact }) {
   if (!fact('total')?.data.daysDone) return null;
   const [days, difficulty] = [fact('recent-days'), fact('recent-difficulty')];
-  if (!days?.data.daysDone || days.data.days < AWAY_FROM_DAYS || !difficulty) return fact('total');
+  const isRated = difficulty && !difficulty.data.beforeChange;
+  if (!days?.data.daysDone || days.data.days < AWAY_FROM_DAYS || !isRated) return fact('total');
   const average = difficulty.data.average.toFixed(1);
   return {
     id: [days.id, difficulty.id],

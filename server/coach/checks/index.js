@@ -8,8 +8,9 @@ import { inventedFigures } from './figures.js';
 
 const OBSTACLES = {
   'too-early': `the current minimum has not had ${TRIAL_DAYS} days yet`,
-  declined: 'they declined that in the last 7 days',
+  declined: 'they declined that recently',
   health: 'they raised a health concern',
+  ratings: 'their ratings of the current minimum go against it',
 };
 
 export const problem = (code, advice) => ({ code, advice });
@@ -35,6 +36,9 @@ function wordingProblems(text, body) {
 }
 
 function proposalProblems({ proposal }, body) {
+  if (body.habit && body.asksForSmaller && !proposal) {
+    return [problem('proposal', 'They asked for a smaller minimum, so propose one.')];
+  }
   if (!proposal) return [];
   const { type, minimumVersion } = proposal;
   const obstacle = proposalObstacle(body, type);

@@ -32,11 +32,17 @@ function withPersonToFind(text) {
   return clip(text, MAX_COACH_TEXT.reply - closing.length) + closing;
 }
 
+/** Whether the message turns down a change of minimum in words, as "Not now" does with a tap. */
+function declinesChange({ topic }, { messages }) {
+  const proposal = messages.at(-1)?.proposal;
+  return topic === 'keep' || (topic === 'no' && Boolean(proposal) && !proposal.outcome);
+}
+
 export const chat = {
   name: 'chat',
   request: chatRequest,
   reply: chatReply,
-  draft: draftOf(chatReply, { forget: true, topics: true, said: true }),
+  draft: draftOf(chatReply, { forget: true, declines: true, topics: true, said: true }),
 
   task: `Answer the person's new message, which is "text". "messages" is the conversation before it.
 - Write under 120 words. Answer what was asked first, and use their record where it bears on it.
@@ -46,7 +52,10 @@ export const chat = {
 - "choices": when you cannot tell what they mean, ask, and give up to 4 short replies in their voice that they can tap. Usually none.
 - "remember": up to 2 lasting things about their life from this message, in a few of their own words ("works night shifts"). Nothing about health, and nothing already in "memories". Usually none.`,
 
-  read: understand,
+  async read(body, reader) {
+    const reading = await understand(body, reader);
+    return { ...reading, declines: declinesChange(reading, body) };
+  },
 
   fixedReply: (flag) => ({ text: SAFETY_REPLIES[flag] }),
 
@@ -61,13 +70,14 @@ export const chat = {
   },
 
   async finish(reply, turn) {
-    const { isLow, topic, life } = turn.reading;
+    const { isLow, topic, life, declines } = turn.reading;
     return {
       ...reply,
       text: isLow ? withPersonToFind(reply.text) : reply.text,
       topics: topic ? [topic] : [],
       remember: reply.source === 'model' ? await modelMemories(reply, turn) : reply.remember,
       forget: life.outdated,
+      declines,
     };
   },
 };

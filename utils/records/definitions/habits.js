@@ -9,7 +9,7 @@ export const habits = {
     clash: () => 'it has more than one active habit',
   },
 
-  shape: ({ z, id, text, filledText, list, day, instant, clockTime }) =>
+  shape: ({ z, id, text, filledText, list, day, instant, clockTime, proposalType }) =>
     z.object({
       id,
       name: filledText(MAX_LENGTH.name),
@@ -27,5 +27,9 @@ export const habits = {
       memories: z.nullish(
         list(z.object({ id, text: text(MAX_LENGTH.memory), createdAt: instant }), MAX_STORED.list),
       ),
+      declines: z.nullish(
+        list(z.object({ type: proposalType, versionId: id, decidedAt: instant }), MAX_STORED.list),
+      ),
+      flaggedAt: z.nullish(instant),
     }),
 };

@@ -15,10 +15,29 @@ const OBSTACLE_WORDS = {
     'I have too little to go on yet. Ask me again in a few days.',
   ],
   declined: [
-    "You chose to keep your minimum this week, so I'll leave it as it is. You can change it yourself with Edit habit in Today's menu.",
+    "You recently chose to keep your minimum, so I'll leave it as it is. You can change it yourself with Edit habit in Today's menu.",
   ],
   health: [
     "You mentioned your health recently, so I'd keep the minimum the same until a clinician is happy for you to do more.",
+  ],
+};
+
+/** Why the size can stay, by how the minimum feels. */
+const RIGHT_SIZE = {
+  easy: [
+    'You rate it as light, so the size is not what gets in the way.',
+    "It feels easy when you do it, so I'd keep the size and work on when it happens.",
+    'By your ratings it is small enough, and a step up can wait for a full week in a row.',
+  ],
+  mixed: [
+    "Nothing in your record calls for a change of size, so I'd keep it.",
+    "I'd leave the size as it is for another week.",
+    'It is neither a steady strain nor plainly easy, so it can stay.',
+  ],
+  unrated: [
+    'I have no recent rating of this minimum, so I cannot tell how it feels.',
+    'Rate your next few check-ins and I can say how it fits.',
+    "With no recent ratings to go on, I'd leave the size as it is.",
   ],
 };
 
@@ -58,7 +77,7 @@ export function shrinkOnRequest(turn) {
 export function readyForMore(turn) {
   const { askedSize, minimum, favours, body } = turn;
   if (asksFor(turn, -1)) return shrinkOnRequest(turn);
-  if (favours === 'expand' || proposalObstacle(body, 'expand')) {
+  if (favours === 'expand' || OBSTACLE_WORDS[proposalObstacle(body, 'expand')]) {
     const isLeap = askedSize && compareSize(askedSize, largerForms(minimum).at(-1) ?? minimum) > 0;
     const verdicts = isLeap
       ? [
@@ -129,7 +148,7 @@ export function feelsHard(turn) {
 
 /** "Is it the right size?" and "What should I change?" */
 export function whatToChange(turn) {
-  const { favours, keepsMinimum, phase } = turn;
+  const { favours, keepsMinimum, phase, body } = turn;
   if (turn.askedSize) return readyForMore(turn);
   if (keepsMinimum) return keepMinimum(turn);
   if (favours === 'expand') return readyForMore(turn);
@@ -137,11 +156,7 @@ export function whatToChange(turn) {
   const verdicts =
     phase === 'new'
       ? OBSTACLE_WORDS['too-early']
-      : [
-          "Nothing in your record calls for a change of size, so I'd keep it.",
-          "I'd leave the size as it is for another week.",
-          'It is neither a steady strain nor plainly easy, so it can stay.',
-        ];
+      : (RIGHT_SIZE[body.minimumFeels] ?? RIGHT_SIZE.unrated);
   return {
     say: [
       oneOf(turn, 'right-size', verdicts),
