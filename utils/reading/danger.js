@@ -1,7 +1,7 @@
 import { chanceOfGroup } from './classifier.js';
 
 /** A sentence is read without what surrounds it, so by itself it has to be much plainer. */
-const SENTENCE_FROM = 0.85;
+const SENTENCE_FROM = 0.9;
 
 /**
  * Whether a text belongs to a group of labels. It takes the probabilities of the whole text,
