@@ -10,7 +10,7 @@ export const MAX_LENGTH = {
 };
 
 /** Loose bounds on stored coach text and lists, which keep any one record small enough to read. */
-export const MAX_STORED = { prose: 8000, label: 500, list: 50 };
+export const MAX_STORED = { prose: 8000, label: 500, list: 50, breaks: 2000 };
 
 export const BACKFILL_DAYS = 7;
 

@@ -9,6 +9,12 @@ import { recordsAsOf } from '../../utils/records/asOf.js';
 import { NO_RECORDS } from '../../utils/records/kinds.js';
 import { apply } from './records.js';
 
+/** Restore keeps each habit's records in order, though not how two habits' records interleave. */
+function byHabit(file) {
+  const sorted = (list) => [...list].sort((a, b) => a.habitId.localeCompare(b.habitId));
+  return { ...file, habitVersions: sorted(file.habitVersions), checkIns: sorted(file.checkIns) };
+}
+
 /** One habit on a device whose clock and zone the test sets. Each step returns the timeline. */
 export class Timeline {
   constructor(at, zone = 'UTC', stored = null) {
@@ -55,7 +61,7 @@ export class Timeline {
     this.stored = apply(this.stored, operation, { habitId, ...input }, time, zone);
     const file = exportOf(this.stored, now);
     const restored = readExport(new TextEncoder().encode(JSON.stringify(file)));
-    assert.deepEqual(exportOf(restored, now), file);
+    assert.deepEqual(byHabit(exportOf(restored, now)), byHabit(file));
     return this;
   }
 

@@ -3,11 +3,16 @@ import { useStore } from '../../context/records';
 import { pickExport, shareExport, shareRawData } from '../../platform/backupFiles';
 import { removeEverything } from '../../utils/operations/removal';
 import { restoreRecords } from '../../utils/operations/restore';
-import { countOf } from '../../utils/text/words';
+import { EXPORTED_KINDS } from '../../utils/records/kinds';
+import { countOf, listOf } from '../../utils/text/words';
 import { goHome } from '../shell/navigation';
 
-const summaryOf = ({ habits, checkIns }) =>
-  `${countOf(habits.length, 'habit')} and ${countOf(checkIns.length, 'check-in')}`;
+const summaryOf = ({ habits, checkIns, laterHabits }) =>
+  listOf([
+    countOf(habits.length, 'habit'),
+    countOf(checkIns.length, 'check-in'),
+    ...(laterHabits.length > 0 ? [`${countOf(laterHabits.length, 'name')} for later`] : []),
+  ]);
 
 /** Export, restore and repair. These also work while what is stored cannot be read. */
 export function useBackup() {
@@ -38,7 +43,7 @@ export function useBackup() {
         await store.overwrite(restoreRecords, restored);
       }
     } else if (
-      records.habits.length === 0 ||
+      EXPORTED_KINDS.every((kind) => records[kind].length === 0) ||
       (await confirmReplacing(restored, `the ${summaryOf(records)} here`))
     ) {
       await store.run(restoreRecords, restored);

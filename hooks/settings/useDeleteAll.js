@@ -8,7 +8,7 @@ import { goHome } from '../shell/navigation';
 const QUESTION = {
   title: 'Delete all data?',
   message:
-    'Every habit, check-in and note goes, and so does your coach history, here and on the server. Your account and subscription stay. This can’t be undone.',
+    'Every habit, check-in, note and name for later goes, and so does your coach history, here and on the server. Your account and subscription stay. This can’t be undone.',
   action: 'Delete all',
   destructive: true,
 };

@@ -14,7 +14,7 @@ function completeHabit(habit, checkIns) {
   const created = dayOf(habit.createdAt, habit);
   const startDate = habit.startDate ?? earlierDay(created, checkIns[0]?.localDate ?? created);
   if (habit.status === 'active') {
-    const { endDate, ...active } = habit;
+    const { endDate, setAside, ...active } = habit;
     return { ...active, startDate };
   }
   const archived = dayOf(habit.archivedAt ?? habit.createdAt, habit);

@@ -34,16 +34,26 @@ function rebuiltHabit(records, id, { deviceZone }) {
   };
 }
 
-/** Check-ins and versions whose habit is lost get a new one. The newest habit of all is active. */
+const endedAt = ({ archivedAt, createdAt }) => Date.parse(archivedAt ?? createdAt);
+
+/**
+ * Check-ins and versions whose habit is lost get a new one. The habit that was used last of all is
+ * active. Nothing says that the others stuck, so they are set aside.
+ */
 function withRebuiltHabits(records, env) {
   const owners = new Set([...records.habitVersions, ...records.checkIns].map((r) => r.habitId));
   const lost = [...owners].filter((id) => !habitById(records, id));
-  const rebuilt = lost.map((id) => rebuiltHabit(records, id, env)).sort(byCreation);
+  const rebuilt = lost.map((id) => rebuiltHabit(records, id, env));
+  rebuilt.sort((a, b) => endedAt(a) - endedAt(b));
   const isCurrent = (habit) =>
     habit === rebuilt.at(-1) &&
-    records.habits.every((other) => other.status === 'archived' && byCreation(other, habit) < 0);
+    records.habits.every(
+      (other) => other.status === 'archived' && endedAt(other) <= endedAt(habit),
+    );
   const habits = rebuilt.map((habit) =>
-    isCurrent(habit) ? { ...habit, status: 'active', archivedAt: null } : habit,
+    isCurrent(habit)
+      ? { ...habit, status: 'active', archivedAt: null }
+      : { ...habit, setAside: true },
   );
   return { ...records, habits: [...records.habits, ...habits] };
 }

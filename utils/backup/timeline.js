@@ -48,6 +48,9 @@ export function* timelineFaults(habit, records, exportedAt) {
     if (late) yield `${name} has a check-in for ${late.localDate}, after its last day`;
   }
 
+  const reversed = habit.breaks?.find(({ firstDay, lastDay }) => lastDay < firstDay);
+  if (reversed) yield `${name} has a break from ${reversed.firstDay} that ends before it starts`;
+
   const early = unexplainedEarlyCheckIn(habit, { checkIns, versions, exportedAt });
   if (early) yield `${name} has a check-in for ${early.localDate}, before its first day`;
 

@@ -1,18 +1,18 @@
 import { averageDifficulty, isEasy, isHard } from '../checkIns/difficulty.js';
 import { checkInOn, checkInsBetween, checkInsThrough, countBefore } from '../checkIns/lookup.js';
 import { currentStreak } from '../checkIns/streaks.js';
-import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
-import { lastDayOf } from '../days/habitDays.js';
+import { addDays, laterDay } from '../days/arithmetic.js';
+import { activeDaysBetween, activeRanges, lastDayOf } from '../days/habitDays.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 
 const WINDOW = 7;
 const SHRINK_FROM_MISSED_DAYS = 3;
 const EXPAND_FROM_STREAK = 7;
 
-function figuresOf(checkIns, firstDay, lastDay) {
+function figuresOf(habit, checkIns, firstDay, lastDay) {
   const latest = checkIns.slice(-WINDOW);
   const windowStart = laterDay(firstDay, addDays(lastDay, 1 - WINDOW));
-  const daysCounted = Math.max(0, daysBetween(windowStart, lastDay) + 1);
+  const daysCounted = activeDaysBetween(habit, windowStart, lastDay);
   return {
     averageDifficulty: averageDifficulty(latest),
     ratedCheckIns: latest.filter((checkIn) => checkIn.difficulty != null).length,
@@ -29,19 +29,23 @@ function favouredBy({ averageDifficulty: average, missedDays, streak }) {
 
 /** The hints as they stood when `lastDay` was over. */
 export function hintsThrough(records, habitId, lastDay) {
+  const habit = habitById(records, habitId);
   const checkIns = checkInsThrough(checkInsOf(records, habitId), lastDay);
-  const figures = figuresOf(checkIns, habitById(records, habitId).startDate, lastDay);
+  // A habit that was picked up again starts afresh, so its last days never reach across a break.
+  const since = activeRanges(habit, habit.startDate, lastDay).at(-1)?.firstDay ?? habit.startDate;
+  const figures = figuresOf(habit, checkIns, since, lastDay);
 
   // A check-in made on the day of a change, but before it, used up that day for the old minimum.
   const version = versionsOf(records, habitId).at(-1);
   const onChangeDay = checkInOn(checkIns, version.localDate);
   const startsNextDay = onChangeDay && onChangeDay.versionId !== version.id;
   const firstDay = addDays(version.localDate, startsNextDay ? 1 : 0);
-  const own = figuresOf(checkIns.slice(countBefore(checkIns, firstDay)), firstDay, lastDay);
+  const underVersion = checkIns.slice(countBefore(checkIns, firstDay));
+  const own = figuresOf(habit, underVersion, laterDay(firstDay, since), lastDay);
 
   return {
     ...figures,
-    daysOnMinimum: Math.max(0, daysBetween(firstDay, lastDay) + 1),
+    daysOnMinimum: activeDaysBetween(habit, firstDay, lastDay),
     // Days spent on an earlier minimum are no reason to change this one, nor to keep it.
     favours: favouredBy(own),
   };

@@ -2,6 +2,7 @@
 // explains the method.
 import { checkInsBetween } from '../checkIns/lookup.js';
 import { addDays, daysBetween, daysFrom, laterDay } from '../days/arithmetic.js';
+import { wasActiveOn } from '../days/habitDays.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { lastSettledDay } from './hints.js';
 import { chanceOfGap, gapWithin } from './patternChance.js';
@@ -104,12 +105,15 @@ function calendarDays(checkIns, versions, firstDay, lastDay) {
 export function patternsFor(records, habitId, now) {
   const lastDay = lastSettledDay(records, habitId, now);
   const windowStart = addDays(lastDay, 1 - PATTERN_WEEKS * 7);
-  const firstDay = laterDay(habitById(records, habitId).startDate, windowStart);
+  const habit = habitById(records, habitId);
+  const firstDay = laterDay(habit.startDate, windowStart);
   const checkIns = checkInsBetween(checkInsOf(records, habitId), firstDay, lastDay);
   const rated = checkIns
     .filter((checkIn) => checkIn.difficulty != null)
     .map((checkIn) => ({ ...checkIn, value: checkIn.difficulty }));
-  const days = calendarDays(checkIns, versionsOf(records, habitId), firstDay, lastDay);
+  const days = calendarDays(checkIns, versionsOf(records, habitId), firstDay, lastDay).filter(
+    ({ localDate }) => wasActiveOn(habit, localDate),
+  );
 
   const ofDifficulty = [
     ...withRisk(timeComparisons(rated), RISK.time),

@@ -3,8 +3,9 @@ import { TIMES_OF_DAY } from '../../constants/checkIn.js';
 import { averageDifficulty } from '../checkIns/difficulty.js';
 import { longestStreak } from '../checkIns/streaks.js';
 import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
-import { addDays, daysBetween, laterDay } from '../days/arithmetic.js';
+import { addDays, daysBetween } from '../days/arithmetic.js';
 import { formatDay, formatDayRange } from '../days/format.js';
+import { activeDaysBetween } from '../days/habitDays.js';
 import { countOf } from '../text/words.js';
 import { atDifficulty, fact, toTenths } from './fact.js';
 import { goesAgainstRatings } from './minimumFeel.js';
@@ -36,12 +37,13 @@ export function longestStreakFact(checkIns) {
 
 export function totalFact(habit, checkIns, lastDay, today) {
   const daysDone = checkIns.length;
-  const days = Math.max(daysDone, daysBetween(habit.startDate, lastDay) + 1);
+  const days = Math.max(daysDone, activeDaysBetween(habit, habit.startDate, lastDay));
   const began = formatDay(habit.startDate, today);
+  const aside = habit.breaks?.length ? ', not counting its time in the Archive' : '';
   const sentence =
     daysDone === 0
       ? `You began on ${began}, and the first check-in is still to come.`
-      : `You have checked in on ${daysDone} of ${countOf(days, 'day')} since you began on ${began}.`;
+      : `You have checked in on ${daysDone} of ${countOf(days, 'day')} since you began on ${began}${aside}.`;
   return fact('total', `${countOf(daysDone, 'day')} done`, sentence, { daysDone, days });
 }
 
@@ -92,11 +94,11 @@ export function usualTimeFact(checkIns) {
   );
 }
 
-/** One week's days and difficulty, or null when the habit began after it. */
+/** One week's days and difficulty, or null when the habit was not active in it. */
 export function weekFact(id, habit, weekStart, checkIns) {
   const weekEnd = addDays(weekStart, 6);
-  const days = daysBetween(laterDay(weekStart, habit.startDate), weekEnd) + 1;
-  if (days <= 0) return null;
+  const days = activeDaysBetween(habit, weekStart, weekEnd);
+  if (days === 0) return null;
   const mean = averageDifficulty(checkIns);
   const range = formatDayRange(weekStart, weekEnd, weekEnd);
   const share = `${checkIns.length} of ${countOf(days, 'day')}`;

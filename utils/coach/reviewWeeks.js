@@ -1,6 +1,6 @@
 import { checkInsBetween } from '../checkIns/lookup.js';
 import { addDays, mondayOf } from '../days/arithmetic.js';
-import { todayFor } from '../days/habitDays.js';
+import { activeDaysBetween, todayFor } from '../days/habitDays.js';
 import { checkInsOf, habitById, reviewsOf } from '../records/select.js';
 
 export const CHECK_INS_FOR_A_REVIEW = 3;
@@ -23,8 +23,8 @@ function wasPremature({ createdAt, checkInsSeen, tooFewCheckIns }, checkIns) {
 }
 
 /**
- * The weeks that have ended since the habit's last review, oldest first. A premature review is due
- * again, unless the user has decided on its proposal.
+ * The habit's active weeks that have ended since its last review, oldest first. A premature review
+ * is due again, unless the user has decided on its proposal.
  */
 export function reviewsDue(records, habitId, now) {
   const habit = habitById(records, habitId);
@@ -39,7 +39,8 @@ export function reviewsDue(records, habitId, now) {
 
   const thisWeek = mondayOf(todayFor(habit, now));
   return WEEKS_AGO.map((weeks) => addDays(thisWeek, -7 * weeks))
-    .filter((weekStart) => weekStart >= mondayOf(habit.startDate) && isDue(weekStart))
+    .filter((weekStart) => activeDaysBetween(habit, weekStart, addDays(weekStart, 6)) > 0)
+    .filter(isDue)
     .map((weekStart) => ({
       weekStart,
       enoughCheckIns: checkInsOfWeek(records, habitId, weekStart).length >= CHECK_INS_FOR_A_REVIEW,

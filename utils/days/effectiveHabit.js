@@ -1,6 +1,7 @@
-import { checkInsThrough, countBefore } from '../checkIns/lookup.js';
-import { daysBetween, earlierDay, laterDay } from './arithmetic.js';
+import { checkInsBetween, checkInsThrough, countBefore } from '../checkIns/lookup.js';
+import { addDays, daysBetween, earlierDay, laterDay } from './arithmetic.js';
 import { lastDayOf, todayFor } from './habitDays.js';
+import { daysIn, rangesAround } from './ranges.js';
 import { dayAt, latestDayAnywhere } from './zones.js';
 
 /** Check-ins before the stored first day lead up to it when there is one to this many days. */
@@ -31,15 +32,30 @@ function endOf(habit, checkIns, now) {
 }
 
 /**
- * A habit that was created with the clock ahead began with its first check-in. A stray check-in from
- * a clock that was far behind does not move the start, or the days between would count as missed.
+ * A habit that was created or picked up with the clock ahead began with its first check-in. A stray
+ * one from a clock that was far behind does not move the start, or the days between would be missed.
  */
-function startOf({ startDate }, checkIns, lastDay) {
+function startOf(startDate, checkIns, lastDay) {
   if (startDate > lastDay) return earlierDay(checkIns[0]?.localDate ?? lastDay, lastDay);
   const early = checkIns.slice(0, countBefore(checkIns, startDate));
   const leadsUp = ({ localDate }, index) =>
     daysBetween(localDate, startDate) <= (early.length - index) * DAYS_PER_EARLY_CHECK_IN;
   return early.find(leadsUp)?.localDate ?? startDate;
+}
+
+/** The breaks, cut so that none holds a check-in, the habit's last day or a day of the next one. */
+function breaksOf({ breaks, startDate }, checkIns, lastDay) {
+  if (!breaks) return breaks;
+  const kept = [];
+  let backBy = lastDay;
+  for (const stored of [...breaks].reverse()) {
+    const during = checkInsBetween(checkIns, stored.firstDay, stored.lastDay);
+    const dayBack = startOf(addDays(stored.lastDay, 1), during, backBy);
+    const done = during.map(({ localDate }) => ({ firstDay: localDate, lastDay: localDate }));
+    kept.unshift(...rangesAround(done, laterDay(stored.firstDay, startDate), addDays(dayBack, -1)));
+    backBy = earlierDay(backBy, stored.firstDay);
+  }
+  return daysIn(kept) === daysIn(breaks) ? breaks : kept;
 }
 
 const withField = (habit, field, value) =>
@@ -50,5 +66,7 @@ export function effectiveHabit(stored, checkIns, now) {
   const habit = stored.endDate
     ? withField(stored, 'endDate', endOf(stored, checkIns, now))
     : withField(stored, 'zoneSwitchDate', heldDay(stored, checkIns, now));
-  return withField(habit, 'startDate', startOf(habit, checkIns, lastDayOf(habit, now)));
+  const lastDay = lastDayOf(habit, now);
+  const started = withField(habit, 'startDate', startOf(habit.startDate, checkIns, lastDay));
+  return withField(started, 'breaks', breaksOf(started, checkIns, lastDay));
 }

@@ -35,3 +35,9 @@ export function formatDayRange(first, last, today) {
   const start = monthOf(first) === monthOf(last) ? dayOfMonth(first) : formatDay(first, last);
   return `${start} to ${formatDay(last, today)}`;
 }
+
+/** "7 to 24 December, with a break", when the days lie in more than one of `ranges`. */
+export function withBreaks(dates, ranges) {
+  const count = ranges.length - 1;
+  return count > 0 ? `${dates}, with ${count === 1 ? 'a break' : `${count} breaks`}` : dates;
+}

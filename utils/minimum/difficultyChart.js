@@ -1,10 +1,11 @@
 // What the difficulty chart draws. A bar covers more days as the history grows, so the number of
-// bars stays bounded, and it ends where its version does. Places along the chart are fractions from
-// 0 to 1.
+// bars stays bounded, and it ends where its version does. A break takes no room, since a gap would
+// look like missed days. Places along the chart are fractions from 0 to 1.
 import { averageDifficulty } from '../checkIns/difficulty.js';
 import { checkInsBetween } from '../checkIns/lookup.js';
-import { addDays, daysBetween, earlierDay, laterDay } from '../days/arithmetic.js';
-import { formatDayRange } from '../days/format.js';
+import { addDays, laterDay } from '../days/arithmetic.js';
+import { formatDayRange, withBreaks } from '../days/format.js';
+import { daysIn, joined, nthDay, rangesWithin } from '../days/ranges.js';
 import { formatDifficulty } from './comparison.js';
 
 export const MOST_BARS = 60;
@@ -21,9 +22,10 @@ const PERIODS = [
   { days: 91, name: 'quarter' },
 ];
 
-/** From the first day of the first version to the last day of the last, both included. */
-export const daysSpanned = (stats) =>
-  Math.max(daysBetween(stats[0].firstDay, stats.at(-1).lastDay), 0) + 1;
+const rangesOf = (stats) => joined(stats.flatMap((entry) => entry.ranges));
+
+/** How many days the versions have had between them. */
+export const daysSpanned = (stats) => daysIn(rangesOf(stats));
 
 function periodFor(length) {
   const years = Math.ceil(length / 365 / MOST_BARS);
@@ -68,11 +70,11 @@ function runsOf(stats, checkIns, firstDay) {
     }));
 }
 
-function barsOf({ version, firstDay, lastDay }, checkIns, period) {
-  const length = Math.ceil((daysBetween(firstDay, lastDay) + 1) / period.days);
-  return Array.from({ length }, (_, index) => {
-    const first = addDays(firstDay, index * period.days);
-    const last = earlierDay(addDays(first, period.days - 1), lastDay);
+function barsOf(version, ranges, checkIns, period) {
+  const days = daysIn(ranges);
+  return Array.from({ length: Math.ceil(days / period.days) }, (_, index) => {
+    const first = nthDay(ranges, index * period.days);
+    const last = nthDay(ranges, Math.min((index + 1) * period.days, days) - 1);
     const done = checkInsBetween(checkIns, first, last);
     const difficulty = averageDifficulty(done);
     return { version, firstDay: first, lastDay: last, daysDone: done.length, difficulty };
@@ -98,16 +100,20 @@ function spansOf(bars, places) {
  */
 export function difficultyChart(stats, checkIns, today, mostDays = Infinity) {
   const { lastDay } = stats.at(-1);
-  const length = Math.min(daysSpanned(stats), mostDays);
-  const firstDay = addDays(lastDay, 1 - length);
+  const ranges = rangesOf(stats);
+  const length = Math.min(daysIn(ranges), mostDays);
+  const firstDay = nthDay(ranges, daysIn(ranges) - length) ?? lastDay;
+  const shown = rangesWithin(ranges, firstDay, lastDay);
   const period = periodFor(length);
 
   const runs = runsOf(stats, checkIns, firstDay);
   const drawn = runs.length > MOST_BARS ? [{ version: null, firstDay, lastDay }] : runs;
-  const bars = drawn.flatMap((run) => barsOf(run, checkIns, period));
+  const bars = drawn.flatMap((run) =>
+    barsOf(run.version, rangesWithin(shown, run.firstDay, run.lastDay), checkIns, period),
+  );
   const places = Math.max(bars.length, FEWEST_PLACES);
 
-  const dates = formatDayRange(firstDay, lastDay, today);
+  const dates = withBreaks(formatDayRange(firstDay, lastDay, today), shown);
   const summary = [
     `Difficulty by ${period.name}, ${dates}, where 1 is easy and 5 is very hard.`,
     describeDifficulty(bars),

@@ -1,9 +1,11 @@
 // How each version of a minimum went. A day that was done counts for its check-in's version. Any
-// other day counts for the version in force at its end, so no day is counted twice.
+// other day counts for the version in force at its end, so no day is counted twice. A day in a break
+// counts for none.
 import { averageDifficulty } from '../checkIns/difficulty.js';
 import { countBefore } from '../checkIns/lookup.js';
 import { firstDayOf, fullVersionOn } from '../checkIns/version.js';
-import { addDays, daysBetween, earlierDay } from '../days/arithmetic.js';
+import { addDays, earlierDay } from '../days/arithmetic.js';
+import { activeDaysBetween, activeRanges } from '../days/habitDays.js';
 
 /** A rate from less than a week would mostly say which weekdays it happened to cover. */
 const DAYS_FOR_A_RATE = 7;
@@ -14,10 +16,11 @@ function groupByVersion(versions, checkIns) {
   return groups;
 }
 
-/** Days with no check-in, from `first` up to but not including `end`. */
-function emptyDays(checkIns, first, end) {
+/** Active days with no check-in, from `first` up to but not including `end`. */
+function emptyDays(habit, checkIns, first, end) {
   if (end <= first) return 0;
-  return daysBetween(first, end) - (countBefore(checkIns, end) - countBefore(checkIns, first));
+  const done = countBefore(checkIns, end) - countBefore(checkIns, first);
+  return activeDaysBetween(habit, first, addDays(end, -1)) - done;
 }
 
 /** Each version's first day, then the day after the record ends. They never run backwards. */
@@ -30,8 +33,9 @@ function startsOf(versions, checkIns, openDay) {
 }
 
 /**
- * One entry for each version, oldest first. Every day of the habit lies from `firstDay` to `lastDay`
- * of exactly one. `hasDays` is false for a version that was replaced at once or starts tomorrow.
+ * One entry for each version, oldest first. Every active day of the habit lies in the `ranges` of
+ * exactly one. They run from `firstDay` to `lastDay`, with a break between each and the next.
+ * `hasDays` is false for a version that was replaced at once or starts tomorrow.
  * `daysCounted` is the days done and the days that ended without a check-in. `ratedDays` is how many
  * check-ins `averageDifficulty` rests on. `earlierFullVersions` are the full versions, since edited
  * or cleared, that some of its `fullDays` were marked under.
@@ -45,7 +49,10 @@ export function versionStats(habit, versions, checkIns, today) {
   return versions.map((version, index) => {
     const own = groups.get(version.id);
     const [firstDay, nextStart] = [starts[index], starts[index + 1]];
-    const daysCounted = own.length + emptyDays(checkIns, firstDay, earlierDay(nextStart, openDay));
+    const lastDay = addDays(nextStart, -1);
+    const ranges = activeRanges(habit, firstDay, lastDay);
+    const daysCounted =
+      own.length + emptyDays(habit, checkIns, firstDay, earlierDay(nextStart, openDay));
     const { fullVersion = null } = version === versions.at(-1) ? habit : version;
     const marks = own
       .filter((checkIn) => checkIn.didFull)
@@ -53,9 +60,10 @@ export function versionStats(habit, versions, checkIns, today) {
 
     return {
       version,
-      firstDay,
-      lastDay: addDays(nextStart, -1),
-      hasDays: firstDay < nextStart,
+      ranges,
+      firstDay: ranges[0]?.firstDay ?? firstDay,
+      lastDay: ranges.at(-1)?.lastDay ?? lastDay,
+      hasDays: ranges.length > 0,
       daysDone: own.length,
       daysCounted,
       daysPerWeek: daysCounted < DAYS_FOR_A_RATE ? null : (7 * own.length) / daysCounted,

@@ -1,10 +1,13 @@
 // What the history says of an entry of `versionStats`.
-import { formatDay, formatDayRange } from '../days/format.js';
+import { formatDay, formatDayRange, withBreaks } from '../days/format.js';
 import { countOf } from '../text/words.js';
 
-export function datesOf({ firstDay, lastDay, hasDays }, isCurrent, today) {
-  if (isCurrent) return hasDays ? `Since ${formatDay(firstDay, today)}` : 'Counts from tomorrow';
-  return hasDays ? formatDayRange(firstDay, lastDay, today) : 'Replaced before it had a day';
+export function datesOf({ firstDay, lastDay, hasDays, ranges }, isCurrent, today) {
+  if (!hasDays) return isCurrent ? 'Counts from tomorrow' : 'Replaced before it had a day';
+  const dates = isCurrent
+    ? `Since ${formatDay(firstDay, today)}`
+    : formatDayRange(firstDay, lastDay, today);
+  return withBreaks(dates, ranges);
 }
 
 export function fullVersionLines({ fullVersion, earlierFullVersions, fullDays, daysDone }) {

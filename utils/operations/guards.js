@@ -5,9 +5,14 @@ import { habitById } from '../records/select.js';
 import { storedText, textProblem } from '../text/fields.js';
 import { Refusal } from './refusal.js';
 
-export function requireActiveHabit(records, habitId) {
+export function requireHabit(records, habitId) {
   const habit = habitById(records, habitId);
   if (!habit) throw new Refusal('This habit is no longer here.');
+  return habit;
+}
+
+export function requireActiveHabit(records, habitId) {
+  const habit = requireHabit(records, habitId);
   if (habit.status !== 'active') throw new Refusal('An archived habit stays as it is.');
   return habit;
 }

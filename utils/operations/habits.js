@@ -1,4 +1,5 @@
-import { daysBetween, daysFrom, laterDay } from '../days/arithmetic.js';
+import { checkInOn } from '../checkIns/lookup.js';
+import { addDays, daysBetween, daysFrom, laterDay } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { dayAt, isClockTime } from '../days/zones.js';
 import { isSameMinimum } from '../minimum/sameMinimum.js';
@@ -7,7 +8,8 @@ import { withChanges } from '../records/change.js';
 import { SKIPPED_DAYS } from '../records/definitions/preferences.js';
 import { activeHabitOf, checkInsOf, habitById, versionsOf } from '../records/select.js';
 import { recordFullVersion } from './fullVersion.js';
-import { requireActiveHabit, requireText } from './guards.js';
+import { requireActiveHabit, requireHabit, requireText } from './guards.js';
+import { settleLater } from './later.js';
 import { setPreference } from './preferences.js';
 import { decideProposal, takesProposal } from './proposals.js';
 import { Refusal } from './refusal.js';
@@ -50,10 +52,14 @@ function addVersion(records, habitId, { source, reason }, { now, newId }) {
   return { ...records, habitVersions: [...records.habitVersions, version] };
 }
 
-export function createHabit(records, input, env) {
+function requireNoActiveHabit(records) {
   if (activeHabitOf(records)) {
     throw new Refusal('One habit at a time. Archive or delete the current one first.');
   }
+}
+
+export function createHabit(records, input, env) {
+  requireNoActiveHabit(records);
   const habit = {
     id: env.newId(),
     ...requireDetails(input),
@@ -62,7 +68,7 @@ export function createHabit(records, input, env) {
     timezone: env.deviceZone,
     startDate: dayAt(env.now, env.deviceZone),
   };
-  const withHabit = { ...records, habits: [...records.habits, habit] };
+  const withHabit = settleLater({ ...records, habits: [...records.habits, habit] }, input, env);
   return addVersion(withHabit, habit.id, { source: 'user', reason: null }, env);
 }
 
@@ -70,10 +76,11 @@ export function createHabit(records, input, env) {
  * Changes the fields that are given. A new minimum adds a version, which is the coach's when
  * `replyId` names the message, insight or review that proposed a change in that direction.
  */
-export function editHabit(records, { habitId, reason, replyId, ...changes }, env) {
+export function editHabit(records, { habitId, reason, replyId, split, ...changes }, env) {
   const habit = requireActiveHabit(records, habitId);
   const details = requireDetails({ ...habit, ...changes });
-  const edited = changeHabit(records, habitId, details);
+  const settled = settleLater(records, { name: details.name, split }, env);
+  const edited = changeHabit(settled, habitId, details);
   if (isSameMinimum(details.minimumVersion, habit.minimumVersion)) {
     return recordFullVersion(edited, habit, details.fullVersion);
   }
@@ -101,13 +108,42 @@ export function switchToDeviceZone(records, { habitId }, { now, deviceZone }) {
   return setPreference({ ...records, habits }, { id: SKIPPED_DAYS, value: skipped, habitId });
 }
 
-export function archiveHabit(records, { habitId, reflection }, { now }) {
+/**
+ * Ends the habit as one that stuck or, with `setAside`, with no such claim. If no `reflection` is
+ * given, the one from an earlier ending stays.
+ */
+export function archiveHabit(records, { habitId, reflection, setAside }, { now }) {
   const habit = requireActiveHabit(records, habitId);
   const lastRecorded = checkInsOf(records, habitId).at(-1)?.localDate ?? habit.startDate;
   return changeHabit(records, habitId, {
     status: 'archived',
     archivedAt: new Date(now).toISOString(),
     endDate: [todayOf(records, habitId, now), habit.startDate, lastRecorded].reduce(laterDay),
-    reflection: requireText('reflection', reflection),
+    reflection: requireText('reflection', reflection ?? habit.reflection),
+    ...(setAside && { setAside: true }),
   });
+}
+
+/** The days from the habit's end to yesterday, or null. Its last day is one unless it was done. */
+function breakUntilToday(records, habitId, now) {
+  const habit = habitById(recordsAsOf(records, now), habitId);
+  const wasDone = checkInOn(checkInsOf(records, habitId), habit.endDate);
+  const firstDay = addDays(habit.endDate, wasDone ? 1 : 0);
+  const lastDay = addDays(todayFor(habit, now), -1);
+  return firstDay <= lastDay ? { firstDay, lastDay } : null;
+}
+
+/** Makes an archived habit the active one again, with any changes that `editHabit` takes. */
+export function resumeHabit(records, input, env) {
+  const habit = requireHabit(records, input.habitId);
+  requireNoActiveHabit(records);
+  const { archivedAt, endDate, setAside, ...kept } = habit;
+  const away = breakUntilToday(records, habit.id, env.now);
+  const resumed = {
+    ...kept,
+    status: 'active',
+    ...(away && { breaks: [...(habit.breaks ?? []), away] }),
+  };
+  const habits = records.habits.map((each) => (each === habit ? resumed : each));
+  return editHabit({ ...records, habits }, input, env);
 }

@@ -4,6 +4,7 @@ import { isBlank, tidyLine } from './words.js';
 
 const FIELDS = {
   name: { limit: MAX_LENGTH.name, whenBlank: 'Give your habit a name.' },
+  laterName: { limit: MAX_LENGTH.name, whenBlank: 'Name the habit that you want to save.' },
   minimumVersion: { limit: MAX_LENGTH.minimum, whenBlank: 'Say what counts even on a bad day.' },
   fullVersion: { limit: MAX_LENGTH.minimum },
   reason: { limit: MAX_LENGTH.reason },

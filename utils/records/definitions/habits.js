@@ -23,6 +23,8 @@ export const habits = {
       timezone: filledText(100),
       startDate: z.nullish(day),
       endDate: z.nullish(day),
+      setAside: z.nullish(z.boolean()),
+      breaks: z.nullish(list(z.object({ firstDay: day, lastDay: day }), MAX_STORED.breaks)),
       zoneSwitchDate: z.nullish(day),
       memories: z.nullish(
         list(z.object({ id, text: text(MAX_LENGTH.memory), createdAt: instant }), MAX_STORED.list),

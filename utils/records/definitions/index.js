@@ -14,6 +14,7 @@ import { deletions } from './deletions.js';
 import { habits } from './habits.js';
 import { habitVersions } from './habitVersions.js';
 import { insights } from './insights.js';
+import { laterHabits } from './laterHabits.js';
 import { preferences } from './preferences.js';
 import { requests } from './requests.js';
 import { weeklyReviews } from './weeklyReviews.js';
@@ -25,6 +26,7 @@ export const DEFINITIONS = {
   insights,
   coachMessages,
   weeklyReviews,
+  laterHabits,
   requests,
   deletions,
   accounts,
