@@ -117,7 +117,7 @@ describe('the Archive', () => {
 
     await tap(action());
     await tap('confirm');
-    expect(screen.getByText('Habits that stuck go here')).toBeOnTheScreen();
+    expect(screen.getByText('Past habits go here')).toBeOnTheScreen();
     expect(await storedRecords()).toMatchObject(combined(read));
   });
 

@@ -19,7 +19,7 @@ async function swipeLeft(page, row) {
 test('7. archiving opens the editor, and the Archive has the stats', async ({ page }) => {
   await openWith(page, read(), { at });
   await tap(page, 'tab-archive');
-  await expect(page.getByText('Habits that stuck go here')).toBeVisible();
+  await expect(page.getByText('Past habits go here')).toBeVisible();
   await expectAccessible(page);
 
   await tap(page, 'tab-today', 'today-menu', 'archive-habit');

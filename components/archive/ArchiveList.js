@@ -22,8 +22,8 @@ export function ArchiveList() {
         maxToRenderPerBatch={FIRST_ROWS}
         ListEmptyComponent={
           <Prompt
-            title="Habits that stuck go here"
-            message="When yours feels like second nature, choose “It stuck — archive” from Today’s menu."
+            title="Past habits go here"
+            message="When yours feels like second nature, choose “It stuck — archive” from Today’s menu. If it isn’t the right time, choose “Set aside”."
           />
         }
         contentContainerStyle={styles.content}

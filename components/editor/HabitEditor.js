@@ -9,12 +9,13 @@ import { Screen } from '../ui/Screen';
 import { LineField } from './LineField';
 import { OutgrownChips } from './OutgrownChips';
 import { ProposalNote } from './ProposalNote';
+import { SeveralHabits } from './SeveralHabits';
 import { SizeChips } from './SizeChips';
 import { Starters } from './Starters';
 
-/** Creates a habit or, given `habit`, edits it. */
-export function HabitEditor({ habit, versionId, replyId }) {
-  const editor = useHabitEditor({ habit, versionId, replyId });
+/** Creates a habit, starting from any `name`, or edits `habit`. Saving an archived one picks it up. */
+export function HabitEditor({ habit, name, versionId, replyId }) {
+  const editor = useHabitEditor({ habit, name, versionId, replyId });
   const {
     values,
     proposal,
@@ -25,21 +26,38 @@ export function HabitEditor({ habit, versionId, replyId }) {
     change,
     fieldProps,
   } = editor;
+  const isResuming = habit?.status === 'archived';
   return (
     <Screen
       header={<Header back title="Your habit" />}
-      footer={<Button testID="save-habit" label="Save" onPress={editor.save} />}
+      footer={
+        <Button
+          testID="save-habit"
+          label={isResuming ? 'Pick it up again' : 'Save'}
+          onPress={editor.save}
+        />
+      }
     >
       {proposal && (
         <ProposalNote proposal={proposal} current={habit.minimumVersion} isFollowed={isCoachIdea} />
       )}
-      <LineField
-        testID="habit-name-input"
-        label="Habit name"
-        placeholder="What do you want to do each day?"
-        limit={MAX_LENGTH.name}
-        {...fieldProps('name')}
-      />
+      {isResuming && (
+        <Text tone="muted">
+          Its history comes with it, and the days away don’t count. Choose a minimum that fits your
+          life now.
+        </Text>
+      )}
+      {!habit && <Starters onChoose={editor.chooseStarter} />}
+      <View style={styles.withChips}>
+        <LineField
+          testID="habit-name-input"
+          label="Habit name"
+          placeholder="What do you want to do each day?"
+          limit={MAX_LENGTH.name}
+          {...fieldProps('name')}
+        />
+        <SeveralHabits {...editor.several} />
+      </View>
       <View style={styles.withChips}>
         <LineField
           testID="minimum-input"
@@ -79,7 +97,6 @@ export function HabitEditor({ habit, versionId, replyId }) {
           <OutgrownChips {...outgrown} onChoose={(fullVersion) => change({ fullVersion })} />
         )}
       </View>
-      {editor.showsStarters && <Starters onChoose={change} />}
       <ReminderRows
         time={values.reminderTime}
         onChange={(reminderTime) => change({ reminderTime })}

@@ -20,9 +20,9 @@ const MOST_LINES = 10;
 const percent = (share) => `${(share * 100).toFixed(2)}%`;
 
 /** A picture with one description, so a screen reader is not led through every bar. */
-export function DifficultyBars({ chart }) {
+export function DifficultyBars({ chart, caption = chart.dates }) {
   const colors = useColors();
-  const { bars, places, spans, dates, summary } = chart;
+  const { bars, places, spans, summary } = chart;
   const changes = spans.filter((span) => span.from > 0);
   const hasLines = changes.length <= MOST_LINES;
 
@@ -48,7 +48,7 @@ export function DifficultyBars({ chart }) {
       </Svg>
       <View style={styles.key}>
         <Text variant="caption" tone="muted">
-          {dates}
+          {caption}
         </Text>
         <Text variant="caption" tone="muted">
           {hasLines ? 'Taller is harder' : 'Taller is harder. Ticks mark changes.'}

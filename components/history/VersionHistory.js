@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useVersionHistory } from '../../hooks/history/useVersionHistory';
 import { space } from '../../src/design/metrics';
+import { endingName } from '../../utils/archive/journey';
 import { isSameMinimum } from '../../utils/minimum/sameMinimum';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -35,7 +36,11 @@ export function VersionHistory({ habit }) {
     <Screen
       scroll={false}
       header={
-        <Header back title="Your minimum" subtitle={!isActive && `Archived · ${habit.name}`} />
+        <Header
+          back
+          title="Your minimum"
+          subtitle={!isActive && `${endingName(habit)} · ${habit.name}`}
+        />
       }
       footer={
         isActive && (

@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 import { MAX_LENGTH } from '../../constants/limits';
-import { STARTER_HABITS } from '../../constants/starterHabits';
 import { useStore } from '../../context/records';
 import { followsProposal, outgrowsFull } from '../../utils/minimum/change';
 import { isSameMinimum } from '../../utils/minimum/sameMinimum';
-import { createHabit, editHabit } from '../../utils/operations/habits';
+import { createHabit, editHabit, resumeHabit } from '../../utils/operations/habits';
 import { offeredProposal } from '../../utils/operations/proposals';
 import { versionsOf } from '../../utils/records/select';
 import { textProblem } from '../../utils/text/fields';
@@ -13,14 +12,16 @@ import { goBack, goHome } from '../shell/navigation';
 import { useLeaveGuard } from '../shell/useLeaveGuard';
 import { useRun } from '../shell/useRun';
 import { useOutgrownFull } from './useOutgrownFull';
+import { useSeveralHabits } from './useSeveralHabits';
+import { useStarter } from './useStarter';
 
 const HABIT_FIELDS = ['name', 'minimumVersion', 'fullVersion'];
 
-function openingState(records, { habit, versionId, replyId }) {
+function openingState(records, { habit, name = '', versionId, replyId }) {
   const proposal = habit && offeredProposal(records, habit.id, replyId, Date.now());
   const reused = versionsOf(records, habit?.id).find(({ id }) => id === versionId);
   const values = {
-    name: habit?.name ?? '',
+    name: habit?.name ?? name,
     minimumVersion: (proposal ?? reused ?? habit)?.minimumVersion ?? '',
     fullVersion: habit?.fullVersion ?? '',
     // Null until the user types one.
@@ -34,11 +35,16 @@ function openingState(records, { habit, versionId, replyId }) {
 
 const matches = (values, other) => HABIT_FIELDS.every((field) => values[field] === other[field]);
 
-export function useHabitEditor({ habit, versionId, replyId }) {
+function operationFor(habit) {
+  if (!habit) return createHabit;
+  return habit.status === 'active' ? editHabit : resumeHabit;
+}
+
+export function useHabitEditor({ habit, name, versionId, replyId }) {
   const store = useStore();
   const run = useRun();
   const [opening] = useState(() =>
-    openingState(store.getState().records, { habit, versionId, replyId }),
+    openingState(store.getState().records, { habit, name, versionId, replyId }),
   );
   const [typed, setTyped] = useState(opening.values);
   const [showsProblems, setShowsProblems] = useState(false);
@@ -51,13 +57,13 @@ export function useHabitEditor({ habit, versionId, replyId }) {
   const coachReason = clip((isCoachIdea && proposal.reason) || '', MAX_LENGTH.reason);
   const values = { ...typed, reason: typed.reason ?? coachReason };
   const { inputRef: fullInputRef, outgrown } = useOutgrownFull(values, habit);
-
-  const isUntyped = [opening.values, ...(habit ? [] : STARTER_HABITS)].some((untyped) =>
-    matches(values, untyped),
-  );
-  const hasNewReminder = typed.reminderTime !== opening.values.reminderTime;
-  const allowLeaving = useLeaveGuard(!isUntyped || Boolean(typed.reason) || hasNewReminder);
   const change = (changes) => setTyped((current) => ({ ...current, ...changes }));
+  const starter = useStarter(values, change);
+  const several = useSeveralHabits(values.name, habit, (picked) => change({ name: picked }));
+
+  const isUntyped = habit ? matches(values, opening.values) : !starter.hasTyping;
+  const hasNewReminder = values.reminderTime !== opening.values.reminderTime;
+  const allowLeaving = useLeaveGuard(!isUntyped || Boolean(typed.reason) || hasNewReminder);
 
   async function save() {
     setShowsProblems(true);
@@ -67,9 +73,12 @@ export function useHabitEditor({ habit, versionId, replyId }) {
       return;
     }
     isSaving.current = true;
-    const saved = await (habit
-      ? run(editHabit, { ...values, habitId: habit.id, replyId })
-      : run(createHabit, values));
+    const saved = await run(operationFor(habit), {
+      ...values,
+      habitId: habit?.id,
+      replyId,
+      split: several.split,
+    });
     isSaving.current = Boolean(saved);
     if (!saved) return;
     allowLeaving();
@@ -84,8 +93,8 @@ export function useHabitEditor({ habit, versionId, replyId }) {
     isNewMinimum,
     fullInputRef,
     outgrown,
-    // A starter fills every field, so it is offered only while that would overwrite nothing typed.
-    showsStarters: !habit && isUntyped,
+    several,
+    chooseStarter: starter.choose,
     fieldProps: (field) => ({
       value: values[field],
       error: showsProblems ? textProblem(field, values[field]) : null,

@@ -1,9 +1,12 @@
 // What is said of a whole habit when it ends.
 import { averageDifficulty } from '../checkIns/difficulty.js';
+import { longestStreak } from '../checkIns/streaks.js';
 import { formatDayRange, withBreaks } from '../days/format.js';
 import { activeRanges } from '../days/habitDays.js';
 import { formatDifficulty } from '../minimum/comparison.js';
+import { difficultyChart } from '../minimum/difficultyChart.js';
 import { isSameMinimum } from '../minimum/sameMinimum.js';
+import { versionStats } from '../minimum/versionStats.js';
 
 const RATINGS_AT_EACH_END = { least: 3, most: 7 };
 const MOST_MINIMUMS = 6;
@@ -32,4 +35,18 @@ export function minimumSteps(stats) {
     .map(({ version }) => version.minimumVersion)
     .filter((text, index, all) => index === 0 || !isSameMinimum(text, all[index - 1]));
   return steps.length > MOST_MINIMUMS ? [steps[0], '…', ...steps.slice(2 - MOST_MINIMUMS)] : steps;
+}
+
+/** `chart` is null when no difficulty was recorded. */
+export function journeyOf(habit, versions, checkIns, lastDay) {
+  const stats = versionStats(habit, versions, checkIns, lastDay);
+  const difficulties = difficultySteps(checkIns);
+  return {
+    dates: habitDates(habit, lastDay),
+    daysDone: checkIns.length,
+    longestStreak: longestStreak(checkIns),
+    difficulties,
+    chart: difficulties.length > 0 ? difficultyChart(stats, checkIns, lastDay) : null,
+    minimums: minimumSteps(stats),
+  };
 }

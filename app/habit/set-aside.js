@@ -1,0 +1,5 @@
+import { ArchiveStep } from '../../components/archive/ArchiveStep';
+
+export default function SetAsideRoute() {
+  return <ArchiveStep setAside />;
+}
