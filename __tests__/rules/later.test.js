@@ -62,6 +62,8 @@ test('a name that lists several habits is split', () => {
     'Walk 10,000 steps + drink water': 'Walk 10,000 steps|Drink water',
     'Call mum and dad; floss': 'Call mum and dad|Floss',
     'Origami, kanji, ukulele': 'Origami|Kanji|Ukulele',
+    'gym/read/meditate': 'Gym|Read|Meditate',
+    'Morning run and Bible reading': 'Morning run|Bible reading',
     'Gym and no sugar': 'Gym|No sugar',
     'Learn C++ and then go to bed early': 'Learn C++|Go to bed early',
   })) {
@@ -82,6 +84,7 @@ test('one habit with a list or a manner in its name is left whole', () => {
     'Exercise (run, swim or cycle)',
     'Write, 20 minutes',
     'Rock & roll',
+    'Read, Mon/Wed/Fri',
   ]) {
     assert.deepEqual(habitsListedIn(name), [], name);
   }

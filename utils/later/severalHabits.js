@@ -1,13 +1,13 @@
 // Tells a list of habits ("Run, read and meditate") from one habit with a list in it ("Eat fruit,
 // veg and nuts"). It reads English, and in doubt it sees one habit.
-import { isPractice } from '../minimum/quantity/subject.js';
+import { subjectOfName } from '../minimum/quantity/subject.js';
 import { PHRASE_ENDS } from '../minimum/quantity/vocabulary.js';
 import { tidyLine } from '../text/words.js';
 import { isSameName } from './names.js';
 
-/** Never inside brackets, and not the comma of "10,000" or the signs of "C++" and "R&B". */
+/** Never inside brackets, and not the comma of "10,000" or the signs of "C++", "R&B" and "5/day". */
 const JOINT =
-  /((?:\s*(?:,(?!\d{3})|;)\s*|\s[&+/]\s|\s(?:and|then|plus)\s)(?:(?:and|then|also|&)\s)*)(?![^(]*\))/i;
+  /((?:\s*(?:,(?!\d{3})|;)\s*|\s[&+/]\s|\/(?!day|week)(?=[a-z]{3})|\s(?:and|then|plus)\s)(?:(?:and|then|also|&)\s)*)(?![^(]*\))/i;
 
 /** Words that open a habit's name, besides the practices such as "run" and "piano". */
 const OPENS_A_HABIT =
@@ -20,10 +20,12 @@ const LEAD_IN =
 const firstWordOf = (part) => part.toLowerCase().split(' ')[0];
 
 const opensAHabit = (part) =>
-  isPractice(firstWordOf(part)) || OPENS_A_HABIT.test(firstWordOf(part));
+  subjectOfName(part).topics.includes('practice') || OPENS_A_HABIT.test(firstWordOf(part));
 
-/** "every day", "20 minutes" and "slowly" say how the habit before them is done. */
-const isManner = (word) => PHRASE_ENDS.has(word) || /^\d|ly$/.test(word);
+const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun|week)(?:days?)?$/;
+
+/** "every day", "Mondays", "20 minutes" and "slowly" say how the habit before them is done. */
+const isManner = (word) => PHRASE_ENDS.has(word) || WEEKDAY.test(word) || /^\d|ly$/.test(word);
 
 /** An unknown word after "Call mum" is one more to call. After a lone "Run" it is its own habit. */
 function continues(previous, part) {
