@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useJourney } from '../../hooks/archive/useJourney';
 import { space } from '../../src/design/metrics';
 import { DifficultyBars } from '../history/DifficultyBars';
-import { Figure, Figures } from '../history/VersionFigures';
 import { Card } from '../ui/Card';
+import { Figure, Figures } from '../ui/Figures';
 import { Text } from '../ui/Text';
 
 const inOrder = (steps) => steps.join(' → ');

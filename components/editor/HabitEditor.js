@@ -6,6 +6,7 @@ import { ReminderRows } from '../reminders/ReminderRows';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { LineField } from './LineField';
 import { OutgrownChips } from './OutgrownChips';
 import { ProposalNote } from './ProposalNote';
@@ -13,7 +14,7 @@ import { SeveralHabits } from './SeveralHabits';
 import { SizeChips } from './SizeChips';
 import { Starters } from './Starters';
 
-/** Creates a habit, starting from any `name`, or edits `habit`. Saving an archived one picks it up. */
+/** Creates a habit, from any `name` given, or edits `habit`. Saving an archived one picks it up. */
 export function HabitEditor({ habit, name, versionId, replyId }) {
   const editor = useHabitEditor({ habit, name, versionId, replyId });
   const {

@@ -32,13 +32,14 @@ export function OneHabitOnly({ habit, name, onChangeName }) {
       {newestFirst.length > 0 && (
         <RowGroup title="Later">
           {newestFirst.map((later) => (
-            <Row key={later.id} testID="later-name" label={later.name} style={styles.row}>
+            <Row key={later.id} testID="later-name" label={later.name}>
               <GlyphButton
                 testID="remove-later"
                 icon="close"
                 tone="muted"
                 label={`Remove ${later.name}`}
                 onPress={() => remove(later)}
+                style={styles.remove}
               />
             </Row>
           ))}
@@ -72,7 +73,8 @@ export function OneHabitOnly({ habit, name, onChangeName }) {
 
 const styles = StyleSheet.create({
   group: { gap: space.md },
-  row: { paddingVertical: space.xs, paddingRight: space.xs },
+  // The target keeps its full size without making the row taller.
+  remove: { marginVertical: -space.md, marginRight: -space.md },
   atBottom: { marginTop: 'auto' },
   endings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   ending: { flexGrow: 1, maxWidth: '100%' },

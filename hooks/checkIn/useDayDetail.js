@@ -2,7 +2,7 @@ import { useToday } from '../../context/clock';
 import { useRecords, useStoredRecords } from '../../context/records';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { versionAtEndOf } from '../../utils/checkIns/version';
-import { closedDayReason } from '../../utils/days/habitDays';
+import { closedDayReason, wasActiveOn } from '../../utils/days/habitDays';
 import { checkInsOf, insightOf, versionsOf } from '../../utils/records/select';
 import { useCheckInActions } from './useCheckInActions';
 
@@ -11,7 +11,7 @@ export function useDayDetail(habit, day) {
   const checkIn = useStoredRecords((records) => checkInOn(checkInsOf(records, habit.id), day));
   const insight = useRecords((records) => checkIn && insightOf(records, checkIn.id));
   const versions = useRecords((records) => versionsOf(records, habit.id));
-  const isInRecord = day >= habit.startDate && day <= (habit.endDate ?? today);
+  const isInRecord = day <= today && wasActiveOn(habit, day);
 
   return {
     today,

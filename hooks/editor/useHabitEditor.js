@@ -82,7 +82,7 @@ export function useHabitEditor({ habit, name, versionId, replyId }) {
     isSaving.current = Boolean(saved);
     if (!saved) return;
     allowLeaving();
-    if (habit) goBack();
+    if (habit?.status === 'active') goBack();
     else goHome();
   }
 

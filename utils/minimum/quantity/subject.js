@@ -43,7 +43,7 @@ function withoutSetting(phrase, followsSubject = false) {
 }
 
 /** "Running", "writing" and "reading" are listed as "run", "write" and "read". */
-export function isPractice(word) {
+function isPractice(word) {
   const stem = word.replace(/ing$/, '');
   const forms = stem === word ? [word] : [stem, `${stem}e`, stem.slice(0, -1)];
   return forms.some((form) => PRACTICES.has(form));
