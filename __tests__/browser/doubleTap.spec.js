@@ -40,7 +40,8 @@ const proposal = {
 };
 const thread = [{ text: 'Too hard' }, { text: 'See [this](https://example.org).', proposal }];
 const archived = (day) => archivedRecords({ at: `${day}T09:00:00.000Z`, days: '333' });
-const archive = combined(archived('2020-02-02'), archived('2020-03-02'));
+const laterHabits = ['Run and swim', 'Knit'].map((name) => ({ id: name, name }));
+const archive = { ...combined(archived('2020-02-02'), archived('2020-03-02')), laterHabits };
 const records = combined(habit, archive);
 
 /** Each kind of user, and their screens as `doubleTapEverything` takes them. */
@@ -51,7 +52,16 @@ const USERS = {
       'New habit': ['create-habit', 'save-habit'],
     },
   },
-  'a user between habits': { records: archive, screens: { Today: ['create-habit'] } },
+  'a user between habits': {
+    records: archive,
+    screens: {
+      Today: ['create-habit'],
+      'The next habit': ['create-habit', 'save-habit'],
+      'Several habits': ['create-habit', 'later-row', 'pick-habit'],
+      'An archived habit': ['tab-archive', 'archive-row', 'resume-habit'],
+      'Picking it up': ['tab-archive', 'archive-row', 'resume-habit', 'save-habit'],
+    },
+  },
   'a free user': {
     records,
     screens: {
@@ -63,6 +73,7 @@ const USERS = {
       Editor: ['today-menu', 'edit-habit', 'save-habit'],
       'One habit': ['today-menu', 'new-habit', 'back'],
       'It stuck': ['today-menu', 'archive-habit', 'reflection-input'],
+      'Set aside': ['today-menu', 'set-aside', 'reflection-input'],
       History: ['minimum-version', 'version-row'],
       Calendar: ['tab-calendar', 'previous-month'],
       'An open day': ['tab-calendar', `day-${month}-01`, 'backfill'],

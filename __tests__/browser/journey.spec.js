@@ -130,6 +130,20 @@ test('twelve weeks of a first habit', async ({ page, context }) => {
       expect(sources).toEqual(['user', 'coach_suggestion', 'coach_suggestion', 'user']);
       expect(new Set(checkIns.map(({ localDate }) => localDate)).size).toBe(80);
     });
+
+    await test.step('afterwards: an idea waits, one habit is set aside and one picked up', async () => {
+      await live('4...');
+      await tap(page, 'today-menu', 'new-habit');
+      await page.getByTestId('later-input').fill('Learn Spanish');
+      await tap(page, 'save-later', 'set-aside', 'confirm');
+      await expect(page.getByTestId('later-row')).toHaveText('Learn Spanish');
+      await tap(page, 'back', 'tab-archive');
+      await expect(page.getByTestId('archive-row')).toHaveText([/Set aside/, /It stuck/]);
+      await page.getByTestId('archive-row').last().tap();
+      await expect(page.getByTestId('journey')).toContainText('80days done');
+      await tap(page, 'resume-habit', 'save-habit', 'minimum-version');
+      await expect(page.getByTestId('version-row').first()).toContainText('with a break');
+    });
   } finally {
     await backend.stop();
     await store.remove();
