@@ -1,6 +1,6 @@
 import { FAILURE_MESSAGES } from '../constants/failures';
 import { accountById } from '../utils/account/access';
-import { storeAnswer } from '../utils/operations/answers';
+import { acceptAnswer } from '../utils/operations/coaching';
 import { failRequest, failTry, startTry } from '../utils/operations/requests';
 import { COACH_REQUESTS } from '../utils/requests';
 import { questionFor } from '../utils/requests/questions';
@@ -30,7 +30,7 @@ export async function ask({ store, session }, request, signal) {
     const options = { body: { ...body, requestId: id, recipient }, signal };
     const received = await session.callAs(userId, 'POST', COACH_REQUESTS[type].path, options);
     const { reply, failure } = readReply(type, received);
-    if (reply) await store.run(storeAnswer, { id, reply });
+    if (reply) await store.run(acceptAnswer, { id, userId, reply });
     else await store.run(failRequest, { id, failure });
     return 0;
   } catch (error) {

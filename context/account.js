@@ -1,6 +1,13 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { FAILURE_MESSAGES } from '../constants/failures';
-import { hasConsented, mayAskCoach, signedInAccount, standingOf } from '../utils/account/access';
+import {
+  hasConsented,
+  hasEarlierConsent,
+  mayAskCoach,
+  signedInAccount,
+  standingOf,
+} from '../utils/account/access';
+import { belongsTo } from '../utils/account/authors';
 import { isOpen, requestFor } from '../utils/requests/queue';
 import { useClock } from './clock';
 import { useRecords, useStore } from './records';
@@ -69,10 +76,18 @@ export function useAccess() {
     isSignedIn: Boolean(account),
     isPremium: standing === 'premium',
     hasConsent: hasConsented(account),
+    hasEarlierConsent: hasEarlierConsent(account),
     mayAsk: useMayAsk(account),
     recipient: account?.recipient ?? null,
   };
 }
+
+/** Whether a message, insight or review is another account's than the one that is signed in. */
+export const useIsAnothers = (habitId, record) =>
+  useRecords((records) => {
+    const userId = signedInAccount(records)?.id;
+    return Boolean(userId) && !belongsTo(records, { userId, habitId }, record);
+  });
 
 /**
  * How the request for a message, insight or review stands: "running", "waiting" (for a retry),

@@ -6,15 +6,20 @@ import { consentStatement } from '../../utils/account/wording';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-/** For a premium user who has not agreed, or who agreed to another recipient. */
+/** For a premium user who has not agreed, or who agreed to another recipient or statement. */
 export function ConsentStep() {
-  const { recipient } = useAccess();
+  const { recipient, hasEarlierConsent } = useAccess();
   const { agree } = useConsent();
   return (
     <View testID="consent-step" style={styles.step}>
       <Text variant="section" level={2}>
         What the coach is sent
       </Text>
+      {hasEarlierConsent && (
+        <Text>
+          The coach can now use your plan and your earlier habits. Neither is sent until you agree.
+        </Text>
+      )}
       <Text variant="small" tone="muted">
         {consentStatement(recipient)}
       </Text>

@@ -4,7 +4,9 @@ import { space } from '../../src/design/metrics';
 import { recipientSentence } from '../../utils/account/wording';
 import { MAX_COUNT } from '../../utils/coach/limits';
 import { countOf } from '../../utils/text/words';
+import { ConsentStep } from '../account/ConsentStep';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Header } from '../ui/Header';
 import { Row, RowGroup } from '../ui/Rows';
@@ -13,7 +15,6 @@ import { Screen } from '../ui/Screen';
 const NOBODY = 'Nobody. Nothing is sent without premium and your agreement.';
 
 const ALSO_SENT = [
-  ['Your habit', 'Its name, its minimum and its full version.'],
   [
     `Your last ${MAX_COUNT.checkIns} check-ins`,
     'Each one’s date, difficulty, time of day and note. A review sends its own week’s.',
@@ -26,8 +27,7 @@ const ALSO_SENT = [
 ];
 
 export function CoachKnowledge({ habit }) {
-  const { access, facts, messageCount, forget, clear } = useCoachKnowledge(habit);
-  const memories = habit.memories ?? [];
+  const { access, facts, memories, messageCount, forget, clear } = useCoachKnowledge(habit);
   return (
     <Screen header={<Header back title="What the coach knows" />}>
       <RowGroup title="Who receives it">
@@ -36,6 +36,12 @@ export function CoachKnowledge({ habit }) {
           label={access.mayAsk ? recipientSentence(access.recipient) : NOBODY}
         />
       </RowGroup>
+
+      {access.hasEarlierConsent && (
+        <Card>
+          <ConsentStep />
+        </Card>
+      )}
 
       <RowGroup title="What it remembers">
         {memories.length === 0 && (
@@ -63,7 +69,11 @@ export function CoachKnowledge({ habit }) {
         ))}
       </RowGroup>
 
-      <RowGroup title="Also sent" note="Nothing about your other habits is sent.">
+      <RowGroup title="Also sent" note="Nothing else about your other habits is sent.">
+        <Row
+          label="Your habit"
+          detail={`Its name, ${access.hasEarlierConsent ? '' : 'its plan, '}its minimum and its full version.`}
+        />
         {ALSO_SENT.map(([label, detail]) => (
           <Row key={label} label={label} detail={detail} />
         ))}

@@ -1,12 +1,21 @@
 import { useAccess } from '../../context/account';
 import { useDialogs } from '../../context/dialogs';
 import { useRecords } from '../../context/records';
+import { signedInAccount } from '../../utils/account/access';
+import { sendableRecords } from '../../utils/account/sendable';
+import { earlierHabitFact } from '../../utils/coach/earlierHabit';
 import { factsFor } from '../../utils/coach/facts';
 import { clearThread } from '../../utils/operations/coaching';
 import { forgetMemory } from '../../utils/operations/memories';
-import { messagesOf } from '../../utils/records/select';
+import { habitById, messagesOf } from '../../utils/records/select';
 import { useRun } from '../shell/useRun';
 import { useCoachReading } from './useCoachReading';
+
+function knowledgeOf(records, habitId, now) {
+  const sendable = sendableRecords(records, { userId: signedInAccount(records)?.id, habitId });
+  const facts = [...factsFor(sendable, habitId, now), earlierHabitFact(sendable, habitId)];
+  return { facts: facts.filter(Boolean), memories: habitById(sendable, habitId).memories };
+}
 
 export function useCoachKnowledge({ id: habitId }) {
   const run = useRun();
@@ -24,7 +33,7 @@ export function useCoachKnowledge({ id: habitId }) {
 
   return {
     access: useAccess(),
-    facts: useCoachReading(factsFor, habitId),
+    ...useCoachReading(knowledgeOf, habitId),
     messageCount: useRecords((records) => messagesOf(records, habitId).length),
     forget: (memoryId) => run(forgetMemory, { habitId, memoryId }),
     clear,

@@ -24,8 +24,15 @@ export function standingOf(account, now) {
   return entitlementAge(account, now) < CACHE_MS ? 'premium' : 'unconfirmed';
 }
 
+/** Goes up when the consent statement comes to cover more. `sendableRecords` keeps to older ones. */
+export const STATEMENT_VERSION = 2;
+
 export const hasConsented = (account) =>
   Boolean(account?.recipient) && account.agreedRecipient === account.recipient;
+
+/** Whether the account's consent was given to a statement that covered less than today's. */
+export const hasEarlierConsent = (account) =>
+  hasConsented(account) && account.agreedStatement !== STATEMENT_VERSION;
 
 /** The coach hears only from an account that has premium and has agreed to what is sent. */
 export const mayAskCoach = (account, now) =>

@@ -1,4 +1,5 @@
-import { accountById } from '../account/access.js';
+import { accountById, STATEMENT_VERSION } from '../account/access.js';
+import { FILE_AUTHOR, withAuthorsNamed } from '../account/authors.js';
 import { withChanges, without } from '../records/change.js';
 import { dropRequests, failRequest } from './requests.js';
 
@@ -51,7 +52,10 @@ export const settleReceipt = (records, { receipt }) =>
 
 /** `recipient` is the one that the user was shown. */
 export const giveConsent = (records, { userId, recipient }) =>
-  changeAccount(records, userId, { agreedRecipient: recipient });
+  changeAccount(records, userId, {
+    agreedRecipient: recipient,
+    agreedStatement: STATEMENT_VERSION,
+  });
 
 const cancelRequests = (records, userId) =>
   records.requests
@@ -61,11 +65,15 @@ const cancelRequests = (records, userId) =>
 export const withdrawConsent = (records, { userId }) =>
   changeAccount(cancelRequests(records, userId), userId, { agreedRecipient: null });
 
-/** For an account that the backend has deleted, along with its history. */
+/** For an account that the backend has deleted, along with its history. Nobody inherits its words. */
 export function forgetAccount(records, { userId }) {
   const belongs = (record) => record.userId === userId;
   return {
-    ...dropRequests(cancelRequests(records, userId), belongs),
+    ...dropRequests(cancelRequests(withAuthorsNamed(records), userId), belongs),
+    preferences: without(
+      records.preferences,
+      ({ id, value }) => id === FILE_AUTHOR && value === userId,
+    ),
     accounts: without(records.accounts, ({ id }) => id === userId),
     deletions: without(records.deletions, belongs),
   };

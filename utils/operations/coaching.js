@@ -1,9 +1,11 @@
 import { SAFETY_REPLIES } from '../../constants/safety.js';
+import { signedInAccount } from '../account/access.js';
+import { withAuthorsNamed } from '../account/authors.js';
 import { statesCrisis } from '../reading/explicit.js';
 import { removeWithOwned } from '../records/cascade.js';
 import { coachDraftId } from '../records/definitions/preferences.js';
 import { messagesOf, preferenceOf } from '../records/select.js';
-import { answerMessage } from './answers.js';
+import { answerMessage, storeAnswer } from './answers.js';
 import { markForDeletion } from './deletions.js';
 import { requireActiveHabit, requireCoachedUser, requireText } from './guards.js';
 import { setPreference } from './preferences.js';
@@ -20,9 +22,11 @@ function withoutDraft(records, { habitId, text }) {
 
 export function sendMessage(records, { habitId, text }, env) {
   requireActiveHabit(records, habitId);
+  const userId = signedInAccount(records)?.id;
   const message = {
     id: env.newId(),
     habitId,
+    userId,
     role: 'user',
     text: requireText('message', text),
     status: 'sending',
@@ -33,14 +37,22 @@ export function sendMessage(records, { habitId, text }, env) {
     coachMessages: [...records.coachMessages, message],
   };
   const asked = { type: 'chat', habitId, subjectId: message.id };
-  if (statesCrisis(message.text)) return answerMessage(stored, asked, CRISIS_REPLY, env);
+  if (statesCrisis(message.text)) {
+    return answerMessage(stored, asked, { ...CRISIS_REPLY, userId }, env);
+  }
   return queueRequest(stored, { ...asked, userId: requireCoachedUser(records, env.now) }, env);
 }
+
+/** Stores a reply as its user's. If they have left, its request waits for them to come back. */
+export const acceptAnswer = (records, { id, userId, reply }, env) =>
+  signedInAccount(records)?.id === userId
+    ? storeAnswer(records, { id, reply: { ...reply, userId } }, env)
+    : records;
 
 /** Deletes a habit's conversation, and the replies that the backend keeps for the habit. */
 export function clearThread(records, { habitId }, env) {
   requireActiveHabit(records, habitId);
   if (messagesOf(records, habitId).length === 0) return records;
   const cleared = removeWithOwned(records, 'coachMessages', (each) => each.habitId === habitId);
-  return markForDeletion(cleared, habitId, env);
+  return markForDeletion(withAuthorsNamed(cleared), habitId, env);
 }

@@ -1,32 +1,50 @@
-import { MAX_COUNT } from '../coach/limits.js';
+// A memory is stored on the habit that was active when it was told, and is deleted with that habit.
+import { MAX_STORED } from '../../constants/limits.js';
+import { signedInAccount } from '../account/access.js';
+import { isSameMemory, latestMemories, memoriesFor } from '../coach/memories.js';
 import { withChanges, without } from '../records/change.js';
 import { habitById } from '../records/select.js';
 import { tidyLine } from '../text/words.js';
 import { requireActiveHabit } from './guards.js';
 
-const isSame = (a, b) => tidyLine(a).toLowerCase() === tidyLine(b).toLowerCase();
-
-const withMemories = (records, habitId, memories) => ({
-  ...records,
-  habits: withChanges(records.habits, habitId, { memories }),
-});
-
-/** Removes the texts in `forget` and adds those in `remember`. The oldest make room for the new. */
-export function reviseMemories(records, { habitId, remember, forget }, { now, newId }) {
-  const habit = habitById(records, habitId);
-  if (habit.status !== 'active') return records;
-
-  const known = habit.memories ?? [];
-  let kept = without(known, (memory) => forget.some((text) => isSame(memory.text, text)));
-  for (const text of remember.map(tidyLine)) {
-    if (kept.some((memory) => isSame(memory.text, text))) continue;
-    const memory = { id: newId(), text, createdAt: new Date(now).toISOString() };
-    kept = [...kept, memory].slice(-MAX_COUNT.memories);
+/** Takes `removed` off whichever habits hold them, and puts `added` on this one. */
+function changeMemories(records, { habitId, removed, added = [] }) {
+  let { habits } = records;
+  for (const { id, memories } of records.habits) {
+    let kept = memories && without(memories, (memory) => removed.includes(memory));
+    if (id === habitId && added.length > 0) {
+      kept = [...(kept ?? []), ...added].slice(-MAX_STORED.list);
+    }
+    habits = withChanges(habits, id, { memories: kept });
   }
-  return kept === known ? records : withMemories(records, habitId, kept);
+  return { ...records, habits };
 }
 
+/** Removes the signed-in user's memories that are in `forget`, and adds those in `remember`. */
+export function reviseMemories(records, { habitId, remember, forget }, { now, newId }) {
+  if (habitById(records, habitId).status !== 'active') return records;
+  if (remember.length + forget.length === 0) return records;
+
+  const userId = signedInAccount(records)?.id;
+  const createdAt = new Date(now).toISOString();
+  const known = memoriesFor(records, { userId, habitId });
+  const told = remember.map((text) => ({ id: newId(), text: tidyLine(text), createdAt, userId }));
+  const stillTrue = without(known, (memory) =>
+    forget.some((text) => isSameMemory(memory, { text })),
+  );
+  const kept = latestMemories([...stillTrue, ...told]);
+  return changeMemories(records, {
+    habitId,
+    removed: known.filter((memory) => !kept.includes(memory)),
+    added: told.filter((memory) => kept.includes(memory)),
+  });
+}
+
+/** Also removes the same words from the user's other habits, or they would take its place. */
 export function forgetMemory(records, { habitId, memoryId }) {
-  const { memories } = requireActiveHabit(records, habitId);
-  return withMemories(records, habitId, memories && without(memories, ({ id }) => id === memoryId));
+  requireActiveHabit(records, habitId);
+  const known = memoriesFor(records, { userId: signedInAccount(records)?.id, habitId });
+  const memory = known.find(({ id }) => id === memoryId);
+  const removed = known.filter((other) => memory && isSameMemory(other, memory));
+  return changeMemories(records, { habitId, removed });
 }

@@ -1,6 +1,7 @@
 // A request is stored in the same write as its subject, the record that waits for the reply, so
 // neither is ever alone.
 import { accountById } from '../account/access.js';
+import { askersOf, withAuthorsNamed } from '../account/authors.js';
 import { withChanges, without } from '../records/change.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { BACK_OFF_MS, openRequestById, requestFor } from '../requests/queue.js';
@@ -12,17 +13,22 @@ export const dropRequests = (records, isDropped) => ({
 
 function noteAskedAbout(records, userId, habitId) {
   const { askedAbout } = accountById(records, userId);
-  if (askedAbout.includes(habitId)) return records.accounts;
-  return withChanges(records.accounts, userId, { askedAbout: [...askedAbout, habitId] });
+  if (askedAbout.includes(habitId)) return records;
+  return {
+    ...withAuthorsNamed(records, askersOf(records, habitId)[0] ?? userId),
+    accounts: withChanges(records.accounts, userId, { askedAbout: [...askedAbout, habitId] }),
+  };
 }
 
 /** Puts a request at the end of the queue, in place of any that its subject has. */
 export function queueRequest(records, { userId, type, habitId, subjectId, id, basis = null }, env) {
   const earlier = requestFor(records, subjectId);
   const request = { id: id ?? env.newId(), userId, type, habitId, subjectId, basis };
+  const noted = noteAskedAbout(records, userId, habitId);
+  const kind = COACH_REQUESTS[type].subjectKind;
   return {
-    ...records,
-    accounts: noteAskedAbout(records, userId, habitId),
+    ...noted,
+    [kind]: withChanges(noted[kind], subjectId, { userId }),
     requests: [
       ...records.requests.filter((other) => other !== earlier),
       { ...request, state: 'queued', failedTries: 0 },
@@ -43,9 +49,8 @@ export function startTry(records, { id, basis }, { newId }) {
     ...(!isSame && { basis, id: request.basis ? newId() : id }),
   };
   return {
-    ...records,
     // Clearing the conversation while this request waited has taken the habit off the list.
-    accounts: noteAskedAbout(records, request.userId, request.habitId),
+    ...noteAskedAbout(records, request.userId, request.habitId),
     requests: withChanges(records.requests, id, changes),
   };
 }

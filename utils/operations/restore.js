@@ -1,8 +1,10 @@
+import { FILE_AUTHOR, namedAuthors } from '../account/authors.js';
 import { NO_RECORDS } from '../records/kinds.js';
 import { habitById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { requestFor } from '../requests/queue.js';
 import { markForDeletion } from './deletions.js';
+import { setPreference } from './preferences.js';
 
 /** A message, insight or review that waits with no request in the queue comes to offer Retry. */
 export const failUnasked = (records) =>
@@ -23,5 +25,7 @@ export function restoreRecords(records, restored, env) {
   const { accounts, deletions } = records.habits
     .filter(({ id }) => !habitById(restored, id))
     .reduce((marked, { id }) => markForDeletion(marked, id, env), records);
-  return failUnasked({ ...NO_RECORDS, accounts, deletions, ...restored });
+  const replaced = failUnasked({ ...NO_RECORDS, accounts, deletions, ...restored });
+  const [author = null, another] = namedAuthors(replaced);
+  return setPreference(replaced, { id: FILE_AUTHOR, value: another ? null : author });
 }

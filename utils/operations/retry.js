@@ -1,8 +1,10 @@
+import { belongsTo } from '../account/authors.js';
 import { withChanges } from '../records/change.js';
 import { checkInById, coachRecordById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { requestFor } from '../requests/queue.js';
 import { requireActiveHabit, requireCoachedUser } from './guards.js';
+import { Refusal } from './refusal.js';
 import { queueRequest } from './requests.js';
 
 /** Asks again for a failed message, insight or review, with a full set of tries. */
@@ -12,6 +14,9 @@ export function retryRequest(records, { subjectId }, env) {
   const { habitId } = subject.checkInId ? checkInById(records, subject.checkInId) : subject;
   requireActiveHabit(records, habitId);
   const userId = requireCoachedUser(records, env.now);
+  if (!belongsTo(records, { userId, habitId }, subject)) {
+    throw new Refusal('Only the account that asked can send this again.');
+  }
 
   const [type, { waitingStatus }] = Object.entries(COACH_REQUESTS).find(
     ([, { subjectKind }]) => subjectKind === kind,

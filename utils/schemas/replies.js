@@ -52,7 +52,7 @@ export const sentReply = (type) => ({
   source: orNull(source),
 });
 
-/** The fields in which a record keeps that reply, or the reason why there is none. */
+/** The fields in which a record keeps that reply or the reason why there is none, and who asked. */
 export const storedReply = (type) => ({
   ...COACH_REQUESTS[type].reply(STORED_PARTS),
   evidence: z.nullish(list(parts.citedFact, MAX_STORED.list)),
@@ -60,4 +60,5 @@ export const storedReply = (type) => ({
   safety: z.nullish(parts.safety),
   source: z.nullish(source),
   failure: z.nullish(text(MAX_STORED.label)),
+  userId: z.nullish(parts.id),
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FAILURE_MESSAGES } from '../../../constants/failures';
-import { useAccess, useRequestState } from '../../../context/account';
+import { useAccess, useIsAnothers, useRequestState } from '../../../context/account';
 import { useRun } from '../../../hooks/shell/useRun';
 import { space } from '../../../src/design/metrics';
 import { retryRequest } from '../../../utils/operations/retry';
@@ -25,16 +25,18 @@ export function PendingNote({ subjectId, children }) {
   );
 }
 
-/** Why a message, insight or review failed, with Retry for as long as the coach can be asked. */
+/** Why a message, insight or review failed, with Retry for as long as its user can ask the coach. */
 export function FailureNote({ record, habit }) {
   const run = useRun();
   const { mayAsk } = useAccess();
+  const isAnothers = useIsAnothers(habit.id, record);
+  const cause = FAILURE_MESSAGES.get(record.failure) ?? 'The coach did not answer.';
   return (
     <View testID="request-failed" style={styles.failure}>
       <Text variant="small" tone="muted" style={styles.words}>
-        {FAILURE_MESSAGES.get(record.failure) ?? 'The coach did not answer.'}
+        {isAnothers ? 'Not answered. It was asked from another account.' : cause}
       </Text>
-      {mayAsk && habit.status === 'active' && (
+      {mayAsk && !isAnothers && habit.status === 'active' && (
         <Chip
           testID="retry-request"
           label="Retry"

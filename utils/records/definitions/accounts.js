@@ -8,7 +8,7 @@ export const accounts = {
     clash: () => 'more than one account is signed in',
   },
 
-  shape: ({ z, id, instant }) =>
+  shape: ({ z, id, count, instant }) =>
     z.object({
       id: z.string(),
       email: z.string(),
@@ -19,6 +19,8 @@ export const accounts = {
       sellsPremium: z.nullish(z.boolean()),
       recipient: z.nullish(z.string()),
       agreedRecipient: z.nullish(z.string()),
+      // The version of the statement that was agreed to. The first has none.
+      agreedStatement: z.nullish(count),
       // The `expiresAt` of the last receipt that the backend accepted or refused.
       postedReceipt: z.nullish(z.string()),
       // The habits for which the backend may hold this user's history.

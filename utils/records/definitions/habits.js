@@ -27,7 +27,15 @@ export const habits = {
       breaks: z.nullish(list(z.object({ firstDay: day, lastDay: day }), MAX_STORED.breaks)),
       zoneSwitchDate: z.nullish(day),
       memories: z.nullish(
-        list(z.object({ id, text: text(MAX_LENGTH.memory), createdAt: instant }), MAX_STORED.list),
+        list(
+          z.object({
+            id,
+            text: text(MAX_LENGTH.memory),
+            createdAt: instant,
+            userId: z.nullish(id),
+          }),
+          MAX_STORED.list,
+        ),
       ),
       declines: z.nullish(
         list(z.object({ type: proposalType, versionId: id, decidedAt: instant }), MAX_STORED.list),
