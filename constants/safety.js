@@ -23,5 +23,10 @@ export const SAFETY_REPLIES = {
 /** For cards, which show plain text. */
 export const PLAIN_CRISIS_REPLY = crisisReply(HELPLINES);
 
+const findAPerson = (helplines) =>
+  `If this stays heavy, please talk to someone you trust, a doctor, or a person at ${helplines}.`;
+
 /** Ends a reply to someone who sounds low. */
-export const FIND_A_PERSON = `If this stays heavy, please talk to someone you trust, a doctor, or a person at ${HELPLINES_LINK}.`;
+export const FIND_A_PERSON = findAPerson(HELPLINES_LINK);
+
+export const PLAIN_FIND_A_PERSON = findAPerson(HELPLINES);

@@ -4,6 +4,7 @@ import { chat } from './kinds/chat.js';
 import { insight } from './kinds/insight.js';
 import { review } from './kinds/review.js';
 import { mindingNotes } from './kinds/shared.js';
+import { LOW_REPLIES, unlessFailing } from './lowMood.js';
 import { connectModel, REFUSED } from './model/client.js';
 import { modelWriter } from './model/writer.js';
 
@@ -35,7 +36,10 @@ async function answer(kind, { reader, write, source }, request, turn) {
     declined: declines ? PROPOSAL_TYPES : sent.declined,
     healthFlag: sent.healthFlag || flag !== null,
   };
-  const written = await write(body, reading, turn);
+  const comfort = reading.isLow && LOW_REPLIES[kind.name];
+  const attempt = (within) => write(body, reading, within);
+  const written = await (comfort ? unlessFailing(attempt, turn) : attempt(turn));
+  if (!written) return kind.reply.parse({ ...comfort, source: BUILT_IN });
   if (written === REFUSED) return REFUSED;
 
   const reply = { ...written, safety: flag ?? written.safety, source };

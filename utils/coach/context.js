@@ -118,7 +118,7 @@ export function insightBody(records, checkInId, now) {
   const previous = earlier.findLast(isReady);
   return {
     ...aboutHabit(records, habitId, now),
-    checkIn: { ...sentCheckIn(checkIn), didFull: checkIn.didFull ?? false },
+    checkIn: { ...sentCheckIn(checkIn), didFull: checkIn.didFull ?? false, backfilled: checkIn.backfilled },
     checkIns: earlier.map(sentCheckIn),
     previousInsight: previous
       ? clip(insightOf(records, previous.id).text, MAX_COACH_TEXT.insight)

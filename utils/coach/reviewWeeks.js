@@ -15,8 +15,8 @@ export const checkInsOfWeek = (records, habitId, weekStart) =>
  * Whether a clock that was ahead had the review written before its week was over. That shows in
  * check-ins which it did not see although they are stamped earlier than it.
  */
-function wasPremature({ createdAt, checkInsSeen, tooFewCheckIns }, checkIns) {
-  const seen = checkInsSeen ?? (tooFewCheckIns ? CHECK_INS_FOR_A_REVIEW - 1 : Infinity);
+function wasPremature({ createdAt, checkInsSeen }, checkIns) {
+  const seen = checkInsSeen ?? Infinity;
   return (
     checkIns.filter((each) => Date.parse(each.createdAt) < Date.parse(createdAt)).length > seen
   );
@@ -34,7 +34,10 @@ export function reviewsDue(records, habitId, now) {
   function isDue(weekStart) {
     const own = reviews.findLast((review) => review.weekStart === weekStart);
     if (!own) return reviews.every((review) => review.weekStart < weekStart);
-    return !own.proposal?.outcome && wasPremature(own, checkInsOfWeek(records, habitId, weekStart));
+    const checkIns = checkInsOfWeek(records, habitId, weekStart);
+    // Days that were added since may have made up the number.
+    if (own.tooFewCheckIns) return checkIns.length >= CHECK_INS_FOR_A_REVIEW;
+    return !own.proposal?.outcome && wasPremature(own, checkIns);
   }
 
   const thisWeek = mondayOf(todayFor(habit, now));

@@ -14,7 +14,7 @@ export const insight = {
     const { z, text, orElse, orNull } = parts;
     return {
       ...sharedBody(parts),
-      checkIn: z.extend(sentCheckIn(parts), { didFull: orElse(z.boolean(), false) }),
+      checkIn: z.extend(sentCheckIn(parts), { didFull: orElse(z.boolean(), false), backfilled: orElse(z.boolean(), false) }),
       previousInsight: orNull(text(MAX_COACH_TEXT.insight)),
     };
   },

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { MAX_COUNT } from '../../../utils/coach/limits.js';
 import { REQUEST_SCHEMAS } from '../../../utils/schemas/requests.js';
 import { agreementProblem, problem } from '../checks/index.js';
-import { draftOf, NOTE_REFERRAL, readCheckIns } from './shared.js';
+import { draftOf, NOTE_REFERRAL, readDays } from './shared.js';
 
 const { body: reviewRequest, reply: reviewReply } = REQUEST_SCHEMAS.review;
 
@@ -39,7 +39,7 @@ export const review = {
 - "adjustment": exactly one change for the coming week, in a sentence or two. Keeping things as they are is a fine answer. Take "previousAdjustment" into account.
 - "adjustmentType": "shrink" or "expand" together with a proposal of that type, "timing" for a change of when, or else "other".`,
 
-  read: ({ checkIns }, reader) => readCheckIns(checkIns, reader),
+  read: ({ checkIns }, reader) => readDays(checkIns, reader),
 
   // One sore day does not cost the week its review: `finish` adds the referral to it.
   fixedReply: (flag) => (flag === 'crisis' ? CRISIS_REVIEW : null),

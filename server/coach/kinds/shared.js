@@ -3,7 +3,7 @@
 //   draft                  the schema of what the model writes
 //   task                   its part of the model's instructions
 //   read(body, reader)     resolves to the reading of the user's text that this request is about,
-//                          which has at least `safety` and `likelyTopics`
+//                          which has at least `safety`, `isLow` and `likelyTopics`
 //   fixedReply(flag)       the reply to a safety flag, or null to coach as usual
 //   textsOf(reply)         what the user will read
 //   problemsOf(reply, body) its own checks
@@ -36,6 +36,13 @@ export async function readCheckIns(checkIns, reader) {
     likelyTopics: readings.flatMap(({ frictions }) => frictions),
     frictions: new Map(notes.map((note, index) => [note, readings[index].frictions])),
   };
+}
+
+/** `readCheckIns`, and whether the latest note sounds low. */
+export async function readDays(checkIns, reader) {
+  const note = checkIns.findLast((checkIn) => checkIn.note)?.note;
+  const isLow = Boolean(note) && (await reader.readMessage(note)).isLow;
+  return { ...(await readCheckIns(checkIns, reader)), isLow };
 }
 
 /**
