@@ -83,15 +83,15 @@ describe('request bodies', () => {
     ]);
   });
 
-  test('an insight holds the 14 check-ins before its own, and the last ready insight', () => {
+  test('an insight holds the 14 check-ins before its own, and the last ready insights', () => {
     const records = history('3'.repeat(20));
     const insights = [15, 16, 17, 18, 19].map((index) => ({
       checkInId: records.checkIns[index].id,
       text: `About day ${index}`,
-      status: index === 17 ? 'failed' : 'ready',
+      status: { 17: 'failed', 18: 'pending' }[index] ?? 'ready',
     }));
     const body = insightBody({ ...records, insights }, records.checkIns[18].id, NOW);
-    assert.equal(body.previousInsight, 'About day 16');
+    assert.deepEqual(body.previousInsights, ['About day 15', 'About day 16', 'About day 19']);
     assert.equal(body.checkIns.length, 14);
     assert.deepEqual(
       [body.checkIns.at(-1).localDate, body.checkIn.localDate],

@@ -68,7 +68,7 @@ test('insights and reviews pass the checks, and an insight differs from the last
     });
     const body = latestInsightBody(records);
     const first = await checked(insight, body);
-    await checked(insight, { ...body, previousInsight: first.text });
+    await checked(insight, { ...body, previousInsights: [first.text], said: first.said });
     await checked(review, lastReviewBody(records));
   };
   await fc.assert(fc.asyncProperty(days, note, holds), RUNS);

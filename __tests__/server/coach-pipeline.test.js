@@ -17,7 +17,7 @@ import { startScriptedModel } from '../support/scriptedModel.js';
 const hard = history(HARD_DAYS);
 const BODIES = {
   chat: askedAbout(hard, 'I work night shifts and keep forgetting'),
-  insight: { ...latestInsightBody(hard), previousInsight: 'A hard one, and you did it.' },
+  insight: { ...latestInsightBody(hard), previousInsights: ['A hard one, and you did it.'] },
   review: lastReviewBody(hard),
 };
 const proposing = (type, minimumVersion) => ({ type, minimumVersion, reason: 'It would fit.' });

@@ -7,6 +7,7 @@ import { mindingNotes } from './kinds/shared.js';
 import { LOW_REPLIES, unlessFailing } from './lowMood.js';
 import { connectModel, REFUSED } from './model/client.js';
 import { modelWriter } from './model/writer.js';
+import { untoldPatterns } from './novelty.js';
 
 const BUILT_IN = 'built-in';
 
@@ -21,6 +22,20 @@ const builtInWriter = (kind, reader) => async (body, reading) => {
   const reply = await write(body);
   return reply.proposal?.type === 'expand' ? write(await mindingNotes(body, reader)) : reply;
 };
+
+/**
+ * A model sees only the last few insights or reviews. So the built-in coach, which keeps track of
+ * them all, finds what is new, and the model gets that as its lead.
+ */
+function withLead(write, kind, reader) {
+  if (!kind.leadOf) return write;
+  return async (body, reading, turn) => {
+    const outline = await builtInWriter(kind, reader)(body, reading);
+    const newPatterns = untoldPatterns(body).map(({ id }) => id);
+    const reply = await write({ ...body, lead: kind.leadOf(outline), newPatterns }, reading, turn);
+    return reply === REFUSED ? reply : { ...reply, said: outline.said };
+  };
+}
 
 /** One turn, the same for every kind and either coach: read, write, finish. */
 async function answer(kind, { reader, write, source }, request, turn) {
@@ -59,7 +74,7 @@ export function createCoach({ model, reader }) {
 
   function methodFor(kind) {
     const writer = model
-      ? { write: modelWriter(kind, complete, reader), source: 'model' }
+      ? { write: withLead(modelWriter(kind, complete, reader), kind, reader), source: 'model' }
       : { write: builtInWriter(kind, reader), source: BUILT_IN };
     return (request, turn) => answer(kind, { reader, ...writer }, request, turn);
   }

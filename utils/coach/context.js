@@ -2,23 +2,30 @@
 import { MAX_LENGTH } from '../../constants/limits.js';
 import { countBefore } from '../checkIns/lookup.js';
 import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
-import { addDays } from '../days/arithmetic.js';
+import { addDays, mondayOf } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
-import { checkInsOf, habitById, insightOf, messagesOf, reviewsOf } from '../records/select.js';
+import { checkInsOf, habitById, messagesOf } from '../records/select.js';
 import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { hintsFor, hintsThrough } from './hints.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
+import { longViewFacts } from './longViewFacts.js';
 import { replyOnOffer } from './offer.js';
 import { periodFacts } from './periodFacts.js';
-import { restraintsFor } from './proposals.js';
+import { PROPOSAL_TYPES, restraintsFor } from './proposals.js';
 import { checkInsOfWeek } from './reviewWeeks.js';
+import { restingChanges, saidIn, writtenSoFar } from './saidBefore.js';
 
 /** The newest messages go whole until they fill this many characters. Older ones go as a start. */
 const WHOLE_MESSAGES_LENGTH = 2400;
 const OLD_MESSAGE_LENGTH = 120;
 
 const clipOrNull = (text, limit) => (text ? clip(text, limit) : null);
+
+const previousTexts = (replies, field) =>
+  replies
+    .slice(-MAX_COUNT.previousTexts)
+    .map((reply) => clip(reply[field], MAX_COACH_TEXT.previous));
 
 const sentCheckIn = (checkIn) => ({
   localDate: checkIn.localDate,
@@ -114,31 +121,37 @@ export function insightBody(records, checkInId, now) {
   const { habitId } = checkIn;
   const all = checkInsOf(records, habitId);
   const earlier = all.slice(0, countBefore(all, checkIn.localDate)).slice(-MAX_COUNT.checkIns);
-  const isReady = ({ id }) => insightOf(records, id)?.status === 'ready';
-  const previous = earlier.findLast(isReady);
+  const written = writtenSoFar(records, habitId);
   return {
     ...aboutHabit(records, habitId, now),
-    checkIn: { ...sentCheckIn(checkIn), didFull: checkIn.didFull ?? false, backfilled: checkIn.backfilled },
+    checkIn: {
+      ...sentCheckIn(checkIn),
+      didFull: checkIn.didFull ?? false,
+      backfilled: checkIn.backfilled,
+    },
     checkIns: earlier.map(sentCheckIn),
-    previousInsight: previous
-      ? clip(insightOf(records, previous.id).text, MAX_COACH_TEXT.insight)
-      : null,
+    previousInsights: previousTexts(written.insight, 'text'),
+    said: saidIn(written),
+    resting: restingChanges(records, { type: 'insight', habitId, written }, now),
     hints: hintsFor(records, habitId, now),
-    facts: factsFor(records, habitId, now),
+    facts: [...factsFor(records, habitId, now), ...longViewFacts(records, checkIn)],
   };
 }
 
 /** `checkIns` are the week's, and the hints are as they stood at its end. */
 export function reviewBody(records, habitId, weekStart, now) {
-  const weekBefore = addDays(weekStart, -7);
-  const previous = reviewsOf(records, habitId).find(
-    (review) => review.weekStart === weekBefore && !review.tooFewCheckIns,
-  );
+  const written = writtenSoFar(records, habitId);
+  const isLatest = addDays(weekStart, 7) >= mondayOf(todayFor(habitById(records, habitId), now));
   return {
     ...aboutHabit(records, habitId, now),
     weekStart,
     checkIns: checkInsOfWeek(records, habitId, weekStart).map(sentCheckIn),
-    previousAdjustment: clipOrNull(previous?.adjustment, MAX_COACH_TEXT.reviewPart),
+    previousAdjustments: previousTexts(written.review, 'adjustment'),
+    said: saidIn(written),
+    // A week that is reviewed late says little about what size fits now.
+    resting: isLatest
+      ? restingChanges(records, { type: 'review', habitId, written }, now)
+      : PROPOSAL_TYPES,
     hints: hintsThrough(records, habitId, addDays(weekStart, 6)),
     facts: factsForWeek(records, habitId, weekStart, now),
   };

@@ -12,6 +12,8 @@ export const MAX_COUNT = {
   choices: 4,
   topics: 4,
   said: 8,
+  saidBefore: 120,
+  previousTexts: 3,
 };
 
 /** In code points. The limits on what the user types are in `constants/limits.js`. */
@@ -23,6 +25,7 @@ export const MAX_COACH_TEXT = {
   choice: 60,
   insight: 500,
   reviewPart: 600,
+  previous: 300,
   frictionTag: 40,
   frictionPoint: 240,
 };

@@ -17,13 +17,14 @@ export const restraintsFor = (records, habitId, now) => ({
 });
 
 /**
- * Why a request rules out a proposal of `type`: "too-early", "declined", "health", "ratings", or
- * null. The backend adds `asksForSmaller` to the body when that is how the message reads.
+ * Why a request rules out a proposal of `type`: "too-early", "declined", "resting", "health",
+ * "ratings", or null. The backend adds `asksForSmaller` when that is how the message reads.
  */
 export function proposalObstacle(body, type) {
   if (body.habit && body.asksForSmaller && type === 'shrink') return null;
   if (!body.habit || !body.hints || body.hints.daysOnMinimum < TRIAL_DAYS) return 'too-early';
   if (body.declined.includes(type)) return 'declined';
+  if (body.resting?.includes(type)) return 'resting';
   if (type === 'expand' && body.healthFlag) return 'health';
   return goesAgainstRatings(type, body.minimumFeels) ? 'ratings' : null;
 }

@@ -92,6 +92,9 @@ export function shamingPhrase(text) {
   const plain = text.toLowerCase().replaceAll('’', "'").replace(/[*_]/g, '');
   const harsh = plain
     .split(CLAUSE_END)
-    .flatMap((clause) => [...found(REPROACHES, clause), ...found(LABELS, clause).filter(isSaidOfThem)]);
+    .flatMap((clause) => [
+      ...found(REPROACHES, clause),
+      ...found(LABELS, clause).filter(isSaidOfThem),
+    ]);
   return harsh.find((each) => !isDisowned(each))?.phrase ?? null;
 }

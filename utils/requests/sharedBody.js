@@ -45,6 +45,22 @@ function sentFact({ z, coachId, text, orElse }) {
   });
 }
 
+/** What an insight or a review keeps of what it said. */
+export const saidInReply = ({ coachId, optionalList, described }) =>
+  described(optionalList(coachId, MAX_COUNT.said), 'The points, patterns and tactics that it used');
+
+export const previousTexts = ({ text, optionalList, described }) =>
+  described(optionalList(text(MAX_COACH_TEXT.previous), MAX_COUNT.previousTexts), 'Oldest first');
+
+/** What an insight or a review is told of the earlier insights and reviews. */
+export const saidEarlier = ({ coachId, proposalType, optionalList, described }) => ({
+  said: described(optionalList(coachId, MAX_COUNT.saidBefore), 'Their `said`, latest last'),
+  resting: described(
+    optionalList(proposalType, PROPOSAL_TYPES.length),
+    'Changes that it is not the time to propose',
+  ),
+});
+
 /** The fields that every request sends. */
 export function sharedBody(parts) {
   const { z, coachId, text, day, proposalType, optionalList, orElse, orNull, described } = parts;

@@ -1,10 +1,27 @@
 import { goesAgainstRatings } from '../../../utils/coach/minimumFeel.js';
+import { oneOf } from './wording.js';
 
 /** The least change that is worth a remark. */
 export const CLEAR_DIFFERENCE = { difficulty: 0.5, daysPerWeek: 1 };
 
 const AWAY_FROM_DAYS = 3;
 const SETTLED_FROM_DAYS = 4;
+
+const WHY_RESIZE = {
+  hard: [
+    'It has been feeling hard. Try a smaller minimum for a week, and treat anything more as a bonus.',
+    'It is still taking a lot out of you. A smaller minimum would count just the same.',
+    'A minimum should be possible on your worst day, and this one feels heavy on most. You could go smaller for a week and compare.',
+  ],
+  patchy: [
+    'It has been fitting into only some of your days. A smaller minimum would fit into more.',
+    'On full days there seems to be no room for it. Try a size that needs hardly any.',
+  ],
+  easy: [
+    'It has been light and regular, so there is room for a small step up. Step back if it starts to feel heavy.',
+    'It is still feeling light. A small step up is there if you want it, and staying put is fine too.',
+  ],
+};
 
 function phaseOf({ hints, minimumFeels }, fact) {
   if (fact('streak')?.data.daysSinceLast >= AWAY_FROM_DAYS) return 'away';
@@ -50,6 +67,14 @@ export function lately({ fact }) {
     id: [days.id, difficulty.id],
     sentence: `${days.sentence.slice(0, -1)}, and recent difficulty averages ${average} out of 5.`,
   };
+}
+
+/** The case for a proposal on a card, whose chip gives the figure and whose buttons give the size. */
+export function whyResize({ fact, feelsHard, body }, { type }) {
+  const cause = type === 'expand' ? 'easy' : feelsHard ? 'hard' : 'patchy';
+  const { id } =
+    fact('week') ?? fact(cause === 'patchy' ? 'recent-days' : 'recent-difficulty') ?? {};
+  return { ...oneOf(body, `resize.${cause}`, WHY_RESIZE[cause]), id };
 }
 
 export const usualTime = ({ fact }) => fact('usual-time');

@@ -2,28 +2,24 @@ import { isHard } from '../../../utils/checkIns/difficulty.js';
 import { atDifficulty } from '../../../utils/coach/fact.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { weekdayName } from '../../../utils/days/format.js';
-import { tacticById } from '../tactics/index.js';
+import { untoldPatterns } from '../novelty.js';
 import { stepsAgainst } from './answers/advice.js';
+import { freshStep, lifeIn, quotedPlan } from './freshStep.js';
 import { frictionsFrom, readPatterns } from './frictions.js';
-import { fitToLife, LIFE } from './life.js';
-import { offerOf, propose } from './proposing.js';
-import { CLEAR_DIFFERENCE, patternsThat, readRecord, reworded } from './record.js';
-import { evidenceOf, stepOf, textOf, within } from './wording.js';
+import { propose } from './proposing.js';
+import { CLEAR_DIFFERENCE, patternsThat, readRecord, reworded, whyResize } from './record.js';
+import { evidenceOf, marked, oneOf, textOf, within } from './wording.js';
 
 const SUMMARY_LIMIT = { words: 90, characters: MAX_COACH_TEXT.reviewPart };
-const TIMING_STEPS = [
-  'anchor',
-  'same-slot',
-  'earlier',
-  'not-mornings',
-  'fallback-slot',
-  'shift-anchor',
-  'weekend-cue',
-  'busy-day',
-  'before-going-out',
-  'around-children',
-  'waiting-time',
-];
+
+const STEPS = {
+  gaps: ['fallback-slot', 'anchor', 'next-day-plan', 'visible-cue', 'name-the-cause'],
+  effort: ['prepare', 'first-step', 'pair-with-pleasure', 'good-enough', 'reward'],
+  goodWeek: ['notice-progress', 'optional-extra', 'variety', 'company'],
+};
+
+const KEEP = 'keep';
+const KEEPS_BEFORE_AN_IDEA = 2;
 
 const dayList = new Intl.ListFormat('en-GB');
 const daysOf = (checkIns) =>
@@ -62,63 +58,84 @@ function notedFrictions(checkIns, frictionsIn) {
 }
 
 function frictionPoints(noted, checkIns) {
-  const hardDays = checkIns.filter(({ difficulty }) => isHard(difficulty));
+  const named = noted.slice(0, MAX_COUNT.frictionPoints - 1);
+  const explained = named.flatMap(({ days }) => days);
+  const hardDays = checkIns.filter((day) => isHard(day.difficulty) && !explained.includes(day));
   return [
-    ...noted
-      .slice(0, MAX_COUNT.frictionPoints - 1)
-      .map(({ topic, days }) => `Your notes point to ${topic.tag} on ${daysOf(days)}.`),
+    ...named.map(({ topic, days }) => `Your notes point to ${topic.tag} on ${daysOf(days)}.`),
     ...(hardDays.length > 0 ? [`It felt hard on ${daysOf(hardDays)}.`] : []),
   ];
 }
 
-/** Whether `said` holds a tactic's step, whichever minimum it named. */
-const holdsStep = (said, { text }) =>
-  text.split(/(?<=\bminimum)\b/).every((piece) => said.includes(piece));
+/** At most one day off and one hard day, with nothing that got in the way twice. */
+const wasGoodWeek = ({ body, daysOff, noted }) =>
+  daysOff <= 1 &&
+  body.checkIns.filter(({ difficulty }) => isHard(difficulty)).length <= 1 &&
+  noted.every(({ days }) => days.length <= 1);
 
-function tacticalAdjustment(record, noted) {
-  const { body, fact, minimum, life } = record;
-  const hadGaps = fact('week')?.data.daysDone < fact('week')?.data.days;
-  const steps = [
-    ...noted.flatMap(({ topic }) => topic.steps),
-    ...patternsThat(record, 'hurts').flatMap(stepsAgainst),
-    ...(hadGaps ? ['fallback-slot', 'anchor'] : []),
-    'prepare',
-    'notice-progress',
-  ];
-  const tactics = fitToLife(steps, life).map(({ id }) => tacticById(id));
-  const tactic =
-    tactics.find((item) => !holdsStep(body.previousAdjustment ?? '', item)) ?? tactics[0];
-  return {
-    adjustment: stepOf(tactic, minimum),
-    adjustmentType: TIMING_STEPS.includes(tactic.id) ? 'timing' : 'other',
-  };
+/** A good week needs no change. After a few of them there is an idea, for someone who wants one. */
+function afterGoodWeek(week) {
+  const { body } = week;
+  const idea = freshStep(week, STEPS.goodWeek);
+  const isKeep = (mark) => mark.startsWith(KEEP);
+  const answers = body.said.filter((mark) => isKeep(mark) || STEPS.goodWeek.includes(mark));
+  const keeps = answers.slice(-KEEPS_BEFORE_AN_IDEA).filter(isKeep);
+  if (keeps.length === KEEPS_BEFORE_AN_IDEA && !body.said.includes(idea.mark)) {
+    return { ...idea, sentence: `Nothing needs fixing, so this is optional. ${idea.sentence}` };
+  }
+  const plan = quotedPlan(body);
+  return oneOf(body, KEEP, [
+    plan && `Change nothing. Your plan, ${plan}, is working.`,
+    'Change nothing. A week like this one, repeated, is all that it takes.',
+    'Keep everything as it is. The sameness is what makes it automatic.',
+    'No change this week. It fits your days, so let it run.',
+    'Leave it just as it is, and spend the effort you save on something you enjoy.',
+  ]);
 }
 
-export async function review(body, reading, reader) {
-  const record = {
-    ...readRecord(body),
-    patterns: await readPatterns(body, reader),
-    life: (await reader.readLife(body.memories)).flat().map((id) => LIFE[id]),
-  };
-  const { fact, patterns, favours } = record;
-  const noted = notedFrictions(body.checkIns, frictionsFrom(reading));
-  const proposal = favours === 'none' ? null : propose(record, favours);
-  const summary = within(
+function adjustmentFor(week) {
+  if (week.proposal) return whyResize(week, week.proposal);
+  if (wasGoodWeek(week)) return afterGoodWeek(week);
+  const mattered = ({ days }) => days.length > 1 || isHard(days[0].difficulty);
+  return freshStep(week, [
+    ...week.noted.filter(mattered).flatMap(({ topic }) => topic.steps),
+    ...patternsThat(week, 'hurts').flatMap(stepsAgainst),
+    ...(week.daysOff > 0 ? STEPS.gaps : []),
+    ...STEPS.effort,
+  ]);
+}
+
+const summaryOf = ({ body, fact }) =>
+  within(
     [
       reworded(fact('week'), weekInWords) ?? 'You kept the habit going this week.',
       againstWeekBefore(fact('week'), fact('week-before')),
-      ...patterns.slice(0, 2),
-      fact('no-pattern'),
+      ...untoldPatterns(body).slice(0, 2),
+      !body.said.includes('no-pattern') && marked('no-pattern', fact('no-pattern')?.sentence),
     ],
     SUMMARY_LIMIT,
   );
+
+export async function review(body, reading, reader) {
+  const record = readRecord(body);
+  const proposal = record.favours === 'none' ? null : propose(record, record.favours);
+  const week = {
+    ...record,
+    proposal,
+    patterns: await readPatterns(body, reader),
+    life: await lifeIn(body, reader),
+    noted: notedFrictions(body.checkIns, frictionsFrom(reading)),
+    daysOff: (record.fact('week')?.data.days ?? 7) - body.checkIns.length,
+  };
+  const summary = summaryOf(week);
+  const adjustment = adjustmentFor(week);
   return {
     patterns: textOf(summary),
-    frictionPoints: frictionPoints(noted, body.checkIns),
-    ...(proposal
-      ? { adjustment: offerOf(proposal), adjustmentType: proposal.type }
-      : tacticalAdjustment(record, noted)),
+    frictionPoints: frictionPoints(week.noted, body.checkIns),
+    adjustment: adjustment.sentence,
+    adjustmentType: proposal?.type ?? (adjustment.isTiming ? 'timing' : 'other'),
     evidence: evidenceOf(summary),
+    said: [...summary, adjustment].flatMap(({ mark }) => mark ?? []),
     proposal,
     safety: null,
   };

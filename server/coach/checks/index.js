@@ -4,11 +4,13 @@ import { proposalObstacle, TRIAL_DAYS } from '../../../utils/coach/proposals.js'
 import { shamingPhrase } from '../../../utils/coach/tone.js';
 import { compareSize } from '../../../utils/minimum/resize.js';
 import { tidyLine } from '../../../utils/text/words.js';
+import { isPattern, untoldPatterns } from '../novelty.js';
 import { inventedFigures } from './figures.js';
 
 const OBSTACLES = {
   'too-early': `the current minimum has not had ${TRIAL_DAYS} days yet`,
   declined: 'they declined that recently',
+  resting: 'it is not the time for that',
   health: 'they raised a health concern',
   ratings: 'their ratings of the current minimum go against it',
 };
@@ -60,6 +62,20 @@ export function agreementProblem(reply, field) {
     'proposal',
     `Give a proposal of the same type when "${field}" is shrink or expand, and null otherwise.`,
   );
+}
+
+/** For insights and reviews: `text` is the part that must differ from the `previous` ones. */
+export function repeatProblems({ evidence, proposal }, text, previous, body) {
+  const untold = untoldPatterns(body).map(({ id }) => id);
+  return [
+    previous.some((earlier) => isSameText(earlier, text)) &&
+      problem('repeat', 'You have said that lately. Say something new.'),
+    evidence.some((id) => isPattern({ id }) && !untold.includes(id)) &&
+      problem('repeat', 'They have already been told that pattern. Leave it out.'),
+    proposal?.minimumVersion &&
+      text.includes(proposal.minimumVersion) &&
+      problem('repeat', 'The proposal shows the new minimum, so leave it out of your words.'),
+  ];
 }
 
 /** Everything that is wrong with a reply which already fits its schema. */

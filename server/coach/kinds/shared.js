@@ -5,6 +5,7 @@
 //   read(body, reader)     resolves to the reading of the user's text that this request is about,
 //                          which has at least `safety`, `isLow` and `likelyTopics`
 //   fixedReply(flag)       the reply to a safety flag, or null to coach as usual
+//   leadOf(reply)          optional: the part of the built-in coach's reply that a model starts from
 //   textsOf(reply)         what the user will read
 //   problemsOf(reply, body) its own checks
 //   finish(reply, {body, reading, reader})   last touches to a reply from either coach
@@ -21,6 +22,11 @@ export const draftOf = (reply, omitted = {}) =>
   z.extend(z.omit(reply, { source: true, ...omitted }), {
     proposal: orNull(z.extend(sentProposal, { minimumVersion: filledText(MAX_LENGTH.minimum) })),
   });
+
+/** The end of the task for an insight and for a review. */
+export const CARD_RULES = `- Tell a pattern only if its id is in "newPatterns", and cite it. They know the others.
+- Leave a proposed minimum out of your words, since it is shown beside them.
+- When "habit.plan" says when they do it, build on that, and never invent another cue.`;
 
 export const NOTE_REFERRAL =
   'Something you noted about your health is one for a doctor or other clinician. ' +

@@ -54,7 +54,7 @@ export function instructionsFor(kind) {
 
 /** Everything that the user wrote goes inside JSON strings, in a turn that carries no authority. */
 export function documentFor(body, { likelyTopics }) {
-  const { habitId, declined, healthFlag, asksForSmaller, ...shown } = body;
+  const { habitId, declined, resting, said, healthFlag, asksForSmaller, ...shown } = body;
   const { facts, checkIns, messages, text, ...rest } = shown;
   const steps = new Set(likelyTopics.flatMap((id) => TOPICS[id].steps));
   const tactics = [...steps].slice(0, TACTICS_SENT).map(tacticById);
