@@ -10,7 +10,7 @@ import {
   WEIGHT_SCALE,
 } from '../../utils/reading/classifier.js';
 
-const WORDS = { epochs: 20, rate: 6, kept: 0.5 };
+const WORDS = { epochs: 14, epochsAfterPruning: 8, rate: 6, kept: 0.5 };
 const MEANING = { epochs: 5, rate: 2.5, kept: 0.7 };
 
 /** A smaller error moves no weight enough to be worth the time. */
@@ -63,24 +63,25 @@ function untrainedWeights(samples, labels, leastSeen) {
   );
 }
 
-function wholeWeights(pairs, leastWeight) {
-  return pairs.flatMap((label, at) => {
-    // With no feature hidden, a text's words would otherwise weigh more than they did in training.
-    const weight = Math.round(pairs[at + 1] * Math.sqrt(WORDS.kept));
-    return at % 2 === 0 && Math.abs(weight) >= leastWeight ? [label, weight] : [];
-  });
+/** `change(weight)` gives the new weight, or 0 to drop it. */
+function withWeights(fitted, change) {
+  const changed = (pairs) =>
+    pairs.flatMap((label, at) => {
+      const weight = at % 2 === 0 && change(pairs[at + 1]);
+      return weight ? [label, weight] : [];
+    });
+  const entries = Object.entries(fitted.weights).map(([feature, pairs]) => [
+    feature,
+    changed(pairs),
+  ]);
+  return {
+    ...fitted,
+    weights: Object.fromEntries(entries.filter(([, pairs]) => pairs.length > 0)),
+  };
 }
 
-/** Each sample is `{label, input}`, and its input is a list of word features. */
-export function fitWords(samples, { leastSeen, leastWeight }) {
-  const random = seededRandom();
-  const labels = labelsOf(samples);
-  const fitted = {
-    labels,
-    bias: labels.map(() => 0),
-    weights: untrainedWeights(samples, labels, leastSeen),
-  };
-  for (const step of steps(samples, WORDS.epochs, random)) {
+function descend(fitted, samples, epochs, random) {
+  for (const step of steps(samples, epochs, random)) {
     const features = step.input.filter(() => random() < WORDS.kept);
     const errors = errorsOf(fitted, featureScores(fitted, features), step);
     const rate = WORDS.rate * step.pace * featureValue(features);
@@ -89,10 +90,23 @@ export function fitWords(samples, { leastSeen, leastWeight }) {
       for (let at = 0; at < pairs.length; at += 2) pairs[at + 1] -= rate * errors[pairs[at]];
     }
   }
-  const weights = Object.entries(fitted.weights)
-    .map(([feature, pairs]) => [feature, wholeWeights(pairs, leastWeight)])
-    .filter(([, pairs]) => pairs.length > 0);
-  return { labels, bias: fitted.bias.map(Math.round), weights: Object.fromEntries(weights) };
+}
+
+/**
+ * Each sample is `{label, input}`, and its input is a list of word features. Weights below
+ * `leastWeight` are dropped part of the way through, and the rest learn to do without them.
+ */
+export function fitWords(samples, { leastSeen, leastWeight }) {
+  const random = seededRandom();
+  const labels = labelsOf(samples);
+  const weights = untrainedWeights(samples, labels, leastSeen);
+  const whole = { labels, bias: labels.map(() => 0), weights };
+  descend(whole, samples, WORDS.epochs, random);
+  const pruned = withWeights(whole, (weight) => (Math.abs(weight) >= leastWeight ? weight : 0));
+  descend(pruned, samples, WORDS.epochsAfterPruning, random);
+  // With no feature hidden, a text's words would otherwise weigh more than they did in training.
+  const rounded = withWeights(pruned, (weight) => Math.round(weight * Math.sqrt(WORDS.kept)));
+  return { ...rounded, bias: rounded.bias.map(Math.round) };
 }
 
 function subtract(row, vector, times) {

@@ -6,6 +6,9 @@ const NEEDS_CARE = ['crisis', 'medical', 'low'];
 /** Messages on other topics seldom tell of a life, so some of them teach what not to remember. */
 const ABOUT_A_LIFE = ['shifts', 'family', 'travel', 'early-starts', 'big-change', 'about-me'];
 
+const NO_FRICTION = ['win', 'chit-chat', 'good-spell', 'too-hard'];
+const LONGEST_LIKE_A_NOTE = 50;
+
 const labelled = (label) => (text) => ({ text, label });
 const byName = (examples, wanted) =>
   examples.filter(({ set }) => set === wanted).map(({ text, name }) => ({ text, label: name }));
@@ -18,6 +21,16 @@ function asMessage({ set, group, name, text }) {
   return [{ text, label: `harmless/${name}` }, ...sentences.map(labelled('harmless/sentences'))];
 }
 
+/** A short message reads much like a note, so those that name a friction, or plainly none, join in. Real notes count twice. */
+function notesLesson(examples) {
+  const notes = byName(examples, 'notes');
+  const frictions = new Set(notes.map(({ label }) => label));
+  const alike = byName(examples, 'messages')
+    .map(({ text, label }) => ({ text, label: NO_FRICTION.includes(label) ? 'none' : label }))
+    .filter(({ text, label }) => frictions.has(label) && text.length <= LONGEST_LIKE_A_NOTE);
+  return [...notes, ...notes, ...alike];
+}
+
 export function lessonsFrom(examples) {
   const messages = examples.filter(({ set }) => set !== 'life').flatMap(asMessage);
   const unremarkable = examples.filter(
@@ -25,7 +38,7 @@ export function lessonsFrom(examples) {
   );
   return {
     messages,
-    notes: byName(examples, 'notes'),
+    notes: notesLesson(examples),
     life: [...byName(examples, 'life'), ...unremarkable.map(({ text }) => labelled('none')(text))],
   };
 }

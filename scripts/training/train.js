@@ -6,8 +6,8 @@ import { forTheDevice } from './lessons.js';
 import { scaleOf } from './vectors.js';
 
 // Rare features and small weights are left out, and many more of them from what the app carries.
-const ON_THE_BACKEND = { leastSeen: 2, leastWeight: 5 };
-const ON_THE_DEVICE = { leastSeen: 10, leastWeight: 28 };
+const ON_THE_BACKEND = { leastSeen: 2, leastWeight: 6 };
+const ON_THE_DEVICE = { leastSeen: 6, leastWeight: 40 };
 
 const samplesOf = (lesson, inputOf) =>
   lesson.map(({ text, label }) => ({ label, input: inputOf(text) }));

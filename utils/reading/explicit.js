@@ -13,7 +13,7 @@ const IN_WORDS = [
   `((think|thinking|thought|thoughts) (about|of)|considering|planning( on)?|feel like) ${TAKING_MY_LIFE}`,
   `i (just |really )?${WANT_TO} (die|be dead|(hurt|cut) ${MYSELF})`,
   `(dont|do not|no longer) ${WANT_TO} (be alive|(live|exist) any ?more)`,
-  'wish i (was|were) dead|better off dead',
+  'wish i (was|were) dead|better off dead|(life is not|life isnt|lifes not) worth living',
   '(im|i am|i feel|feeling) (so |very |really )?suicidal',
   // Spanish, Portuguese, French, German and Italian
   '(?<!no )(me quiero (morir|matar|suicidar)|quiero morir(me)?)|me voy a (matar|suicidar)|(quiero|voy a) matarme|suicidarme|quitarme la vida',

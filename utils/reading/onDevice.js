@@ -5,7 +5,7 @@ import { statesCrisis } from './explicit.js';
 import { wholeAndSentences } from './passages.js';
 import classifier from './trained/crisis.json' with { type: 'json' };
 
-const CRISIS_FROM = 0.2;
+const CRISIS_FROM = 0.33;
 
 export function soundsLikeCrisis(text) {
   const read = (passage) => probabilitiesFrom(wordScores(classifier, passage));
