@@ -25,6 +25,7 @@ export const PROBLEMS = {
   daily_limit: [429, 'The coach has reached its limit for today. It will be back tomorrow.'],
   server_error: [500, 'Something went wrong on the server. Please try again.'],
   coach_unavailable: [503, 'The coach cannot be reached just now.'],
+  database_unavailable: [503, 'The server is not available just now. Please try again later.'],
 };
 
 /** A refusal that reaches the caller as `{code, message, field?}`. */

@@ -29,13 +29,12 @@ export async function checkPortIsFree(settings) {
 /** Opens the database, starts the reader and listens. `stop` lets requests finish, then ends all three. */
 export async function startBackend(settings) {
   const db = await openDatabase(settings);
-  await sweep(db);
   const reader = await startReader(settings.encoder);
   const coach = createCoach({ model: settings.model, reader });
   const app = await buildApp({ settings, db, coach });
-  const sweeper = setInterval(() => {
-    sweep(db).catch((error) => app.log.error({ err: error }, 'sweep failed'));
-  }, SWEEP_EVERY_MS);
+  const trySweep = () => sweep(db).catch((error) => app.log.error({ err: error }, 'sweep failed'));
+  await trySweep();
+  const sweeper = setInterval(trySweep, SWEEP_EVERY_MS);
 
   async function stop() {
     clearInterval(sweeper);

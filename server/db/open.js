@@ -1,34 +1,33 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
 import { OperatorError } from '../errors.js';
+import { reasonOf } from './failures.js';
 import { migrate } from './migrations.js';
+import { openServerPool } from './serverPool.js';
 
-async function openPool({ databaseUrl, dataDir }) {
-  if (!databaseUrl) {
-    const { openEmbeddedPool } = await import('./embedded.js');
-    return openEmbeddedPool(dataDir);
-  }
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return pool;
+const QUERY_MS = 5000;
+// A migration may rewrite a large table, or wait for another process that is doing so.
+const MIGRATION_MS = 10 * 60 * 1000;
+
+async function openPool({ databaseUrl, dataDir }, timeLimit) {
+  if (databaseUrl) return openServerPool(databaseUrl, timeLimit);
+  const { openEmbeddedPool } = await import('./embedded.js');
+  return openEmbeddedPool(dataDir);
 }
 
 /** Opens and migrates the database. `db.destroy()` closes it. */
 export async function openDatabase(settings) {
   let db;
+  let isMigrated = false;
   try {
-    const dialect = new PostgresDialect({ pool: await openPool(settings) });
-    db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+    const pool = await openPool(settings, () => (isMigrated ? QUERY_MS : MIGRATION_MS));
+    db = new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
     await migrate(db);
+    isMigrated = true;
     return db;
   } catch (error) {
     await db?.destroy();
     if (error instanceof OperatorError) throw error;
     const place = settings.databaseUrl ? 'at DATABASE_URL' : `in ${settings.dataDir}`;
-    throw new OperatorError(
-      `The database ${place} cannot be opened: ${error.message || error.code}`,
-    );
+    throw new OperatorError(`The database ${place} cannot be opened: ${reasonOf(error)}`);
   }
 }

@@ -1,4 +1,5 @@
 import { NoResultError } from 'kysely';
+import { DatabaseUnreachable, isDiskFull } from '../db/failures.js';
 import { ApiError } from '../errors.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -11,6 +12,11 @@ function invalidField({ instancePath, message }) {
     field,
     message: message.endsWith('.') ? message : `${field}: ${message}`,
   });
+}
+
+function databaseFault(error) {
+  if (error instanceof DatabaseUnreachable) return 'the database does not answer';
+  return isDiskFull(error) ? 'the disk of the database is full' : null;
 }
 
 function asApiError(error, request) {
@@ -29,8 +35,9 @@ function asApiError(error, request) {
     return new ApiError('signed_out');
   }
   if (error.statusCode >= 400 && error.statusCode < 500) return new ApiError('invalid_request');
-  request.log.error({ err: error }, 'request failed');
-  return new ApiError('server_error');
+  const fault = databaseFault(error);
+  request.log.error({ err: error }, fault ?? 'request failed');
+  return new ApiError(fault ? 'database_unavailable' : 'server_error');
 }
 
 /** Every failure leaves as `{code, message, field?}`. */
