@@ -1,4 +1,5 @@
 import { networkAddresses } from '../../server/http/addresses.js';
+import { describeError } from '../../server/http/logging.js';
 import { readSettings } from '../../server/settings.js';
 import { checkPortIsFree, startBackend } from '../../server/start.js';
 import { fetchEncoder } from './encoder.js';
@@ -22,6 +23,12 @@ function greeting(settings, { port, recipient, reading }) {
   return lines.join('\n');
 }
 
+/** Node's own report would print the error's message and fields, which may quote a user. */
+function crash(error) {
+  console.error('The backend has crashed:', JSON.stringify(describeError(error), null, 2));
+  process.exit(1);
+}
+
 /** Starts the backend, says where it is, and stops it cleanly on a signal. */
 export async function serve(env, { beforeStart } = {}) {
   const settings = readSettings(env);
@@ -29,6 +36,7 @@ export async function serve(env, { beforeStart } = {}) {
   await beforeStart?.(settings);
   await fetchEncoder(settings.encoder);
   const backend = await startBackend(settings);
+  process.on('uncaughtException', crash);
 
   // Ctrl-C arrives twice under npm: from the terminal, and passed on.
   let stopping;
