@@ -21,6 +21,27 @@ const address = (protocol, example) =>
   z.url({ protocol, abort: true, error: `must be an address like ${example}` });
 const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+// The coach cannot work if these are replaced.
+const OWN_FIELDS = ['model', 'messages', 'stream'];
+
+function parsedOrAsIs(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
+const modelOptions = z.preprocess(
+  parsedOrAsIs,
+  z
+    .record(z.string(), z.unknown(), 'must be a JSON object, like {"temperature":0.3}')
+    .refine(
+      (options) => !OWN_FIELDS.some((field) => field in options),
+      `must set none of: ${OWN_FIELDS.join(', ')}`,
+    ),
+);
+
 const variables = z.object({
   MODE: oneOf('personal', 'phone', 'production').default('personal'),
   PORT: whole(0, 65535).default(DEFAULT_PORT),
@@ -48,6 +69,7 @@ const variables = z.object({
     .optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_KEY: z.string().optional(),
+  MODEL_OPTIONS: modelOptions.optional(),
   ENCODER_DIR: z.string().optional(),
   HF_ENDPOINT: address(/^https?$/, 'https://huggingface.co').default('https://huggingface.co'),
   TURNS_PER_MINUTE: whole(1, 1e9).default(120),
@@ -65,9 +87,9 @@ function parseVariables(env) {
   return data;
 }
 
-function modelFrom({ MODEL_URL: url, MODEL_NAME: name, MODEL_KEY: key }) {
-  if (url && name) return { url, name, key };
-  if (url || name || key) {
+function modelFrom({ MODEL_URL: url, MODEL_NAME: name, MODEL_KEY: key, MODEL_OPTIONS: options }) {
+  if (url && name) return { url, name, key, options };
+  if (url || name || key || options) {
     throw new OperatorError(
       `${url ? 'MODEL_NAME' : 'MODEL_URL'} is missing: a model needs both MODEL_URL and MODEL_NAME.`,
     );

@@ -67,7 +67,7 @@ export async function startScriptedModel({ fallback = {}, port = 0 } = {}) {
       return perform({ status: 404, error: { message: 'No such path' } }, null, response);
     }
     const body = await json(request);
-    const kind = body.response_format.json_schema.name;
+    const kind = body.response_format?.json_schema?.name ?? 'chat';
     const document = JSON.parse(body.messages[1].content);
     const call = { kind, headers: request.headers, body, document };
     calls.push(call);

@@ -2,27 +2,18 @@ import { problem, replyProblems } from '../checks/index.js';
 import { CoachReplyInvalid } from '../errors.js';
 import { mindingNotes } from '../kinds/shared.js';
 import { REFUSED } from './client.js';
+import { findJson } from './findJson.js';
 import { documentFor, instructionsFor, repairRequest } from './prompt.js';
 
 const MOST_PROBLEMS_TOLD = 8;
 
-/** Servers that ignore `response_format` let a model think aloud first, or fence its JSON. */
-function parseJson(content) {
-  const answer = content.split('</think>').at(-1).trim();
-  try {
-    return JSON.parse(answer.replace(/^```(?:json)?|```$/g, ''));
-  } catch {
-    return undefined;
-  }
-}
-
 /** `{reply}` when the model's text can be used, and `{problems}` when not. */
 async function readDraft(kind, content, body, reader) {
-  const json = parseJson(content);
-  if (json === undefined) return { problems: [problem('json', 'It is not one JSON object.')] };
+  const json = findJson(content, Object.keys(kind.draft.shape));
+  if (!json) return { problems: [problem('json', 'It is not one JSON object.')] };
 
   // A flag that leads to a fixed reply counts even when the rest of the draft is unusable.
-  const flag = kind.draft.shape.safety.safeParse(json?.safety).data;
+  const flag = kind.draft.shape.safety.safeParse(json.safety).data;
   if (flag && kind.fixedReply(flag)) return { reply: { safety: flag } };
 
   const { data: reply, error } = kind.draft.safeParse(json);
