@@ -2,6 +2,7 @@
 export const MAX_LENGTH = {
   name: 60,
   minimum: 120,
+  plan: 120,
   reason: 200,
   note: 500,
   reflection: 500,

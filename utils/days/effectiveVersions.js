@@ -2,6 +2,7 @@
 // check-in names, do not depend on the clock, so they settle where a version really began.
 import { countBefore, countThrough } from '../checkIns/lookup.js';
 import { laterDay } from './arithmetic.js';
+import { dayInEffect } from './dayInEffect.js';
 
 /**
  * `day`, moved back over the check-ins just before it that `isUnder` the version, though not past
@@ -23,17 +24,11 @@ function fittedToCheckIns(day, floor, checkIns, isUnder) {
 export function effectiveVersions(versions, checkIns, firstDay, lastDay) {
   const positions = new Map(versions.map(({ id }, position) => [id, position]));
 
-  // A version that is dated in the future took effect no later than the next one, or than now.
-  function dayOf(position) {
-    const day = versions[position]?.localDate ?? lastDay;
-    return day <= lastDay ? day : dayOf(position + 1);
-  }
-
   let localDate = firstDay;
   return versions.map((version, position) => {
     if (position > 0) {
       const isUnder = ({ versionId }) => positions.get(versionId) >= position;
-      const day = laterDay(dayOf(position), localDate);
+      const day = laterDay(dayInEffect(versions, position, lastDay), localDate);
       localDate = fittedToCheckIns(day, localDate, checkIns, isUnder);
     }
     return localDate === version.localDate ? version : { ...version, localDate };

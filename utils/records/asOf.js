@@ -3,11 +3,12 @@
 import { checkInsThrough } from '../checkIns/lookup.js';
 import { mondayOf } from '../days/arithmetic.js';
 import { effectiveHabit } from '../days/effectiveHabit.js';
+import { effectivePlans } from '../days/effectivePlans.js';
 import { effectiveVersions } from '../days/effectiveVersions.js';
 import { lastDayOf } from '../days/habitDays.js';
 import { latestDayAnywhere, quarterHourOf } from '../days/zones.js';
 import { removeWithOwned } from './cascade.js';
-import { checkInsOf, versionsOf } from './select.js';
+import { checkInsOf, plansOf, versionsOf } from './select.js';
 
 const cache = new WeakMap();
 
@@ -26,6 +27,7 @@ function historyAsOf(records, stored, now) {
   return {
     habit,
     versions: effectiveVersions(versionsOf(records, habit.id), counted, habit.startDate, lastDay),
+    plans: effectivePlans(plansOf(records, habit.id), habit.startDate, lastDay),
     futureIds: checkIns.slice(counted.length).map(({ id }) => id),
   };
 }
@@ -37,6 +39,7 @@ function readAsOf(records, now) {
     ...records,
     habits: withReplaced(records.habits, all('habit')),
     habitVersions: withReplaced(records.habitVersions, all('versions')),
+    habitPlans: withReplaced(records.habitPlans, all('plans')),
   };
 
   const openWeek = mondayOf(latestDayAnywhere(now));
@@ -47,9 +50,9 @@ function readAsOf(records, now) {
 }
 
 /**
- * The stored records as they count at `now`: habits and versions with their effective dates, and no
- * check-in or review, nor anything that it owns, whose time is still to come. It is for reading and
- * must never be stored. A list that needs no change is the stored array itself.
+ * The stored records as they count at `now`: habits, versions and plans with their effective dates,
+ * and no check-in or review, nor anything that it owns, whose time is still to come. It is for
+ * reading and must never be stored. A list that needs no change is the stored array itself.
  */
 export function recordsAsOf(records, now) {
   const quarterHour = quarterHourOf(now);

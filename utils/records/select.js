@@ -33,6 +33,12 @@ export const habitById = (records, id) => records.habits.find((habit) => habit.i
 /** Oldest first. Every habit has at least one. */
 export const versionsOf = (records, habitId) => ofHabit(records.habitVersions, habitId);
 
+/** Oldest first. */
+export const plansOf = (records, habitId) => ofHabit(records.habitPlans, habitId);
+
+/** The words of the habit's plan, or null while it has none. */
+export const planTextOf = (records, habitId) => plansOf(records, habitId).at(-1)?.text ?? null;
+
 /** In order of `localDate`, which is how a habit's check-ins are kept. */
 export const checkInsOf = (records, habitId) => ofHabit(records.checkIns, habitId);
 

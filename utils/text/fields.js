@@ -7,6 +7,7 @@ const FIELDS = {
   laterName: { limit: MAX_LENGTH.name, whenBlank: 'Name the habit that you want to save.' },
   minimumVersion: { limit: MAX_LENGTH.minimum, whenBlank: 'Say what counts even on a bad day.' },
   fullVersion: { limit: MAX_LENGTH.minimum },
+  plan: { limit: MAX_LENGTH.plan },
   reason: { limit: MAX_LENGTH.reason },
   note: { limit: MAX_LENGTH.note, multiline: true },
   reflection: { limit: MAX_LENGTH.reflection, multiline: true },

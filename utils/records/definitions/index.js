@@ -11,6 +11,7 @@ import { accounts } from './accounts.js';
 import { checkIns } from './checkIns.js';
 import { coachMessages } from './coachMessages.js';
 import { deletions } from './deletions.js';
+import { habitPlans } from './habitPlans.js';
 import { habits } from './habits.js';
 import { habitVersions } from './habitVersions.js';
 import { insights } from './insights.js';
@@ -27,6 +28,7 @@ export const DEFINITIONS = {
   coachMessages,
   weeklyReviews,
   laterHabits,
+  habitPlans,
   requests,
   deletions,
   accounts,
