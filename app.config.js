@@ -22,6 +22,8 @@ export default {
       monochromeImage: './assets/mark.png',
       backgroundColor: PAGE.dark,
     },
+    // Without this, Android may deliver a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

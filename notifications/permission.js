@@ -1,10 +1,17 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { ensureChannel } from './channel';
 
 const listeners = new Set();
 
-export const REMINDER_NOTE = 'It stays quiet on a day that is already done.';
+const QUIET_NOTE = 'It stays quiet on a day that is already done.';
+
+/** From Android 14 the user has to allow exact alarms, and the app cannot tell whether they have. */
+const mayRingLate = Platform.OS === 'android' && Platform.Version >= 34;
+
+export const REMINDER_NOTE = mayRingLate
+  ? `${QUIET_NOTE} If it rings late, allow “Alarms & reminders” for this app in system settings.`
+  : QUIET_NOTE;
 
 /** "granted", "denied" or "undetermined". Android's `granted` flag ignores the app's own switch. */
 export const readPermission = async () => (await getPermissionsAsync()).status;

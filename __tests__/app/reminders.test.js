@@ -10,8 +10,8 @@ import {
   type,
   wait,
 } from '../support/app';
-import { setAppState } from '../support/phone/device';
-import { notifications, timeDialog } from '../support/phone/notifications';
+import { device, setAppState } from '../support/phone/device';
+import { forceStop, notifications, pressNotification, ringNext, timeDialog } from '../support/phone/notifications';
 
 const pendingTimes = () =>
   [...notifications.pending.values()]
@@ -91,6 +91,14 @@ describe('turning it on', () => {
     expect(pendingTimes()[0]).toBe('01-06T20:00');
   });
 
+  test('it works in Expo Go, which cannot create a channel', async () => {
+    await openApp({ records: sample(), url: '/settings' });
+    device.isExpoGo = true;
+    await tap('reminder-switch');
+    expect(pendingTimes()).toHaveLength(60);
+    expect(ringNext().trigger.channelId).toBeUndefined();
+  });
+
   test('a restored reminder prompts only when the user asks it to', async () => {
     await openWithReminder({ status: 'undetermined', url: '/settings' });
     expect(notifications.prompts).toBe(0);
@@ -159,6 +167,19 @@ describe('the window', () => {
     }
   });
 
+  test('after a force-stop, the next launch makes every one ring again', async () => {
+    await openWithReminder();
+    forceStop();
+    await restartApp();
+    await settle();
+    expect(notifications.alarms.size).toBe(60);
+
+    notifications.changes = 0;
+    await resumeApp();
+    await settle();
+    expect(notifications.changes).toBe(0);
+  });
+
   test('a new minimum changes the words of every one', async () => {
     await openWithReminder({ url: '/habit/edit' });
     await type('minimum-input', '2 pages');
@@ -192,8 +213,9 @@ test.each([[['tab-calendar']], [['tab-calendar', 'day-2027-01-05']]])(
   async (steps) => {
     await openWithReminder();
     await tapEach(...steps);
-    act(() => notifications.tapListeners.forEach((listener) => listener({})));
+    act(() => pressNotification(ringNext()));
     await settle();
     expect(screen).toHavePathname('/');
+    expect((await storedRecords()).checkIns).toHaveLength(1);
   },
 );

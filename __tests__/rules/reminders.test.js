@@ -7,7 +7,7 @@ import { addCheckIn } from '../../utils/operations/checkIns.js';
 import { createHabit, switchToDeviceZone } from '../../utils/operations/habits.js';
 import { NO_RECORDS } from '../../utils/records/kinds.js';
 import { instantAt } from '../../utils/reminders/instant.js';
-import { planReminders, reminderChanges, WINDOW_DAYS } from '../../utils/reminders/plan.js';
+import { reminderChanges, reminderWindow, WINDOW_DAYS } from '../../utils/reminders/window.js';
 import { apply } from '../support/records.js';
 
 const short = (instant) => new Date(instant).toISOString().slice(0, 16);
@@ -28,7 +28,7 @@ function done(records, at) {
 }
 
 const plan = (records, at, deviceZone) =>
-  planReminders(records, { now: Date.parse(at), deviceZone });
+  reminderWindow(records, { now: Date.parse(at), deviceZone });
 
 const firstTwo = (...args) =>
   plan(...args)

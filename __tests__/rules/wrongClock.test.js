@@ -8,7 +8,7 @@ import { removeFutureRecord } from '../../utils/operations/futureRecords.js';
 import { archiveHabit, editHabit } from '../../utils/operations/habits.js';
 import { addDueReviews } from '../../utils/operations/reviews.js';
 import { RECORD_KINDS } from '../../utils/records/kinds.js';
-import { planReminders } from '../../utils/reminders/plan.js';
+import { reminderWindow } from '../../utils/reminders/window.js';
 import { questionFor } from '../../utils/requests/questions.js';
 import { daysAgo, history, NOW, withMessages } from '../support/coachRecords.js';
 import { Timeline } from '../support/timeline.js';
@@ -88,7 +88,7 @@ describe('a clock that was ahead', () => {
       .doneOn(['2027-01-07'])
       .at(RIGHT)
       .run(editHabit, { reminderTime: '20:00' });
-    const planned = planReminders(life.stored, { now: NOW, deviceZone: 'UTC' });
+    const planned = reminderWindow(life.stored, { now: NOW, deviceZone: 'UTC' });
     assert.equal(life.today, TODAY);
     assert.deepEqual(
       planned.slice(0, 2).map(({ at }) => at),

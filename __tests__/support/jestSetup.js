@@ -10,6 +10,10 @@ import { resetNotifications } from './phone/notifications';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./phone/disk').asyncStorage);
 jest.mock('@gorhom/bottom-sheet', () => require('./phone/bottomSheet'));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => require('./phone/device').device.isExpoGo,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => require('./phone/device').localization);
 jest.mock('expo-file-system', () => require('./phone/files').fileSystem);

@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useClock, useToday } from '../../context/clock';
 import { useDialogs } from '../../context/dialogs';
 import { useRecords, useStore } from '../../context/records';
-import { clearDelivered, receiveReminders } from '../../notifications/delivery';
+import { clearDelivered } from '../../notifications/delivery';
 import { watchPermission } from '../../notifications/permission';
-import { syncReminders } from '../../notifications/schedule';
+import { createReminderSync } from '../../notifications/schedule';
 import { deviceZone } from '../../platform/clock';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { activeHabitOf, checkInsOf } from '../../utils/records/select';
-import { goHome } from '../shell/navigation';
 import { useAutosave } from '../ui/useAutosave';
 
 const FAILURE = {
@@ -17,8 +15,6 @@ const FAILURE = {
   message:
     'Your phone did not accept the change. Nothing is lost, and the app tries again each time you open it.',
 };
-
-const openToday = () => (router.canDismiss() ? goHome() : router.navigate('/'));
 
 /** Keeps the phone's reminders in line with the records, the date, the zone and the permission. */
 export function useReminderSync() {
@@ -30,6 +26,7 @@ export function useReminderSync() {
   const isOpen = useRecords(
     (records) => Boolean(habit) && !checkInOn(checkInsOf(records, habit.id), today),
   );
+  const [syncReminders] = useState(createReminderSync);
   const hasTold = useRef(false);
 
   // The pause keeps this work out of the launch and the tap on Done. Leaving the app cuts it short.
@@ -46,7 +43,6 @@ export function useReminderSync() {
 
   useEffect(() => syncSoon(), [habit, today, zone, isOpen]);
   useEffect(() => watchPermission(() => syncSoon()), []);
-  useEffect(() => receiveReminders(openToday), []);
   useEffect(() => {
     if (!isOpen) clearDelivered();
   }, [isOpen]);

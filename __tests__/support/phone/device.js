@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 const Weekday = { SUNDAY: 1, MONDAY: 2 };
 
-export const device = { zone: 'UTC', firstWeekday: Weekday.MONDAY };
+export const device = { zone: 'UTC', firstWeekday: Weekday.MONDAY, isExpoGo: false };
 
 export const localization = {
   Weekday,
@@ -14,6 +14,7 @@ const listeners = new Set();
 export function resetDevice() {
   device.zone = 'UTC';
   device.firstWeekday = Weekday.MONDAY;
+  device.isExpoGo = false;
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => {
     const entry = { listener };
