@@ -7,10 +7,11 @@ import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-// Both states take the same height, so nothing moves on a check-in.
+// Where there is room both states take the same height, so nothing moves on a check-in.
 const HEIGHT = 104;
+const SHORT_HEIGHT = 60;
 
-export function DoneButton({ day, onDone }) {
+export function DoneButton({ day, onDone, isShort }) {
   const styles = useStyles();
   // A press that spans midnight counts for the day on which it began.
   const pressedDay = useRef(null);
@@ -22,7 +23,7 @@ export function DoneButton({ day, onDone }) {
         onDone(pressedDay.current ?? day);
         pressedDay.current = null;
       }}
-      style={[styles.block, styles.open]}
+      style={[styles.block, styles.open, isShort && styles.shortOpen]}
     >
       <Icon name="check" tone="inverse" size={26} weight={2.2} />
       <Text variant="heading" tone="inverse">
@@ -32,11 +33,15 @@ export function DoneButton({ day, onDone }) {
   );
 }
 
-export function DoneToday({ onEdit, onUndo }) {
+export function DoneToday({ onEdit, onUndo, isShort }) {
   const styles = useStyles();
   return (
     <View>
-      <Tappable testID="done-today" onPress={onEdit} style={[styles.block, styles.done]}>
+      <Tappable
+        testID="done-today"
+        onPress={onEdit}
+        style={[styles.block, styles.done, isShort && styles.shortDone]}
+      >
         <Icon name="check" weight={2.2} />
         <Text variant="section">Done today</Text>
       </Tappable>
@@ -58,6 +63,8 @@ const useStyles = themedStyles((colors) => ({
   },
   open: { minHeight: HEIGHT, backgroundColor: colors.text },
   done: { minHeight: HEIGHT - size.target, backgroundColor: colors.done[1] },
+  shortOpen: { minHeight: SHORT_HEIGHT },
+  shortDone: { minHeight: size.control },
   actions: { flexDirection: 'row' },
   action: { flex: 1 },
 }));

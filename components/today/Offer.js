@@ -10,10 +10,19 @@ const TEXT_WIDTH = 130;
 
 /**
  * A line of `text` with an `action` and an optional `dismissal`, each `{ testID, label, onPress }`.
- * With no text it is a button alone.
+ * With no text it is a button alone, or two with a `secondAction`.
  */
-export function Offer({ testID, text, action, dismissal }) {
-  if (!text) return <Button kind="outline" {...action} />;
+export function Offer({ testID, text, action, secondAction, dismissal, layout }) {
+  if (!text) {
+    return (
+      <View style={styles.choices}>
+        <Button kind="outline" style={styles.choice} {...action} />
+        {secondAction && !layout.hidesSecondAction && (
+          <Button kind="outline" style={styles.choice} {...secondAction} />
+        )}
+      </View>
+    );
+  }
   return (
     <Card testID={testID} style={styles.line}>
       <Text variant="small" aria-live="polite" style={styles.words}>
@@ -28,6 +37,8 @@ export function Offer({ testID, text, action, dismissal }) {
 }
 
 const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choice: { flexGrow: 1, flexShrink: 1, minWidth: '45%', paddingHorizontal: space.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

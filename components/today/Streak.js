@@ -4,23 +4,50 @@ import { space } from '../../src/design/metrics';
 import { currentStreak, longestStreak } from '../../utils/checkIns/streaks';
 import { Text } from '../ui/Text';
 
-/** `isCompact` puts it on one line, to leave room for an insight with a proposal. */
-export function Streak({ checkIns, today, isFreshStart, isCompact }) {
+/** The streak leads, except after a gap: then the days done do, because no gap takes them away. */
+export function Streak({ checkIns, today, isFreshStart, layout }) {
   const longest = useMemo(() => longestStreak(checkIns), [checkIns]);
+  const streak = currentStreak(checkIns, today);
+  const total = checkIns.length;
+  const daysDone = total === 1 ? 'day done' : 'days done';
+  const leadsWithTotal = streak === 0 && total > 0;
+
+  const { hasSmallFigure, hidesCaptions } = layout;
+  const quiet = { tone: 'muted', variant: hidesCaptions ? 'caption' : 'body' };
+  const quietFigure = (testID, figure) => (
+    <Text testID={testID} {...quiet}>
+      {figure}
+    </Text>
+  );
+
   return (
-    <View accessible aria-live="polite" style={[styles.streak, isCompact && styles.compact]}>
-      <Text testID="current-streak" variant={isCompact ? 'heading' : 'hero'}>
-        {currentStreak(checkIns, today)}
-      </Text>
-      <Text>day streak</Text>
-      <Text tone="muted">
-        {'Longest '}
-        <Text testID="longest-streak" tone="muted">
-          {longest}
+    <View accessible aria-live="polite" style={styles.stacked}>
+      <View style={hasSmallFigure ? styles.inline : styles.stacked}>
+        <Text
+          testID={leadsWithTotal ? 'days-done' : 'current-streak'}
+          variant={hasSmallFigure ? 'title' : 'hero'}
+        >
+          {leadsWithTotal ? total : streak}
         </Text>
+        <Text>{leadsWithTotal ? daysDone : 'day streak'}</Text>
+      </View>
+      <Text centered {...quiet}>
+        {leadsWithTotal ? (
+          <>Streak {quietFigure('current-streak', streak)}</>
+        ) : (
+          <>
+            {quietFigure('days-done', total)} {daysDone}
+          </>
+        )}
+        {' · Longest\u00A0'}
+        {quietFigure('longest-streak', longest)}
       </Text>
       {isFreshStart && (
-        <Text variant="strong" style={styles.freshStart}>
+        <Text
+          centered
+          variant={hidesCaptions ? 'label' : 'strong'}
+          style={!hasSmallFigure && styles.freshStart}
+        >
           New day, fresh start.
         </Text>
       )}
@@ -29,13 +56,7 @@ export function Streak({ checkIns, today, isFreshStart, isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  streak: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  compact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    alignContent: 'center',
-    columnGap: space.sm,
-  },
-  freshStart: { marginTop: space.lg },
+  stacked: { alignItems: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  freshStart: { marginTop: space.md },
 });

@@ -1,8 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+import { useFit } from '../../hooks/today/useFit';
 import { useTodayScreen } from '../../hooks/today/useTodayScreen';
+import { space } from '../../src/design/metrics';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
 import { InsightCard } from '../coach/InsightCard';
 import { Screen } from '../ui/Screen';
 import { DoneButton, DoneToday } from './DoneControls';
+import { LAYOUTS } from './layouts';
 import { MinimumCard } from './MinimumCard';
 import { Offer } from './Offer';
 import { Streak } from './Streak';
@@ -10,33 +14,48 @@ import { TodayHeader } from './TodayHeader';
 import { WeekStrip } from './WeekStrip';
 
 export function Today({ habit }) {
-  const { today, checkIns, checkIn, insight, isFreshStart, offer, actions } = useTodayScreen(habit);
+  const { today, plan, checkIns, checkIn, insight, isFreshStart, offer, actions } =
+    useTodayScreen(habit);
+  const [layout, spacerProps] = useFit(LAYOUTS);
   return (
     <Screen
       inTabs
       headerScrolls
-      header={<TodayHeader habit={habit} today={today} />}
+      header={<TodayHeader habit={habit} today={today} layout={layout} />}
       footer={
         <>
-          {offer && <Offer key={offer.text} {...offer} />}
+          {offer && <Offer key={offer.text} layout={layout} {...offer} />}
+          {!layout.hidesWeek && <WeekStrip habitId={habit.id} checkIns={checkIns} today={today} />}
           {checkIn ? (
-            <DoneToday onEdit={() => actions.edit(checkIn)} onUndo={() => actions.undo(checkIn)} />
+            <DoneToday
+              isShort={layout.hasShortDone}
+              onEdit={() => actions.edit(checkIn)}
+              onUndo={() => actions.undo(checkIn)}
+            />
           ) : (
-            <DoneButton day={today} onDone={actions.add} />
+            <DoneButton isShort={layout.hasShortDone} day={today} onDone={actions.add} />
           )}
         </>
       }
     >
-      <MinimumCard habit={habit} />
-      {insight && <InsightCard habit={habit} insight={insight} />}
-      <Streak
-        checkIns={checkIns}
-        today={today}
-        isFreshStart={isFreshStart}
-        isCompact={Boolean(insight?.proposal)}
-      />
-      <WeekStrip habitId={habit.id} checkIns={checkIns} today={today} />
-      {actions.sheet && <CheckInSheet habit={habit} {...actions.sheet} />}
+      <View style={styles.body}>
+        <MinimumCard habit={habit} plan={plan} layout={layout} />
+        <View style={styles.grow}>
+          <View style={styles.grow} {...spacerProps} />
+          <Streak checkIns={checkIns} today={today} isFreshStart={isFreshStart} layout={layout} />
+          <View style={styles.grow} />
+        </View>
+        {insight && <InsightCard habit={habit} insight={insight} />}
+      </View>
+      {actions.sheet && (
+        <CheckInSheet key={actions.sheet.checkIn.id} habit={habit} {...actions.sheet} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The footer has padding of its own, so the body takes back the page's.
+  body: { flexGrow: 1, gap: space.sm, marginBottom: -space.xl },
+  grow: { flexGrow: 1 },
+});

@@ -5,10 +5,14 @@ import { SettingsButton } from '../shell/SettingsButton';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Header } from '../ui/Header';
 
-export const TodayHeader = memo(function TodayHeader({ habit, today }) {
+export const TodayHeader = memo(function TodayHeader({ habit, today, layout }) {
   const { openMenu } = useHabitMenu(habit);
   return (
-    <Header title={habit.name} subtitle={formatDayInFull(today, today)}>
+    <Header
+      title={habit.name}
+      subtitle={!layout.hidesCaptions && formatDayInFull(today, today)}
+      isTight={layout.hasShortText}
+    >
       <GlyphButton testID="today-menu" icon="more" label="Habit menu" onPress={openMenu} />
       <SettingsButton />
     </Header>

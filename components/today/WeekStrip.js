@@ -48,7 +48,7 @@ const Day = memo(function Day({ habitId, day, checkIn, isToday }) {
 
 const useStyles = themedStyles((colors) => ({
   // It reaches into the page's margins, so that seven targets fit on the narrowest phone.
-  strip: { flexDirection: 'row', marginHorizontal: -space.lg, marginBottom: -space.md },
+  strip: { flexDirection: 'row', marginHorizontal: -space.lg, marginTop: space.xs },
   day: { flex: 1, alignItems: 'center', gap: space.sm },
   dot: { width: 18, height: 18, borderRadius: radius.round },
   open: { borderWidth: 2, borderColor: colors.text },

@@ -3,7 +3,7 @@ import { useRecords } from '../../context/records';
 import { checkInOn } from '../../utils/checkIns/lookup';
 import { addDays } from '../../utils/days/arithmetic';
 import { isOpenDay } from '../../utils/days/habitDays';
-import { checkInsOf, insightOf } from '../../utils/records/select';
+import { checkInsOf, insightOf, planTextOf } from '../../utils/records/select';
 import { useCheckInActions } from '../checkIn/useCheckInActions';
 import { useOffer } from './useOffer';
 
@@ -12,10 +12,11 @@ export function useTodayScreen(habit) {
   const checkIns = useRecords((records) => checkInsOf(records, habit.id));
   const checkIn = checkInOn(checkIns, today);
   const insight = useRecords((records) => checkIn && insightOf(records, checkIn.id));
-  const actions = useCheckInActions(habit);
+  const actions = useCheckInActions(habit, { showsStreak: true });
 
   return {
     today,
+    plan: useRecords((records) => planTextOf(records, habit.id)),
     checkIns,
     checkIn,
     insight,
