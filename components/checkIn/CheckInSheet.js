@@ -10,6 +10,7 @@ import { MAX_LENGTH } from '../../constants/limits';
 import { useToday } from '../../context/clock';
 import { useCheckInDraft } from '../../hooks/checkIn/useCheckInDraft';
 import { useFullVersion } from '../../hooks/checkIn/useFullVersion';
+import { useSmallerOffer } from '../../hooks/checkIn/useSmallerOffer';
 import { space } from '../../src/design/metrics';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay } from '../../utils/days/format';
@@ -34,6 +35,7 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
     timeOfDay: knownTimeOfDay(checkIn),
     ...draft,
   };
+  const makeSmaller = useSmallerOffer(checkIn, difficulty, close);
 
   return (
     <Sheet label="Check-in details" onClose={close}>
@@ -91,7 +93,18 @@ export function CheckInSheet({ habit, checkIn, onClosed }) {
             {error.message}
           </Text>
         )}
-        <Button testID="save-check-in" label="Save" onPress={close} />
+        <View style={styles.buttons}>
+          {makeSmaller && (
+            <Button
+              testID="make-smaller"
+              kind="outline"
+              label="Make it smaller"
+              onPress={makeSmaller}
+              style={styles.smaller}
+            />
+          )}
+          <Button testID="save-check-in" label="Save" onPress={close} style={styles.save} />
+        </View>
         {error && <Button kind="plain" label="Close without these details" onPress={onClosed} />}
       </View>
     </Sheet>
@@ -121,5 +134,9 @@ function NoteField({ opensWith, placeholder, onChange }) {
 
 const styles = StyleSheet.create({
   body: { gap: space.lg },
+  // Side by side, so that choosing a difficulty does not move the sheet.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  smaller: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 1, flexBasis: '45%' },
   full: { paddingHorizontal: 0, paddingVertical: 0, marginVertical: -space.sm },
 });

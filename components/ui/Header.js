@@ -6,15 +6,19 @@ import { Text } from './Text';
 
 const LONG_TITLE = 24;
 
-/** A screen's title. `back` adds the way back, and `children` are its actions. */
-export function Header({ title, subtitle, back = false, children }) {
+/** A screen's title. `back` adds the way back, `isTight` saves height, and `children` are its actions. */
+export function Header({ title, subtitle, back = false, isTight = false, children }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTight && styles.tight]}>
       {back && (
         <GlyphButton icon="left" label="Back" testID="back" onPress={goBack} style={styles.back} />
       )}
       <View style={styles.words}>
-        <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} level={1} numberOfLines={3}>
+        <Text
+          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+          level={1}
+          numberOfLines={isTight ? 1 : 3}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -36,6 +40,7 @@ const styles = StyleSheet.create({
     padding: space.xl,
     paddingBottom: space.md,
   },
+  tight: { paddingTop: space.sm, paddingBottom: space.xs },
   back: { marginLeft: -space.md, marginRight: space.xs },
   words: { flex: 1 },
   actions: { flexDirection: 'row', marginRight: -space.sm },

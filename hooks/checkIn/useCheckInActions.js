@@ -10,11 +10,12 @@ import { removeCheckIn } from '../../utils/operations/removal';
 import { checkInById, checkInsOf } from '../../utils/records/select';
 import { useRun } from '../shell/useRun';
 
-// Long enough for the check-in to show before the sheet covers it.
+// Long enough for the check-in to show, or for a new streak to be read, before the sheet covers it.
 const SHEET_DELAY_MS = 100;
+const STREAK_DELAY_MS = 600;
 
 /** Adding, editing and removing a habit's check-ins. `sheet` is the open CheckInSheet's props. */
-export function useCheckInActions(habit) {
+export function useCheckInActions(habit, { showsStreak = false } = {}) {
   const run = useRun();
   const today = useToday(habit);
   const { confirm } = useDialogs();
@@ -35,7 +36,7 @@ export function useCheckInActions(habit) {
       if (!records) return;
       lightTap();
       const { id } = checkInOn(checkInsOf(records, habit.id), localDate);
-      setTimeout(() => setEditedId(id), SHEET_DELAY_MS);
+      setTimeout(() => setEditedId(id), showsStreak ? STREAK_DELAY_MS : SHEET_DELAY_MS);
     },
 
     edit: (checkIn) => setEditedId(checkIn.id),
