@@ -29,6 +29,16 @@ async function expectWholeOnEveryScreen(page, rows) {
   }
 }
 
+test('an offer that is too tall folds to a line, and opens whole', async ({ page }) => {
+  const habit = { timezone: 'Asia/Tokyo' };
+  await openWith(page, backAfterDaysAway(habit, 'At lunch'), { at });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect(page.getByText('New day, fresh start.')).toBeInViewport({ ratio: 1 });
+  await tap(page, 'zone-offer', 'switch-zone');
+  await expect(page.getByTestId('count-for-yesterday')).toBeInViewport({ ratio: 1 });
+});
+
 for (const [words, habit, plan] of [
   ['short', {}, 'When I sit down on the train'],
   ['the longest', LONGEST, `After ${'a very long day, '.repeat(6)}at home`],

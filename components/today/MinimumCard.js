@@ -33,7 +33,12 @@ export const MinimumCard = memo(function MinimumCard({ habit, plan, layout }) {
           {minimumVersion}
         </Text>
         {Boolean(plan) && (
-          <Text testID="habit-plan" tone="muted" numberOfLines={lines}>
+          <Text
+            testID="habit-plan"
+            variant={hidesCaptions ? 'caption' : 'body'}
+            tone="muted"
+            numberOfLines={lines}
+          >
             {plan}
           </Text>
         )}

@@ -4,6 +4,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Text } from '../ui/Text';
+import { FoldedOffer } from './FoldedOffer';
 
 /** With less room than this beside the buttons, the text takes a line of its own. */
 const TEXT_WIDTH = 130;
@@ -12,17 +13,18 @@ const TEXT_WIDTH = 130;
  * A line of `text` with an `action` and an optional `dismissal`, each `{ testID, label, onPress }`.
  * With no text it is a button alone, or two with a `secondAction`.
  */
-export function Offer({ testID, text, action, secondAction, dismissal, layout }) {
+export function Offer({ testID, text, action, secondAction, dismissal, isShort }) {
   if (!text) {
     return (
       <View style={styles.choices}>
         <Button kind="outline" style={styles.choice} {...action} />
-        {secondAction && !layout.hidesSecondAction && (
+        {secondAction && !isShort && (
           <Button kind="outline" style={styles.choice} {...secondAction} />
         )}
       </View>
     );
   }
+  if (isShort && dismissal) return <FoldedOffer {...{ testID, text, action, dismissal }} />;
   return (
     <Card testID={testID} style={styles.line}>
       <Text variant="small" aria-live="polite" style={styles.words}>

@@ -24,7 +24,7 @@ export function Today({ habit }) {
       header={<TodayHeader habit={habit} today={today} layout={layout} />}
       footer={
         <>
-          {offer && <Offer key={offer.text} layout={layout} {...offer} />}
+          {offer && <Offer key={offer.text} isShort={layout.hasShortOffer} {...offer} />}
           {!layout.hidesWeek && <WeekStrip habitId={habit.id} checkIns={checkIns} today={today} />}
           {checkIn ? (
             <DoneToday

@@ -5,7 +5,7 @@ const SAVINGS = [
   'hasShortText',
   'hidesCaptions',
   'hidesWeek',
-  'hidesSecondAction',
+  'hasShortOffer',
 ];
 
 /** From the roomiest to the tightest. Each layout makes one more saving than the one before. */
