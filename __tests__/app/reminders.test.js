@@ -11,7 +11,13 @@ import {
   wait,
 } from '../support/app';
 import { device, setAppState } from '../support/phone/device';
-import { forceStop, notifications, pressNotification, ringNext, timeDialog } from '../support/phone/notifications';
+import {
+  forceStop,
+  notifications,
+  pressNotification,
+  ringNext,
+  timeDialog,
+} from '../support/phone/notifications';
 
 const pendingTimes = () =>
   [...notifications.pending.values()]

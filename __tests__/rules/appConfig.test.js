@@ -22,7 +22,11 @@ test('a store build backs the records up, has room for them and asks for little'
       .filter(({ $ }) => !$['tools:node'])
       .map(({ $ }) => $['android:name'])
       .sort(),
-    ['android.permission.INTERNET', 'android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+    [
+      'android.permission.INTERNET',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.VIBRATE',
+    ],
   );
   assert.deepEqual(
     Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),

@@ -9,13 +9,14 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { LineField } from './LineField';
 import { OutgrownChips } from './OutgrownChips';
+import { PlanField } from './PlanField';
 import { ProposalNote } from './ProposalNote';
 import { SeveralHabits } from './SeveralHabits';
 import { SizeChips } from './SizeChips';
 import { Starters } from './Starters';
 
 /** Creates a habit, from any `name` given, or edits `habit`. Saving an archived one picks it up. */
-export function HabitEditor({ habit, name, versionId, replyId }) {
+export function HabitEditor({ habit, name, versionId, replyId, wantsSmaller }) {
   const editor = useHabitEditor({ habit, name, versionId, replyId });
   const {
     values,
@@ -69,7 +70,8 @@ export function HabitEditor({ habit, name, versionId, replyId }) {
         />
         <SizeChips
           values={values}
-          offerLarger={Boolean(habit)}
+          offerLarger={Boolean(habit) && !wantsSmaller}
+          wantsSmaller={wantsSmaller && !isNewMinimum}
           onChoose={(minimumVersion) => change({ minimumVersion })}
         />
       </View>
@@ -98,6 +100,7 @@ export function HabitEditor({ habit, name, versionId, replyId }) {
           <OutgrownChips {...outgrown} onChoose={(fullVersion) => change({ fullVersion })} />
         )}
       </View>
+      <PlanField {...fieldProps('plan')} />
       <ReminderRows
         time={values.reminderTime}
         onChange={(reminderTime) => change({ reminderTime })}

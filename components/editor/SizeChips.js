@@ -6,7 +6,7 @@ import { Text } from '../ui/Text';
 const named = (forms, names) => forms.map((form, index) => ({ form, name: names[index] }));
 
 /** One-tap other sizes of the minimum being typed. */
-export function SizeChips({ values, offerLarger, onChoose }) {
+export function SizeChips({ values, offerLarger, wantsSmaller, onChoose }) {
   const { minimumVersion, name: habitName } = values;
   const sizes = [
     ...named(smallerForms(minimumVersion, habitName), ['Smaller', 'Tiny']),
@@ -18,6 +18,9 @@ export function SizeChips({ values, offerLarger, onChoose }) {
         <Text testID="looks-big" variant="small" aria-live="polite">
           That’s a lot for a bad day. A smaller minimum still counts, and you can always do more.
         </Text>
+      )}
+      {wantsSmaller && sizes.length === 0 && (
+        <Text variant="small">What is the very first step? That alone can be your minimum.</Text>
       )}
       {sizes.length > 0 && (
         <ChipGroup>

@@ -5,7 +5,7 @@ import { followsProposal, outgrowsFull } from '../../utils/minimum/change';
 import { isSameMinimum } from '../../utils/minimum/sameMinimum';
 import { createHabit, editHabit, resumeHabit } from '../../utils/operations/habits';
 import { offeredProposal } from '../../utils/operations/proposals';
-import { versionsOf } from '../../utils/records/select';
+import { planTextOf, versionsOf } from '../../utils/records/select';
 import { textProblem } from '../../utils/text/fields';
 import { clip } from '../../utils/text/length';
 import { goBack, goHome } from '../shell/navigation';
@@ -16,6 +16,7 @@ import { useSeveralHabits } from './useSeveralHabits';
 import { useStarter } from './useStarter';
 
 const HABIT_FIELDS = ['name', 'minimumVersion', 'fullVersion'];
+const TIMING_FIELDS = ['plan', 'reminderTime'];
 
 function openingState(records, { habit, name = '', versionId, replyId }) {
   const proposal = habit && offeredProposal(records, habit.id, replyId, Date.now());
@@ -24,6 +25,7 @@ function openingState(records, { habit, name = '', versionId, replyId }) {
     name: habit?.name ?? name,
     minimumVersion: (proposal ?? reused ?? habit)?.minimumVersion ?? '',
     fullVersion: habit?.fullVersion ?? '',
+    plan: planTextOf(records, habit?.id) ?? '',
     // Null until the user types one.
     reason: null,
     reminderTime: habit?.reminderTime ?? null,
@@ -62,8 +64,8 @@ export function useHabitEditor({ habit, name, versionId, replyId }) {
   const several = useSeveralHabits(values.name, habit, (picked) => change({ name: picked }));
 
   const isUntyped = habit ? matches(values, opening.values) : !starter.hasTyping;
-  const hasNewReminder = values.reminderTime !== opening.values.reminderTime;
-  const allowLeaving = useLeaveGuard(!isUntyped || Boolean(typed.reason) || hasNewReminder);
+  const hasNewTiming = TIMING_FIELDS.some((field) => typed[field] !== opening.values[field]);
+  const allowLeaving = useLeaveGuard(!isUntyped || Boolean(typed.reason) || hasNewTiming);
 
   async function save() {
     setShowsProblems(true);
@@ -73,7 +75,7 @@ export function useHabitEditor({ habit, name, versionId, replyId }) {
       return;
     }
     isSaving.current = true;
-    const saved = await run(operationFor(habit), {
+    const saved = await run(withPlan(operationFor(habit)), {
       ...values,
       habitId: habit?.id,
       replyId,
