@@ -7,7 +7,7 @@ import { watchPermission } from '../../notifications/permission';
 import { createReminderSync } from '../../notifications/schedule';
 import { deviceZone } from '../../platform/clock';
 import { checkInOn } from '../../utils/checkIns/lookup';
-import { activeHabitOf, checkInsOf } from '../../utils/records/select';
+import { activeHabitOf, checkInsOf, planTextOf } from '../../utils/records/select';
 import { useAutosave } from '../ui/useAutosave';
 
 const FAILURE = {
@@ -21,6 +21,7 @@ export function useReminderSync() {
   const store = useStore();
   const { tell } = useDialogs();
   const habit = useRecords(activeHabitOf);
+  const plan = useRecords((records) => planTextOf(records, habit?.id));
   const today = useToday(habit);
   const zone = useClock(deviceZone);
   const isOpen = useRecords(
@@ -41,7 +42,7 @@ export function useReminderSync() {
   });
   const syncSoon = useEffectEvent(() => sync.soon());
 
-  useEffect(() => syncSoon(), [habit, today, zone, isOpen]);
+  useEffect(() => syncSoon(), [habit, plan, today, zone, isOpen]);
   useEffect(() => watchPermission(() => syncSoon()), []);
   useEffect(() => {
     if (!isOpen) clearDelivered();
