@@ -19,7 +19,7 @@ test('the new streak shows for a moment before the sheet', async () => {
   await openApp({ records: sample({ days: '33' }) });
   fireEvent.press(screen.getByTestId('done'));
   await wait();
-  await wait(500);
+  await wait(400);
   expect(screen.getByTestId('current-streak')).toHaveTextContent('3');
   expect(screen.queryByTestId('save-check-in')).toBeNull();
   await wait(200);

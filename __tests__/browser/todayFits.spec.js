@@ -51,7 +51,7 @@ for (const [words, habit, plan] of [
     const freshStart = page.getByText('New day, fresh start.');
     await expectWholeOnEveryScreen(page, [...always, freshStart, ...rows('done')]);
     // What the small screens gave up is back on the large one.
-    await expect(page.getByText(/^Full version/)).toBeVisible();
+    await expect(page.getByText('Even on a bad day')).toBeVisible();
     await expect(page.getByTestId('start-smaller')).toBeVisible();
     await expectAccessible(page);
 

@@ -12,7 +12,7 @@ import { useRun } from '../shell/useRun';
 
 // Long enough for the check-in to show, or for a new streak to be read, before the sheet covers it.
 const SHEET_DELAY_MS = 100;
-const STREAK_DELAY_MS = 600;
+const STREAK_DELAY_MS = 500;
 
 /** Adding, editing and removing a habit's check-ins. `sheet` is the open CheckInSheet's props. */
 export function useCheckInActions(habit, { showsStreak = false } = {}) {
