@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingRight: 0,
   },
-  words: { flexGrow: 1, flexBasis: TEXT_WIDTH, paddingVertical: space.sm },
+  words: { flexGrow: 1, flexBasis: TEXT_WIDTH, paddingVertical: space.sm, paddingRight: space.sm },
   buttons: { flexDirection: 'row' },
 });

@@ -16,7 +16,7 @@ import { WeekStrip } from './WeekStrip';
 export function Today({ habit }) {
   const { today, plan, checkIns, checkIn, insight, isFreshStart, offer, actions } =
     useTodayScreen(habit);
-  const [layout, spacerProps] = useFit(LAYOUTS);
+  const { layout, spacerKey, spacerProps } = useFit(LAYOUTS);
   return (
     <Screen
       inTabs
@@ -41,7 +41,7 @@ export function Today({ habit }) {
       <View style={styles.body}>
         <MinimumCard habit={habit} plan={plan} layout={layout} />
         <View style={styles.grow}>
-          <View style={styles.grow} {...spacerProps} />
+          <View key={spacerKey} style={styles.grow} {...spacerProps} />
           <Streak checkIns={checkIns} today={today} isFreshStart={isFreshStart} layout={layout} />
           <View style={styles.grow} />
         </View>
