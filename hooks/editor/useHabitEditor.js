@@ -3,6 +3,7 @@ import { MAX_LENGTH } from '../../constants/limits';
 import { useStore } from '../../context/records';
 import { followsProposal, outgrowsFull } from '../../utils/minimum/change';
 import { isSameMinimum } from '../../utils/minimum/sameMinimum';
+import { withPlan } from '../../utils/operations/habitPlans';
 import { createHabit, editHabit, resumeHabit } from '../../utils/operations/habits';
 import { offeredProposal } from '../../utils/operations/proposals';
 import { planTextOf, versionsOf } from '../../utils/records/select';
