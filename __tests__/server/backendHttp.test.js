@@ -23,7 +23,7 @@ async function operationsOf(api) {
 test('the OpenAPI document lists every call, and all but the open ones need a token', async () => {
   const api = await buildApi();
   const operations = await operationsOf(api);
-  assert.equal(operations.length, 13);
+  assert.equal(operations.length, 14);
   for (const { method, path, summary, responses, security } of operations) {
     assert.ok(summary && (responses[200] ?? responses[204]), path);
     assert.equal(Boolean(security), !OPEN_CALLS.includes(path), path);

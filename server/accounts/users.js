@@ -1,32 +1,39 @@
 import { sql } from 'kysely';
-import { hashPassword, passwordMatches } from './secrets.js';
+import { digest, hashPassword } from './secrets.js';
 
-/** Resolves to the new user's id, or to undefined when the email is taken. */
-export async function createUser(db, { email, password }) {
-  const created = await db
+/** Resolves to the new user, or to undefined when the email is taken. */
+export const createUser = async (db, { email, password }) =>
+  db
     .insertInto('users')
     .values({ email, passwordHash: await hashPassword(password) })
     .onConflict((conflict) => conflict.column('email').doNothing())
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
-  return created?.id;
-}
 
 export const findUser = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
-/** Resolves to the user's id, or to undefined for a wrong password and an unknown email alike. */
-export async function verifyCredentials(db, { email, password }) {
-  const user = await findUser(db, email);
-  return (await passwordMatches(password, user?.passwordHash)) ? user.id : undefined;
-}
-
-/** Also signs the user out everywhere. */
-export async function replacePassword(db, userId, password) {
+/**
+ * Also ends every session but `keptToken`'s. Given the `checkedHash` of the old password, it yields
+ * to a change made since that check. Resolves to whether the password was replaced.
+ */
+export async function replacePassword(db, userId, password, { checkedHash, keptToken } = {}) {
   const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async (transaction) => {
-    await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+  return db.transaction().execute(async (transaction) => {
+    const changed = await transaction
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('id', '=', userId)
+      .$if(Boolean(checkedHash), (query) => query.where('passwordHash', '=', checkedHash))
+      .returning('id')
+      .executeTakeFirst();
+    if (!changed) return false;
+    await transaction
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .$if(Boolean(keptToken), (query) => query.where('tokenHash', '!=', digest(keptToken)))
+      .execute();
+    return true;
   });
 }
 

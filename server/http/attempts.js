@@ -19,7 +19,10 @@ const databaseStore = (db) =>
     }
   };
 
-/** Rate limits for sign-up and sign-in. Keys are hashed, so no address or email is stored. */
+/**
+ * Rate limits for the routes that take a password. `perEmail` reads `request.claimed`, the account
+ * that the caller says is theirs. Keys are hashed, so no address or email is stored.
+ */
 export async function createAttemptLimits(app, db, { authAttempts }) {
   await app.register(rateLimit, { global: false, store: databaseStore(db), timeWindow: WINDOW_MS });
 
@@ -34,7 +37,8 @@ export async function createAttemptLimits(app, db, { authAttempts }) {
   }
 
   const routeKey = (request) => `${request.routeOptions.url} ${normalizeIP(request.ip)}`;
-  const emailKey = (request) => `email ${request.body.email}`;
+  // Guesses count against one password, so a new password starts with none.
+  const emailKey = ({ claimed }) => `email ${claimed.email} ${claimed.passwordHash}`;
   const guesserKey = (request) => `${emailKey(request)} ${normalizeIP(request.ip)}`;
 
   return {

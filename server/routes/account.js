@@ -8,7 +8,9 @@ import { clientId, instant, NO_CONTENT } from './shapes.js';
 // Strict, because a misspelt filter would otherwise widen the deletion.
 const historyFilter = z.strictObject({
   habitId: clientId.optional().describe('Only this habit'),
-  before: instant.optional().describe('Only history up to a day after this instant'),
+  before: instant
+    .optional()
+    .describe('When the user asked, by their own clock. Later history goes too.'),
 });
 
 export async function accountRoutes(app, { db }) {
@@ -27,7 +29,7 @@ export async function accountRoutes(app, { db }) {
       response: NO_CONTENT,
     },
     async handler({ user, query }, reply) {
-      await deleteHistory(db, user, query);
+      await deleteHistory(db, user.id, query.habitId);
       return reply.code(204).send();
     },
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { DAY_MS } from '../../utils/days/arithmetic.js';
 
 // One row for each request id. It starts as a claim, which says that some process is working on
 // the request, and gains the reply on success. What the user sent is never stored.
@@ -9,9 +8,6 @@ export const CLAIM_SECONDS = 6;
 
 const CLAIM_END = sql`now() + make_interval(secs => ${CLAIM_SECONDS})`;
 const RETENTION_LIMIT = sql`now() - interval '30 days'`;
-
-// The device's clock dates a deletion. Deleting too much costs at most one repeated model call.
-const CLOCK_ALLOWANCE_MS = DAY_MS;
 
 const withKey =
   ({ userId, kind, requestId }) =>
@@ -66,16 +62,13 @@ export const releaseClaim = (db, key, claim) =>
 export const storeReply = (db, key, claim, reply) =>
   updateClaimed(db, key, claim, { reply: JSON.stringify(reply) });
 
-export async function deleteHistory(db, user, { habitId, before }) {
-  let query = db.deleteFrom('aiHistory').where('userId', '=', user.id);
-  if (habitId) query = query.where('habitId', '=', habitId);
-  if (before) {
-    const cutoff = new Date(Date.parse(before) + CLOCK_ALLOWANCE_MS);
-    // A deletion dated before the account existed comes from a clock that is simply wrong.
-    const believable = cutoff > user.createdAt && cutoff < new Date();
-    if (believable) query = query.where('createdAt', '<=', cutoff);
-  }
-  await query.execute();
+/**
+ * Spares nothing by date, since a deletion that arrives late looks just like one from a clock that
+ * was behind. Deleting too much costs at most one repeated model call.
+ */
+export async function deleteHistory(db, userId, habitId) {
+  const query = db.deleteFrom('aiHistory').where('userId', '=', userId);
+  await (habitId ? query.where('habitId', '=', habitId) : query).execute();
 }
 
 export const sweepHistory = (db) =>
