@@ -12,7 +12,7 @@ import { CallFailure } from './client';
 const STALE_ENTITLEMENT = ['premium_needed', 'consent_needed'];
 
 /** Makes one try at a coach request and stores the outcome. Resolves to the back-off, if any. */
-export async function ask({ store, session }, request, signal) {
+export async function ask({ store, session, checkEntitlement }, request, signal) {
   const { id, userId, type, failedTries } = request;
   const { body, basis } = questionFor(store.getState().records, request, Date.now());
   const { readReply } = await loadSchemas();
@@ -40,7 +40,7 @@ export async function ask({ store, session }, request, signal) {
 
     const failure = FAILURE_MESSAGES.has(error.code) ? error.code : 'rejected';
     await store.run(error.isWorthRetrying ? failTry : failRequest, { id, failure });
-    if (STALE_ENTITLEMENT.includes(failure)) await session.checkEntitlement(userId);
+    if (STALE_ENTITLEMENT.includes(failure)) await checkEntitlement(userId);
     return error.isWorthRetrying ? BACK_OFF_MS[failedTries] : 0;
   }
 }

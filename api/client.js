@@ -43,12 +43,20 @@ async function sendInTime(request, signal) {
   }
 }
 
+/** The option for a call that answers 204. A 200 is then some other page, such as a hotel's sign-in. */
+export const NO_CONTENT = { expectsNoContent: true };
+
 /** Resolves to the reply's body, or rejects with a CallFailure. */
-export async function callBackend(method, url, { token, body, params, signal } = {}) {
+export async function callBackend(
+  method,
+  url,
+  { token, body, params, signal, expectsNoContent } = {},
+) {
   const baseURL = backendAddress();
   if (!baseURL) throw new CallFailure('no_server');
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const response = await sendInTime({ baseURL, method, url, headers, params, data: body }, signal);
   if (response.status >= 300) throw failureOf(response);
+  if (expectsNoContent && response.status !== 204) throw new CallFailure('invalid_reply');
   return response.data;
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { FAILURE_MESSAGES } from '../constants/failures';
+import { hasTokens } from '../storage/token';
 import {
   hasConsented,
   hasEarlierConsent,
@@ -35,10 +36,11 @@ export function AccountProvider({ children }) {
   const userId = useRecords((records) => signedInAccount(records)?.id);
 
   useEffect(() => {
-    if (!userId) return undefined;
     let isWanted = true;
     let stop;
     async function start() {
+      // Signed out, the only work is a token that the backend has yet to revoke.
+      if (!userId && !(await hasTokens().catch(() => false))) return;
       // On the web this code is fetched, which can fail.
       const backend = await loadBackend().catch(() => null);
       if (!isWanted) return;
@@ -73,7 +75,6 @@ const useMayAsk = (account) => useClock((now) => mayAskCoach(account, now));
 export function useAccess() {
   const { account, standing } = useAccount();
   return {
-    isSignedIn: Boolean(account),
     isPremium: standing === 'premium',
     hasConsent: hasConsented(account),
     hasEarlierConsent: hasEarlierConsent(account),

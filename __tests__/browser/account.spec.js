@@ -1,3 +1,4 @@
+import { PASSWORD } from '../support/backend.js';
 import { expect, expectAccessible, openWith, tap, test } from '../support/browser.js';
 import { becomePremium, enterAs } from '../support/browserAccount.js';
 import { recordsFrom } from '../support/records.js';
@@ -10,16 +11,17 @@ function watchCalls(context, pattern) {
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
-test('a free user loads no network code, then buys premium from the Coach tab', async ({
+test('a free user loads no network code until the Coach tab, and buys premium there', async ({
   page,
   context,
 }) => {
   const calls = watchCalls(context, /\/backend-|\/(entitlement|service|insights|reviews|coach\/)/);
   await openWith(page, recordsFrom({ days: '33' }));
+  expect(calls).toEqual([]);
   await tap(page, 'tab-coach');
   await expect(page.getByText('No money is charged')).toBeVisible();
+  await expect(page.getByTestId('coach-kind')).toContainText('built-in coach, not an AI model');
   await expectAccessible(page);
-  expect(calls).toEqual([]);
 
   await enterAs(page, `${crypto.randomUUID()}@example.org`, 'create-account', 'short');
   await expect(page.getByRole('alert')).toHaveText('Use a password of at least 8 characters.');
@@ -52,6 +54,25 @@ test('another account gets nothing of the first, which can be deleted', async ({
   await tap(page, 'delete-account', 'confirm');
   await enterAs(page, email);
   await expect(page.getByRole('alert')).toContainText('do not match');
+});
+
+test('a changed password is the one that signs in', async ({ page }) => {
+  await openWith(page, recordsFrom({}));
+  const email = await becomePremium(page);
+  await tap(page, 'tab-today', 'open-settings', 'change-password');
+  await page.getByTestId('current-password-input').fill('a guess');
+  await page.getByTestId('new-password-input').fill('a new password');
+  await tap(page, 'save-password');
+  await expect(page.getByRole('alert')).toHaveText('That is not your current password.');
+  await expectAccessible(page);
+  await page.getByTestId('current-password-input').fill(PASSWORD);
+  await tap(page, 'save-password', 'cancel');
+
+  const revoked = page.waitForResponse(/\/auth\/signout/);
+  await tap(page, 'sign-out', 'confirm');
+  expect((await revoked).status()).toBe(204);
+  await enterAs(page, email, 'submit-sign-in', 'a new password');
+  await expect(shown(page, 'account')).toContainText(email);
 });
 
 test('with two tabs, what waited offline is sent once and answered in both', async ({

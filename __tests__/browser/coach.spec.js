@@ -11,7 +11,7 @@ import {
   tap,
   test,
 } from '../support/browser.js';
-import { becomePremium, enterAs } from '../support/browserAccount.js';
+import { becomePremium } from '../support/browserAccount.js';
 import { numberedMessages, withThread } from '../support/coachThread.js';
 import { recordsFrom } from '../support/records.js';
 import { startScriptedModel } from '../support/scriptedModel.js';
@@ -164,8 +164,9 @@ test.describe('with the built-in coach', () => {
     await expect(page.getByTestId('coach-input')).toHaveCount(0);
     await expectAccessible(page);
     await tap(page, 'renew');
-    await enterAs(page, `${randomUUID()}@example.org`, 'create-account');
-    await tap(page, 'subscribe', 'confirm');
+    await page.getByTestId('email-input').fill(`${randomUUID()}@example.org`);
+    await page.getByTestId('password-input').fill('a long enough password');
+    await tap(page, 'create-account', 'renew', 'subscribe', 'confirm');
     await expect(page.getByTestId('coach-input')).toBeVisible();
 
     await tap(page, 'tab-today', 'open-settings', 'coach-consent', 'back', 'tab-coach');

@@ -101,6 +101,7 @@ const USERS = {
     screens: {
       Paywall: ['open-settings', 'subscription', 'subscribe'],
       Consent: ['tab-coach', 'subscribe', 'confirm'],
+      Password: ['open-settings', 'change-password', 'save-password'],
     },
   },
   'a premium user': {

@@ -71,7 +71,8 @@ export const entitlementOf = (user) => ({
 });
 
 const OPEN_ROUTES = {
-  'GET /service': () => ok({ needsPairingCode: Boolean(backend.pairingCode) }),
+  'GET /service': () =>
+    ok({ needsPairingCode: Boolean(backend.pairingCode), recipient: backend.recipient }),
 
   'POST /auth/signup'({ body: { email, password, pairingCode } }) {
     if (backend.pairingCode && pairingCode !== backend.pairingCode) {
@@ -119,6 +120,12 @@ const USER_ROUTES = {
 
   'POST /auth/signout'({ token }) {
     backend.sessions.delete(token);
+    return NO_CONTENT;
+  },
+
+  'POST /auth/password'({ user, body }) {
+    if (body.password !== user.password) return problem('wrong_credentials', { field: 'password' });
+    user.password = body.newPassword;
     return NO_CONTENT;
   },
 

@@ -20,12 +20,12 @@ export async function launch() {
   const records = () => store.getState().records;
   const userId = () => signedInAccount(records())?.id;
 
-  let syncing = {};
+  let syncing = { userId: null };
   function follow() {
     if (userId() === syncing.userId) return;
     syncing.stop?.();
     syncing = { userId: userId() };
-    if (syncing.userId) syncing.stop = api.startSync(syncing.userId, () => {});
+    syncing.stop = api.startSync(syncing.userId, () => {});
   }
   const unsubscribe = store.subscribe(follow);
   follow();

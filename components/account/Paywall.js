@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { usePaywall } from '../../hooks/account/usePaywall';
 import { space } from '../../src/design/metrics';
-import { CACHE_DAYS } from '../../utils/account/access';
+import { coachDescription } from '../../utils/account/wording';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { CoachSample } from './CoachSample';
 import { PlanPicker } from './PlanPicker';
 
 const FEATURES = [
@@ -17,11 +18,9 @@ const FEATURES = [
   ['calendar', 'A weekly review', 'How the week went, with one clear adjustment.'],
 ];
 
-const UNCONFIRMED = `Your premium could not be confirmed for ${CACHE_DAYS} days. It comes back by itself once the server can be reached.`;
-
 export function Paywall({ inTabs = false }) {
   const paywall = usePaywall({ inTabs });
-  const { account, standing, isSold, isBusy, plans, planId, choosePlan } = paywall;
+  const { account, recipient, delay, isSold, isBusy, plans, planId, choosePlan } = paywall;
   return (
     <Screen
       testID="paywall"
@@ -29,7 +28,16 @@ export function Paywall({ inTabs = false }) {
       header={<Header back={!inTabs} title="Premium" subtitle="Tracking stays free" />}
       footer={<Actions {...paywall} />}
     >
-      {standing === 'unconfirmed' && <Notice text={UNCONFIRMED} />}
+      {delay ? (
+        <Notice text={delay} />
+      ) : (
+        <View style={styles.group}>
+          <CoachSample />
+          <Text testID="coach-kind" variant="small" tone="muted">
+            {coachDescription(recipient)}
+          </Text>
+        </View>
+      )}
       <View style={styles.features}>
         {FEATURES.map(([icon, title, detail]) => (
           <View key={title} style={styles.feature}>
@@ -41,8 +49,8 @@ export function Paywall({ inTabs = false }) {
           </View>
         ))}
       </View>
-      {isSold ? (
-        <View style={styles.offer}>
+      {isSold && !delay && (
+        <View style={styles.group}>
           <PlanPicker plans={plans} chosenId={planId} onChoose={choosePlan} />
           {account && (
             <Text variant="small" tone="muted" centered>
@@ -57,7 +65,8 @@ export function Paywall({ inTabs = false }) {
             onPress={paywall.restore}
           />
         </View>
-      ) : (
+      )}
+      {!isSold && !delay && (
         <Notice
           text={`Premium is not sold here. Ask whoever runs this server to grant it to ${account.email}.`}
         />
@@ -75,8 +84,18 @@ function Notice({ text }) {
 }
 
 /** The price sits by the button, as a small screen may not show the plans until it is scrolled. */
-function Actions({ account, isSold, isBusy, plans, planId, openSignIn, subscribe, restore }) {
-  if (!isSold) {
+function Actions({
+  account,
+  delay,
+  isSold,
+  isBusy,
+  plans,
+  planId,
+  openSignIn,
+  subscribe,
+  restore,
+}) {
+  if (!isSold || delay) {
     return (
       <Button testID="check-premium" label="Check again" disabled={isBusy} onPress={restore} />
     );
@@ -102,8 +121,8 @@ function Actions({ account, isSold, isBusy, plans, planId, openSignIn, subscribe
 }
 
 const styles = StyleSheet.create({
-  features: { flexGrow: 1, gap: space.xl, paddingTop: space.sm },
+  features: { flexGrow: 1, gap: space.xl },
   feature: { flexDirection: 'row', gap: space.md },
   fill: { flex: 1 },
-  offer: { gap: space.sm },
+  group: { gap: space.sm },
 });

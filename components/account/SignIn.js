@@ -1,14 +1,11 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSignIn } from '../../hooks/account/useSignIn';
-import { space } from '../../src/design/metrics';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+import { FormActions } from './FormActions';
 
 export function SignIn() {
   const { field, isBusy, needsPairingCode, generalProblem, signIn, signUp } = useSignIn();
@@ -24,7 +21,6 @@ export function SignIn() {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => password.current.focus()}
-        {...VERBATIM}
         {...field('email')}
       />
       <Field
@@ -36,7 +32,6 @@ export function SignIn() {
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={signIn}
-        {...VERBATIM}
         {...field('password')}
       />
       {needsPairingCode && (
@@ -44,16 +39,10 @@ export function SignIn() {
           testID="pairing-code-input"
           label="Pairing code"
           hint="For a new account. It is shown in the terminal that runs the server."
-          {...VERBATIM}
           {...field('pairingCode')}
         />
       )}
-      <View style={styles.actions}>
-        {Boolean(generalProblem) && (
-          <Text variant="label" role="alert">
-            {generalProblem}
-          </Text>
-        )}
+      <FormActions problem={generalProblem}>
         <Button testID="submit-sign-in" label="Sign in" disabled={isBusy} onPress={signIn} />
         <Button
           testID="create-account"
@@ -62,9 +51,7 @@ export function SignIn() {
           disabled={isBusy}
           onPress={signUp}
         />
-      </View>
+      </FormActions>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: space.sm } });

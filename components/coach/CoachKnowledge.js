@@ -64,9 +64,9 @@ export function CoachKnowledge({ habit }) {
       </RowGroup>
 
       <RowGroup title="Facts from your record" note="Worked out on this device for each request.">
-        {facts.map(({ id, sentence }) => (
-          <Row key={id} testID="fact" label={sentence} />
-        ))}
+        {!access.isPremium && <Row label="None are worked out without premium." />}
+        {access.isPremium &&
+          facts.map(({ id, sentence }) => <Row key={id} testID="fact" label={sentence} />)}
       </RowGroup>
 
       <RowGroup title="Also sent" note="Nothing else about your other habits is sent.">

@@ -4,6 +4,8 @@ import { useDialogs } from '../../context/dialogs';
 import { useRecords } from '../../context/records';
 import { hasConsented } from '../../utils/account/access';
 import { deletionNeedingSignIn, nextDeletion } from '../../utils/account/deletions';
+import { forgetAccount } from '../../utils/operations/accounts';
+import { useRun } from '../shell/useRun';
 import { useTask } from '../ui/useTask';
 import { useConsent } from './useConsent';
 
@@ -21,29 +23,51 @@ const DELETE_ACCOUNT = {
   destructive: true,
 };
 
+const FORGET_ACCOUNT = {
+  title: 'Forget that account?',
+  message:
+    'If it was deleted, its coach history went with it. If not, the server drops that history by itself within 30 days.',
+  action: 'Forget it',
+};
+
 export function useAccountRows() {
   const loadBackend = useBackend();
   const { account, standing } = useAccount();
-  const { confirm } = useDialogs();
+  const { confirm, tell } = useDialogs();
+  const run = useRun();
   const consent = useConsent();
-  const { perform } = useTask();
+  const signingOut = useTask();
+  const deleting = useTask();
+  const heldDeletion = useRecords(deletionNeedingSignIn);
 
-  const confirmed = (question, failureTitle, action) => async () => {
-    if (!(await confirm(question))) return;
-    await perform(failureTitle, async () => (await loadBackend())[action](account.id));
-  };
+  const confirmed = (question, action) => async () => (await confirm(question)) && action();
+
+  const signOut = async () => (await loadBackend()).signOut(account.id);
+
+  async function deleteAccount() {
+    const backend = await loadBackend();
+    await backend.deleteAccount(account.id).catch((error) => {
+      if (error.code !== 'unconfirmed') throw error;
+      tell({ title: 'No answer yet', message: error.message });
+    });
+  }
 
   return {
     account,
     standing,
     hasConsent: hasConsented(account),
     hasExpired: useRecords(({ accounts }) => accounts.some(({ session }) => session === 'expired')),
-    isDeleting: useRecords((records) => Boolean(nextDeletion(records, account?.id))),
-    heldDeletion: useRecords(deletionNeedingSignIn),
+    isDeletingAccount: deleting.isBusy,
+    isDeletingHistory: useRecords((records) => Boolean(nextDeletion(records, account?.id))),
+    heldDeletion,
     openSignIn: () => router.navigate('/sign-in'),
+    openPassword: () => router.navigate('/password'),
     openPaywall: () => router.navigate('/paywall'),
     setConsent: (isOn) => (isOn ? consent.ask(account.recipient, 'Agree') : consent.withdraw()),
-    signOut: confirmed(SIGN_OUT, 'Not signed out', 'signOut'),
-    deleteAccount: confirmed(DELETE_ACCOUNT, 'Not deleted', 'deleteAccount'),
+    signOut: confirmed(SIGN_OUT, () => signingOut.perform('Not signed out', signOut)),
+    deleteAccount: confirmed(DELETE_ACCOUNT, () => deleting.perform('Not deleted', deleteAccount)),
+    forgetHeld: confirmed(FORGET_ACCOUNT, () =>
+      run(forgetAccount, { userId: heldDeletion.userId }),
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import { useAccount } from '../../context/account';
 import { useDialogs } from '../../context/dialogs';
 import { consentStatement } from '../../utils/account/wording';
-import { giveConsent, withdrawConsent } from '../../utils/operations/accounts';
+import { giveConsent, putOffConsent, withdrawConsent } from '../../utils/operations/accounts';
 import { useRun } from '../shell/useRun';
 
 /** The signed-in user's agreement to what the coach is sent. */
@@ -22,6 +22,7 @@ export function useConsent() {
       return isAgreed && Boolean(await agree(recipient));
     },
 
+    putOff: () => run(putOffConsent, { userId: account.id }),
     withdraw: () => run(withdrawConsent, { userId: account.id }),
   };
 }

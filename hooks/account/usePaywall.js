@@ -3,18 +3,16 @@ import { useEffect, useState } from 'react';
 import { billingFor } from '../../billing/localBilling';
 import { useAccount, useBackend } from '../../context/account';
 import { useDialogs } from '../../context/dialogs';
+import { delayedPremiumNotice } from '../../utils/account/wording';
 import { goBack } from '../shell/navigation';
 import { useTask } from '../ui/useTask';
 import { useConsent } from './useConsent';
+import { usePremiumCheck } from './usePremiumCheck';
+import { useService } from './useService';
 
 const POSTED_LATER = {
   title: 'Your subscription is saved',
   message: 'Premium starts as soon as the server can be reached. There is nothing more to do.',
-};
-
-const NOTHING_FOUND = {
-  title: 'No premium found',
-  message: 'This account has no subscription running.',
 };
 
 const openSignIn = () => router.navigate('/sign-in');
@@ -35,7 +33,9 @@ export function usePaywall({ inTabs }) {
   const { tell } = useDialogs();
   const consent = useConsent();
   const { isBusy, perform } = useTask();
+  const { isChecking, check } = usePremiumCheck();
   const offer = usePlans();
+  const service = useService();
 
   const isDone = useIsFocused() && !inTabs && standing === 'premium';
   useEffect(() => {
@@ -43,10 +43,10 @@ export function usePaywall({ inTabs }) {
   }, [isDone]);
 
   async function subscribe() {
-    const { checkEntitlement } = await loadBackend();
+    const { checkEntitlement, purchase } = await loadBackend();
     const recipient = account.recipient ?? (await checkEntitlement(account.id)).recipient;
     if (!(await consent.ask(recipient, 'Agree and subscribe'))) return;
-    await billingFor(account.id).purchase(offer.planId);
+    await purchase(account.id, offer.planId);
     const outcome = await checkEntitlement(account.id).catch((error) => {
       if (error.code !== 'signed_out') return null;
       throw new Error('Your subscription is saved. Sign in again to start it.');
@@ -55,22 +55,16 @@ export function usePaywall({ inTabs }) {
     else if (outcome.refusal) throw new Error(outcome.refusal);
   }
 
-  async function restore() {
-    const { checkEntitlement } = await loadBackend();
-    await billingFor(account.id).restore();
-    const { entitlement, refusal } = await checkEntitlement(account.id);
-    if (refusal) throw new Error(refusal);
-    if (entitlement === 'free') tell(NOTHING_FOUND);
-  }
-
   return {
     ...offer,
     account,
-    standing,
+    recipient: account?.recipient ?? service.recipient,
+    // Every purchase waits for a moment, which is not worth a notice.
+    delay: isBusy ? null : delayedPremiumNotice(account, standing),
     isSold: account?.sellsPremium !== false,
-    isBusy,
+    isBusy: isBusy || isChecking,
     openSignIn,
     subscribe: () => perform('Premium has not started', subscribe),
-    restore: account ? () => perform('Not restored', restore) : openSignIn,
+    restore: account ? check : openSignIn,
   };
 }

@@ -2,6 +2,7 @@ import { useDialogs } from '../../context/dialogs';
 import { useStore } from '../../context/records';
 import { removeFileCopies } from '../../platform/files';
 import { deletionNeedingSignIn } from '../../utils/account/deletions';
+import { heldHistorySentence } from '../../utils/account/wording';
 import { removeEverything } from '../../utils/operations/removal';
 import { goHome } from '../shell/navigation';
 
@@ -33,7 +34,7 @@ const backendFinishes = (store) =>
 async function unfinishedPart(store) {
   const held = deletionNeedingSignIn(store.getState().records);
   if (held) {
-    return `The server still holds coach history for ${held.email}. Sign in from Settings to finish deleting.`;
+    return `${heldHistorySentence(held)} Sign in from Settings to finish deleting.`;
   }
   if (await backendFinishes(store)) return null;
   return 'Your coach history is still on the server. It will be deleted as soon as the server can be reached.';

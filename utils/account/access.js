@@ -15,12 +15,16 @@ export const signedInAccount = (records) =>
 export const entitlementAge = ({ entitlementCheckedAt }, now) =>
   entitlementCheckedAt ? Math.abs(now - Date.parse(entitlementCheckedAt)) : Infinity;
 
-/** "premium", "free", or "unconfirmed" for premium that has gone too long without a refresh. */
+/**
+ * "premium" or "free", or one of two that count as free until the backend answers: "waiting" for a
+ * purchase that it has not heard of, and "unconfirmed" for premium too long without a refresh.
+ */
 export function standingOf(account, now) {
-  if (account?.entitlement !== 'premium') return 'free';
+  const withoutPremium = account?.waitingPlanId ? 'waiting' : 'free';
+  if (account?.entitlement !== 'premium') return withoutPremium;
   const endsAt = account.expiresAt ? Date.parse(account.expiresAt) : Infinity;
   // The backend has the last word: an end that had passed when it said "premium" is our clock's.
-  if (now >= endsAt && endsAt > Date.parse(account.entitlementCheckedAt)) return 'free';
+  if (now >= endsAt && endsAt > Date.parse(account.entitlementCheckedAt)) return withoutPremium;
   return entitlementAge(account, now) < CACHE_MS ? 'premium' : 'unconfirmed';
 }
 
@@ -33,6 +37,14 @@ export const hasConsented = (account) =>
 /** Whether the account's consent was given to a statement that covered less than today's. */
 export const hasEarlierConsent = (account) =>
   hasConsented(account) && account.agreedStatement !== STATEMENT_VERSION;
+
+/** What an account would agree to now, as one value. */
+export const consentTerms = ({ recipient }) => `${STATEMENT_VERSION} ${recipient}`;
+
+/** Whether the account has neither agreed to those terms nor turned them down. */
+export const awaitsConsent = (account) =>
+  (!hasConsented(account) || hasEarlierConsent(account)) &&
+  account.declinedTerms !== consentTerms(account);
 
 /** The coach hears only from an account that has premium and has agreed to what is sent. */
 export const mayAskCoach = (account, now) =>

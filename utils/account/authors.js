@@ -7,8 +7,10 @@ import { preferenceOf } from '../records/select.js';
 import { requestFor } from '../requests/queue.js';
 import { accountById } from './access.js';
 
-/** The preference that holds the author of a restored file, when it has only one. */
-export const FILE_AUTHOR = 'fileAuthor';
+/** The preference that lists the authors in the file that was last restored. */
+export const FILE_AUTHORS = 'fileAuthors';
+
+export const fileAuthorsOf = (records) => preferenceOf(records, FILE_AUTHORS) ?? [];
 
 /** The author of words that several accounts could have written. It is nobody's id. */
 export const UNKNOWN_AUTHOR = 'unknown';
@@ -31,8 +33,8 @@ export function namedAuthors({ habits, coachMessages, insights, weeklyReviews })
  * the same person has another id on another server.
  */
 function authorOf(records, habitId, { id, userId }) {
-  const isFromElsewhere =
-    userId === preferenceOf(records, FILE_AUTHOR) && !accountById(records, userId);
+  const [fileAuthor, coAuthor] = fileAuthorsOf(records);
+  const isFromElsewhere = userId === fileAuthor && !coAuthor && !accountById(records, userId);
   if (userId && !isFromElsewhere) return userId;
   const [asker = null, another] = askersOf(records, habitId);
   return requestFor(records, id)?.userId ?? (another ? UNKNOWN_AUTHOR : asker);

@@ -53,6 +53,6 @@ export const acceptAnswer = (records, { id, userId, reply }, env) =>
 export function clearThread(records, { habitId }, env) {
   requireActiveHabit(records, habitId);
   if (messagesOf(records, habitId).length === 0) return records;
-  const cleared = removeWithOwned(records, 'coachMessages', (each) => each.habitId === habitId);
-  return markForDeletion(withAuthorsNamed(cleared), habitId, env);
+  const marked = markForDeletion(withAuthorsNamed(records), habitId, env);
+  return removeWithOwned(marked, 'coachMessages', (each) => each.habitId === habitId);
 }

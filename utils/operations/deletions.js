@@ -1,11 +1,10 @@
+import { accountById } from '../account/access.js';
+import { historyHolders } from '../account/deletions.js';
 import { withChanges, without } from '../records/change.js';
 
-function markAccount(records, account, habitId, { now, newId }) {
+function mark(records, { userId, habitId }, { now, newId }) {
   const isCovered = (id) => habitId === null || id === habitId;
-  const { id: userId, email, session, askedAbout } = account;
-  // The signed-in account may also have history from another device.
-  if (session !== 'open' && !askedAbout.some(isCovered)) return records;
-
+  const { email = null, askedAbout = [] } = accountById(records, userId) ?? {};
   const isSuperseded = (deletion) => deletion.userId === userId && isCovered(deletion.habitId);
   const marker = { id: newId(), userId, email, habitId, before: new Date(now).toISOString() };
   return {
@@ -17,7 +16,7 @@ function markAccount(records, account, habitId, { now, newId }) {
 
 /** Leaves a marker for each account that may have AI history for the habit, or for any when null. */
 export const markForDeletion = (records, habitId, env) =>
-  records.accounts.reduce((marked, account) => markAccount(marked, account, habitId, env), records);
+  historyHolders(records, habitId).reduce((marked, holder) => mark(marked, holder, env), records);
 
 export const finishDeletion = (records, { id }) => ({
   ...records,

@@ -1,4 +1,4 @@
-import { FILE_AUTHOR, namedAuthors } from '../account/authors.js';
+import { FILE_AUTHORS, namedAuthors } from '../account/authors.js';
 import { NO_RECORDS } from '../records/kinds.js';
 import { habitById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
@@ -26,6 +26,6 @@ export function restoreRecords(records, restored, env) {
     .filter(({ id }) => !habitById(restored, id))
     .reduce((marked, { id }) => markForDeletion(marked, id, env), records);
   const replaced = failUnasked({ ...NO_RECORDS, accounts, deletions, ...restored });
-  const [author = null, another] = namedAuthors(replaced);
-  return setPreference(replaced, { id: FILE_AUTHOR, value: another ? null : author });
+  const authors = namedAuthors(replaced);
+  return setPreference(replaced, { id: FILE_AUTHORS, value: authors.length > 0 ? authors : null });
 }

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { useAccess } from '../../../context/account';
 import { themedStyles } from '../../../context/appearance';
 import { useChat } from '../../../hooks/coach/useChat';
 import { space } from '../../../src/design/metrics';
 import { ConsentStep } from '../../account/ConsentStep';
-import { Button } from '../../ui/Button';
+import { Renewal } from '../../account/Renewal';
 import { Prompt } from '../../ui/Prompt';
-import { Text } from '../../ui/Text';
 import { PendingNote } from '../reply/RequestNote';
 import { Choices, Openers } from './Choices';
 import { Composer } from './Composer';
@@ -27,7 +25,7 @@ const NO_MESSAGES = {
 
 export function Chat({ habit }) {
   const styles = useStyles();
-  const { isSignedIn, isPremium, mayAsk } = useAccess();
+  const { isPremium, mayAsk } = useAccess();
   const { today, messages, thread, unanswered, latestProposal, choices, showsOpeners, send } =
     useChat(habit);
   const isActive = habit.status === 'active';
@@ -79,24 +77,13 @@ export function Chat({ habit }) {
       {canAsk && <Composer habit={habit} onSend={send} />}
       {isActive && !canAsk && (
         <ScrollView tabIndex={0} style={styles.gate} contentContainerStyle={styles.gateContent}>
-          {isPremium ? <ConsentStep /> : <Renewal isSignedIn={isSignedIn} />}
+          {isPremium ? (
+            <ConsentStep />
+          ) : (
+            <Renewal reason="This stays yours to read. New replies need premium." />
+          )}
         </ScrollView>
       )}
-    </>
-  );
-}
-
-function Renewal({ isSignedIn }) {
-  return (
-    <>
-      <Text variant="small" tone="muted" centered>
-        This stays yours to read. New replies need premium.
-      </Text>
-      <Button
-        testID="renew"
-        label={isSignedIn ? 'Renew premium' : 'Sign in to continue'}
-        onPress={() => router.navigate('/paywall')}
-      />
     </>
   );
 }

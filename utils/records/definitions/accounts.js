@@ -21,6 +21,12 @@ export const accounts = {
       agreedRecipient: z.nullish(z.string()),
       // The version of the statement that was agreed to. The first has none.
       agreedStatement: z.nullish(count),
+      // The `consentTerms` that the user put off or withdrew from.
+      declinedTerms: z.nullish(z.string()),
+      // The plan of a purchase that the backend has yet to hear of.
+      waitingPlanId: z.nullish(z.string()),
+      // The backend was asked to delete the account, and has said nothing since.
+      mayBeDeleted: z.nullish(z.boolean()),
       // The `expiresAt` of the last receipt that the backend accepted or refused.
       postedReceipt: z.nullish(z.string()),
       // The habits for which the backend may hold this user's history.

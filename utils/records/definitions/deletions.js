@@ -7,8 +7,9 @@ export const deletions = {
   shape: ({ z, id, instant }) =>
     z.object({
       id,
-      userId: z.string(),
-      email: z.string(),
+      // A restored file has no email, and may name no user. Then the next to sign in sends this.
+      userId: z.nullable(z.string()),
+      email: z.nullable(z.string()),
       // Null stands for every habit.
       habitId: z.nullable(id),
       before: instant,
