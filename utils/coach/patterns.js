@@ -18,7 +18,7 @@ import { describePattern } from './patternWording.js';
 export const PATTERN_WEEKS = 12;
 
 const MOST_PATTERNS = { difficulty: 3, daysDone: 1 };
-const LEAST_DAYS_A_SIDE = 4;
+export const LEAST_DAYS_A_SIDE = 4;
 
 /** A smaller gap is not worth acting on: in points of difficulty, or in the share of days done. */
 const LEAST_GAP = { difficulty: 0.6, daysDone: 0.25 };
@@ -98,11 +98,8 @@ function calendarDays(checkIns, versions, firstDay, lastDay) {
   }));
 }
 
-/**
- * What the record supports, as `{id, label, sentence, basis, data}`; often nothing. `sentence` is
- * the claim and `basis` the numbers behind it. `data.effect` is "helps" or "hurts".
- */
-export function patternsFor(records, habitId, now) {
+/** What is compared: the `rated` check-ins of the recent weeks, and all their `days`. */
+export function patternWindow(records, habitId, now) {
   const lastDay = lastSettledDay(records, habitId, now);
   const windowStart = addDays(lastDay, 1 - PATTERN_WEEKS * 7);
   const habit = habitById(records, habitId);
@@ -114,7 +111,15 @@ export function patternsFor(records, habitId, now) {
   const days = calendarDays(checkIns, versionsOf(records, habitId), firstDay, lastDay).filter(
     ({ localDate }) => wasActiveOn(habit, localDate),
   );
+  return { rated, days };
+}
 
+/**
+ * What the record supports, as `{id, label, sentence, basis, data}`; often nothing. `sentence` is
+ * the claim and `basis` the numbers behind it. `data.effect` is "helps" or "hurts".
+ */
+export function patternsFor(records, habitId, now) {
+  const { rated, days } = patternWindow(records, habitId, now);
   const ofDifficulty = [
     ...withRisk(timeComparisons(rated), RISK.time),
     ...withRisk(weekendComparisons(rated), RISK.weekend),
