@@ -132,6 +132,22 @@ describe('someone who has paid', () => {
       expect(screen.queryByText(/Renew|Subscribe/)).toBeNull();
     }
   });
+
+  test('is told on a new device that insights wait for their agreement', async () => {
+    addAda();
+    await openApp({ records: sample(), url: '/settings' });
+    await enterAs(ADA);
+    await restartApp();
+    await confirmed('read-consent');
+    await tap('done');
+    await tap('save-check-in');
+    expect(coachCalls()).toMatchObject([{ path: '/insights' }]);
+
+    await tap('open-settings');
+    await tap('coach-consent');
+    await tap('back');
+    expect(screen.queryByTestId('consent-offer')).toBeNull();
+  });
 });
 
 describe('Delete account', () => {

@@ -1,3 +1,4 @@
+import { useConsentOffer } from '../account/useConsentOffer';
 import { useFutureCheckInsOffer } from './useFutureCheckInsOffer';
 import { useOpenDayOffer } from './useOpenDayOffer';
 import { useKeepSafeOffer, useRoomOffer } from './useStorageOffers';
@@ -13,6 +14,7 @@ export function useOffer(habit, today, countDay) {
     useOpenDayOffer(habit, today, countDay),
     useFutureCheckInsOffer(habit),
     useRoomOffer(today),
+    useConsentOffer(),
     useKeepSafeOffer(today),
   ].find(Boolean);
 }
