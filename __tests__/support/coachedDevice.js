@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { createCoach } from '../../server/coach/index.js';
+import { STATEMENT_VERSION } from '../../utils/account/access.js';
 import { lapseOf } from '../../utils/coach/offer.js';
 import { DAY_MS } from '../../utils/days/arithmetic.js';
 import { storeAnswer } from '../../utils/operations/answers.js';
@@ -25,6 +26,7 @@ const premiumAccount = (entitlementCheckedAt) => ({
   expiresAt: null,
   recipient: 'coach',
   agreedRecipient: 'coach',
+  agreedStatement: STATEMENT_VERSION,
   askedAbout: [],
 });
 

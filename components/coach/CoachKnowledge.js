@@ -22,7 +22,7 @@ const ALSO_SENT = [
   [`Your last ${MAX_COUNT.messages} messages`, 'Yours and the coach’s, only when you chat.'],
   [
     'What it told you lately',
-    'Its last insight or adjustment, any suggestion you put off, and whether it referred you to someone for your health.',
+    'Its last few insights or adjustments, which points it has made, any suggestion you put off, and whether it referred you to someone for your health.',
   ],
 ];
 

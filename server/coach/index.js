@@ -1,5 +1,6 @@
 import { PROPOSAL_TYPES } from '../../utils/coach/proposals.js';
 import { builtInCoach } from './builtIn/index.js';
+import { isFollowUp, withFollowUp } from './followUp.js';
 import { chat } from './kinds/chat.js';
 import { insight } from './kinds/insight.js';
 import { review } from './kinds/review.js';
@@ -37,7 +38,7 @@ function withLead(write, kind, reader) {
   };
 }
 
-/** One turn, the same for every kind and either coach: read, write, finish. */
+/** One turn, the same for every kind and either coach: read, write, finish, follow up. */
 async function answer(kind, { reader, write, source }, request, turn) {
   const sent = kind.request.parse(request);
   const reading = await kind.read(sent, reader);
@@ -47,6 +48,7 @@ async function answer(kind, { reader, write, source }, request, turn) {
 
   const body = {
     ...sent,
+    facts: sent.facts.filter((fact) => !isFollowUp(fact)),
     asksForSmaller,
     declined: declines ? PROPOSAL_TYPES : sent.declined,
     healthFlag: sent.healthFlag || flag !== null,
@@ -57,11 +59,12 @@ async function answer(kind, { reader, write, source }, request, turn) {
   if (!written) return kind.reply.parse({ ...comfort, source: BUILT_IN });
   if (written === REFUSED) return REFUSED;
 
+  const flagged = safetyReply(kind, written.safety);
+  if (flagged) return flagged;
+
   const reply = { ...written, safety: flag ?? written.safety, source };
-  return (
-    safetyReply(kind, written.safety) ||
-    kind.reply.parse(await kind.finish(reply, { body, reading, reader }))
-  );
+  const finished = kind.reply.parse(await kind.finish(reply, { body, reading, reader }));
+  return withFollowUp(kind, finished, { sent, reading });
 }
 
 /**

@@ -7,6 +7,7 @@ import { todayFor } from '../days/habitDays.js';
 import { checkInsOf, habitById, messagesOf } from '../records/select.js';
 import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
+import { followUpFacts } from './followUps.js';
 import { hintsFor, hintsThrough } from './hints.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from './limits.js';
 import { longViewFacts } from './longViewFacts.js';
@@ -111,6 +112,7 @@ export function chatBody(records, messageId, now) {
     facts: [
       ...periodFacts(records, habitId, message.text, now),
       ...factsFor(records, habitId, now),
+      ...followUpFacts(records, habitId, 'chat', now),
     ],
   };
 }
@@ -134,7 +136,11 @@ export function insightBody(records, checkInId, now) {
     said: saidIn(written),
     resting: restingChanges(records, { type: 'insight', habitId, written }, now),
     hints: hintsFor(records, habitId, now),
-    facts: [...factsFor(records, habitId, now), ...longViewFacts(records, checkIn)],
+    facts: [
+      ...factsFor(records, habitId, now),
+      ...longViewFacts(records, checkIn),
+      ...followUpFacts(records, habitId, 'insight', now),
+    ],
   };
 }
 
@@ -153,6 +159,9 @@ export function reviewBody(records, habitId, weekStart, now) {
       ? restingChanges(records, { type: 'review', habitId, written }, now)
       : PROPOSAL_TYPES,
     hints: hintsThrough(records, habitId, addDays(weekStart, 6)),
-    facts: factsForWeek(records, habitId, weekStart, now),
+    facts: [
+      ...factsForWeek(records, habitId, weekStart, now),
+      ...(isLatest ? followUpFacts(records, habitId, 'review', now) : []),
+    ],
   };
 }

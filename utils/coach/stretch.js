@@ -15,6 +15,9 @@ export function stretchOf(records, habitId, firstDay, lastDay) {
   };
 }
 
+/** Five days a week or more. */
+export const hasMostDays = ({ daysDone, days }) => 7 * daysDone >= 5 * days;
+
 /** "6 of 7 days" */
 export const shareOf = ({ daysDone, days }) => `${daysDone} of ${countOf(days, 'day')}`;
 

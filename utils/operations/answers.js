@@ -1,5 +1,5 @@
 import { withChanges } from '../records/change.js';
-import { recordById } from '../records/select.js';
+import { habitById, recordById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { openRequestById } from '../requests/queue.js';
 import { reviseMemories } from './memories.js';
@@ -11,6 +11,13 @@ function noteFlag(records, habitId, { safety }, now) {
   if (!safety) return records;
   const flaggedAt = new Date(now).toISOString();
   return { ...records, habits: withChanges(records.habits, habitId, { flaggedAt }) };
+}
+
+/** Likewise it keeps which follow-ups were told. */
+function noteFollowUp(records, habitId, told) {
+  if (!told) return records;
+  const followedUp = { ...habitById(records, habitId).followedUp, [told.subject]: told.id };
+  return { ...records, habits: withChanges(records.habits, habitId, { followedUp }) };
 }
 
 /** Adds the coach's answer to the thread, and marks the user's message as sent. */
@@ -56,5 +63,7 @@ export function storeAnswer(records, { id, reply }, env) {
   if (!request) return records;
   const done = dropRequests(records, (other) => other === request);
   const store = request.type === 'chat' ? answerChat : fillIn;
-  return store(done, request, tiedTo(request.basis, reply), env);
+  const { followedUp, ...fields } = reply;
+  const stored = store(done, request, tiedTo(request.basis, fields), env);
+  return noteFollowUp(stored, request.habitId, followedUp);
 }

@@ -3,6 +3,7 @@
 import * as z from 'zod/mini';
 import { DIFFICULTIES, TIMES_OF_DAY } from '../../constants/checkIn.js';
 import { MAX_STORED } from '../../constants/limits.js';
+import { FOLLOW_UP_SUBJECTS } from '../coach/followUps.js';
 import { MAX_COACH_TEXT } from '../coach/limits.js';
 import { PROPOSAL_TYPES } from '../coach/proposals.js';
 import { isClockTime } from '../days/zones.js';
@@ -61,4 +62,5 @@ export const citedFact = z.object({ id: text(MAX_STORED.label), label: text(MAX_
 export const safety = z.enum(['crisis', 'medical']);
 export const proposalType = z.enum(PROPOSAL_TYPES);
 export const suggestion = z.enum(['none', ...PROPOSAL_TYPES]);
+export const followUpSubject = z.enum(FOLLOW_UP_SUBJECTS);
 export const outcome = z.enum(['applied', 'declined']);

@@ -50,6 +50,10 @@ export const sentReply = (type) => ({
   proposal: orNull(sentProposal),
   safety: orNull(parts.safety),
   source: orNull(source),
+  followedUp: described(
+    z.nullish(z.object({ subject: parts.followUpSubject, id: parts.id })),
+    'The `data` of the `follow-up` fact, when the reply ends with it',
+  ),
 });
 
 /** The fields in which a record keeps that reply or the reason why there is none, and who asked. */

@@ -3,6 +3,7 @@
 import { isEasy, isHard } from '../../../utils/checkIns/difficulty.js';
 import { AT_TIME } from '../../../utils/coach/patternDays.js';
 import { weekdayName } from '../../../utils/days/format.js';
+import { isPlanWorking } from './freshStep.js';
 import { CLEAR_DIFFERENCE, reworded } from './record.js';
 
 const DAYS_DONE = { started: 5, regular: 14, settled: 30 };
@@ -60,11 +61,14 @@ export const EVERYDAY_POINTS = {
     checkIn.difficulty == null && [
       'Rating how it felt takes one tap, and lets me tell you whether the minimum is the right size.',
     ],
-  plan: ({ plan }) => [
-    plan
-      ? `Your plan is ${plan}. Each time you keep to it, that moment does more of the reminding for you.`
-      : 'What were you doing just before this? If it happens every day, make it your plan under Edit habit.',
-  ],
+  'no-plan': ({ plan }) =>
+    !plan && [
+      'What were you doing just before this? If it happens every day, make it your plan under Edit habit.',
+    ],
+  plan: (day) =>
+    isPlanWorking(day) && [
+      `Your plan is ${day.plan}. Each time you keep to it, that moment does more of the reminding for you.`,
+    ],
   prepare: () => [
     'While it is fresh, leave things ready for next time. Starting is the hard part, and you can do half of it now.',
   ],

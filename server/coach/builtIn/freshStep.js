@@ -1,4 +1,5 @@
 // The next step of an insight or a review. Someone who has a plan is never handed another cue.
+import { hasMostDays } from '../../../utils/coach/stretch.js';
 import { tacticById } from '../tactics/index.js';
 import { fitToLife, LIFE } from './life.js';
 import { freshest, quoted, stepOf } from './wording.js';
@@ -15,6 +16,7 @@ const PLAN_STEPS = {
 /** The tactics that choose a time or a cue, each with what takes its place beside a plan. */
 const TIMING_STEPS = {
   anchor: 'plan-sight',
+  'visible-cue': 'plan-sight',
   reminder: 'plan-sight',
   'before-sitting': 'plan-sight',
   'same-slot': 'plan-move',
@@ -35,6 +37,12 @@ const ONLY_WHEN_ASKED = ['rest-day'];
 
 /** The plan in quotation marks, to stand inside a sentence. */
 export const quotedPlan = ({ habit }) => habit.plan && quoted(habit.plan.replace(/[.!]+$/, ''));
+
+/** Whether the plan has had a week, and been kept to on most days. */
+export function isPlanWorking({ fact }) {
+  const stretch = fact('plan-current')?.data;
+  return stretch?.days >= 7 && hasMostDays(stretch);
+}
 
 export const lifeIn = async ({ memories }, reader) =>
   (await reader.readLife(memories)).flat().map((id) => LIFE[id]);

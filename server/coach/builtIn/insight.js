@@ -145,6 +145,10 @@ function choosePoint(day) {
   return pointsOf(NEWS, day).find(isFresh) ?? freshest(body, pointsOf(otherwise, day));
 }
 
+/** Whether an insight had no news, and made an everyday point instead. */
+export const isEveryday = ({ said }) =>
+  Object.keys(EVERYDAY_POINTS).some((name) => said.includes(POINT + name));
+
 export async function insight(body, reading, reader) {
   const record = readRecord(body);
   const { checkIn, checkIns: earlier } = body;

@@ -20,6 +20,7 @@ const WHY_RESIZE = {
   easy: [
     'It has been light and regular, so there is room for a small step up. Step back if it starts to feel heavy.',
     'It is still feeling light. A small step up is there if you want it, and staying put is fine too.',
+    'This size has become comfortable. If you would like a little more, a small step keeps it possible on bad days.',
   ],
 };
 

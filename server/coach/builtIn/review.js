@@ -1,10 +1,10 @@
-import { isHard } from '../../../utils/checkIns/difficulty.js';
+import { isEasy, isHard } from '../../../utils/checkIns/difficulty.js';
 import { atDifficulty } from '../../../utils/coach/fact.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { weekdayName } from '../../../utils/days/format.js';
 import { untoldPatterns } from '../novelty.js';
 import { stepsAgainst } from './answers/advice.js';
-import { freshStep, lifeIn, quotedPlan } from './freshStep.js';
+import { freshStep, isPlanWorking, lifeIn, quotedPlan } from './freshStep.js';
 import { frictionsFrom, readPatterns } from './frictions.js';
 import { propose } from './proposing.js';
 import { CLEAR_DIFFERENCE, patternsThat, readRecord, reworded, whyResize } from './record.js';
@@ -36,7 +36,8 @@ function againstWeekBefore(week, before) {
   const [now, then] = [week.data, before.data];
   const isRated = now.averageDifficulty != null && then.averageDifficulty != null;
   const eased = isRated ? then.averageDifficulty - now.averageDifficulty : 0;
-  if (Math.abs(eased) >= CLEAR_DIFFERENCE.difficulty) {
+  const isStillEasy = eased < 0 && isEasy(now.averageDifficulty);
+  if (Math.abs(eased) >= CLEAR_DIFFERENCE.difficulty && !isStillEasy) {
     return reworded(
       before,
       () => `It felt ${eased > 0 ? 'easier' : 'harder'} than the week before.`,
@@ -83,9 +84,8 @@ function afterGoodWeek(week) {
   if (keeps.length === KEEPS_BEFORE_AN_IDEA && !body.said.includes(idea.mark)) {
     return { ...idea, sentence: `Nothing needs fixing, so this is optional. ${idea.sentence}` };
   }
-  const plan = quotedPlan(body);
   return oneOf(body, KEEP, [
-    plan && `Change nothing. Your plan, ${plan}, is working.`,
+    isPlanWorking(week) && `Change nothing. Your plan, ${quotedPlan(body)}, is working.`,
     'Change nothing. A week like this one, repeated, is all that it takes.',
     'Keep everything as it is. The sameness is what makes it automatic.',
     'No change this week. It fits your days, so let it run.',

@@ -17,9 +17,9 @@ import { sentProposal } from '../../../utils/schemas/replies.js';
 // A model is told what is wrong with its draft in zod's words, and zod/mini starts with none.
 z.config(z.locales.en());
 
-/** A model must name the new minimum. It does not write `source`, nor the fields in `omitted`. */
+/** A model must name the new minimum. The pipeline's own fields and `omitted` are left out. */
 export const draftOf = (reply, omitted = {}) =>
-  z.extend(z.omit(reply, { source: true, ...omitted }), {
+  z.extend(z.omit(reply, { source: true, followedUp: true, ...omitted }), {
     proposal: orNull(z.extend(sentProposal, { minimumVersion: filledText(MAX_LENGTH.minimum) })),
   });
 

@@ -9,7 +9,18 @@ export const habits = {
     clash: () => 'it has more than one active habit',
   },
 
-  shape: ({ z, id, text, filledText, list, day, instant, clockTime, proposalType }) =>
+  shape: ({
+    z,
+    id,
+    text,
+    filledText,
+    list,
+    day,
+    instant,
+    clockTime,
+    proposalType,
+    followUpSubject,
+  }) =>
     z.object({
       id,
       name: filledText(MAX_LENGTH.name),
@@ -41,5 +52,6 @@ export const habits = {
         list(z.object({ type: proposalType, versionId: id, decidedAt: instant }), MAX_STORED.list),
       ),
       flaggedAt: z.nullish(instant),
+      followedUp: z.nullish(z.partialRecord(followUpSubject, id)),
     }),
 };
