@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { clearThread, sendMessage } from '../../utils/operations/coaching.js';
+import { setPlan } from '../../utils/operations/habitPlans.js';
 import { addDueReviews } from '../../utils/operations/reviews.js';
 import { questionFor } from '../../utils/requests/questions.js';
 import { CoachedDevice } from '../support/coachedDevice.js';
@@ -80,6 +81,21 @@ for (const [name, model] of [
       assert.equal((await device.say(STREAK)).followedUp.subject, 'minimum');
     });
 
+    test('each new plan is followed up after its week', async () => {
+      const device = new CoachedDevice(history('3..3..3'), { model });
+      device.run(setPlan, { text: 'After my coffee' });
+      assert.deepEqual(followUpsIn(await live(device, '333.3333')), [
+        'Since you made the plan “After my coffee”, you have checked in on 6 of 7 days, at an average difficulty of 3.0. Just before, it was 3 of 7 days, at 3.0. It is working, so I would keep it.',
+      ]);
+
+      device.run(setPlan, { text: 'In *bed*' });
+      await live(device, '3..3...');
+      assert.match(
+        (await device.say(STREAK)).text,
+        /“In \\\*bed\\\*”.* 2 of 7 days.* try another\.$/,
+      );
+    });
+
     test('after two steady, easy months it asks once whether the habit has stuck', async () => {
       const asked = async (days, ratings) =>
         followUpsIn(await live(new CoachedDevice(history(days), { model }), ratings));
@@ -109,4 +125,21 @@ test('of requests that go out together, only one carries the follow-up', () => {
       ({ id }) => id === 'follow-up',
     );
   assert.deepEqual(device.records.requests.map(carries), [true, false]);
+});
+
+test('a model is told the plan, and how it and the one before went', async () => {
+  const device = new CoachedDevice(history(''), { model: scripted.model });
+  device.run(setPlan, { text: 'In bed' });
+  await live(device, '4.4.');
+  device.run(setPlan, { text: 'After my coffee' });
+  await live(device, '222');
+  const { habit, facts } = scripted.calls.at(-1).document;
+  assert.equal(habit.plan, 'After my coffee');
+  assert.deepEqual(
+    facts.filter(({ id }) => id.startsWith('plan-')).map(({ sentence }) => sentence),
+    [
+      'Your plan has been “After my coffee” since 10 January: you checked in on 3 of 3 days, at an average difficulty of 2.0.',
+      'Your plan was “In bed” (6 to 9 January): you checked in on 2 of 4 days, at an average difficulty of 4.0.',
+    ],
+  );
 });

@@ -17,6 +17,8 @@ function obediently({ document: { lead, facts, newPatterns } }) {
 const scripted = await startScriptedModel({ fallback: obediently });
 after(() => scripted.close());
 
+const INVENTED_CUE = /: “(After|Before|When) |after (dinner|lunch|waking)/;
+
 const commonest = (items) => Math.max(...items.map((a) => items.filter((b) => a === b).length));
 const figuresIn = (text) => text.match(/\d+(?:\.\d)?/g) ?? [];
 
@@ -53,6 +55,7 @@ for (const [name, person, model] of LIVES) {
       assert.ok(!figuresIn(words).some((figure) => inChips.includes(figure)), words);
       assert.ok(!proposal || !words.includes(proposal.minimumVersion), words);
       assert.equal(shamingPhrase(words), null);
+      if (person.plans?.[0]) assert.doesNotMatch(words, INVENTED_CUE);
     }
   });
 }

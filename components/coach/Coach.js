@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardShown } from '../../hooks/ui/useKeyboardShown';
 import { space } from '../../src/design/metrics';
@@ -20,10 +19,12 @@ const SEGMENTS = [
   { id: 'reviews', label: 'Reviews', Body: Reviews },
 ];
 
+const showSegment = ({ id }) => router.setParams({ view: id });
 const openKnowledge = () => router.navigate('/coach-knows');
 
 export function Coach({ habit }) {
-  const [segment, setSegment] = useState(SEGMENTS[0]);
+  const { view } = useLocalSearchParams();
+  const segment = SEGMENTS.find(({ id }) => id === view) ?? SEGMENTS[0];
   const isActive = habit.status === 'active';
   // With the keyboard up, a small phone has room for the title or the conversation, not both.
   const isTyping = useKeyboardShown();
@@ -52,7 +53,7 @@ export function Coach({ habit }) {
         )
       }
     >
-      <Segments label="Coach" segments={SEGMENTS} current={segment} onChange={setSegment} />
+      <Segments label="Coach" segments={SEGMENTS} current={segment} onChange={showSegment} />
       <segment.Body habit={habit} />
     </Screen>
   );

@@ -1,12 +1,9 @@
-import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useToday } from '../../context/clock';
-import { useRecords } from '../../context/records';
+import { useReviews } from '../../hooks/coach/useReviews';
 import { space } from '../../src/design/metrics';
 import { CHECK_INS_FOR_A_REVIEW } from '../../utils/coach/reviewWeeks';
 import { addDays } from '../../utils/days/arithmetic';
 import { formatDayRange } from '../../utils/days/format';
-import { reviewsOf } from '../../utils/records/select';
 import { Prompt } from '../ui/Prompt';
 import { Text } from '../ui/Text';
 import { ReplyCard } from './reply/ReplyCard';
@@ -14,12 +11,8 @@ import { ReplyCard } from './reply/ReplyCard';
 const FIRST_ROWS = 4;
 const NEEDS = `A review needs ${CHECK_INS_FOR_A_REVIEW} check-ins in its week.`;
 
-const newestFirst = (a, b) => (a.weekStart < b.weekStart ? 1 : -1);
-
 export function Reviews({ habit }) {
-  const today = useToday(habit);
-  const stored = useRecords((records) => reviewsOf(records, habit.id));
-  const reviews = useMemo(() => [...stored].sort(newestFirst), [stored]);
+  const { today, reviews } = useReviews(habit);
   return (
     <FlatList
       tabIndex={0}

@@ -1,6 +1,7 @@
 import { useConsentOffer } from '../account/useConsentOffer';
 import { useFutureCheckInsOffer } from './useFutureCheckInsOffer';
 import { useOpenDayOffer } from './useOpenDayOffer';
+import { useReviewOffer } from './useReviewOffer';
 import { useKeepSafeOffer, useRoomOffer } from './useStorageOffers';
 import { useZoneOffer } from './useZoneOffer';
 
@@ -9,12 +10,16 @@ import { useZoneOffer } from './useZoneOffer';
  * leads because it decides which day yesterday is.
  */
 export function useOffer(habit, today, countDay) {
+  const openDay = useOpenDayOffer(habit, today, countDay);
+  const review = useReviewOffer(habit, today);
   return [
     useZoneOffer(habit),
-    useOpenDayOffer(habit, today, countDay),
+    // An open yesterday is common, so a new review stands beside it where there is room.
+    openDay && { ...openDay, secondAction: openDay.secondAction ?? review?.action },
     useFutureCheckInsOffer(habit),
     useRoomOffer(today),
     useConsentOffer(),
+    review,
     useKeepSafeOffer(today),
   ].find(Boolean);
 }

@@ -4,7 +4,7 @@ import { countBefore } from '../checkIns/lookup.js';
 import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
 import { addDays, mondayOf } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
-import { checkInsOf, habitById, messagesOf } from '../records/select.js';
+import { checkInsOf, habitById, messagesOf, planTextOf } from '../records/select.js';
 import { clip } from '../text/length.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { followUpFacts } from './followUps.js';
@@ -88,6 +88,7 @@ function aboutHabit(records, habitId, now) {
       name: clip(habit.name, MAX_LENGTH.name),
       minimumVersion: clip(habit.minimumVersion, MAX_LENGTH.minimum),
       fullVersion: clipOrNull(habit.fullVersion, MAX_LENGTH.minimum),
+      plan: clipOrNull(planTextOf(records, habitId), MAX_LENGTH.plan),
     },
     memories: (habit.memories ?? [])
       .slice(-MAX_COUNT.memories)

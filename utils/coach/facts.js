@@ -7,6 +7,7 @@ import { hintsFor, hintsThrough, lastSettledDay } from './hints.js';
 import { decisionFacts, versionFacts } from './minimumFacts.js';
 import { feelOfMinimum, ownRatedCheckIns } from './minimumFeel.js';
 import { patternsFor } from './patterns.js';
+import { planFacts } from './planFacts.js';
 import {
   hintFact,
   longestStreakFact,
@@ -43,6 +44,7 @@ function standingFacts(records, habitId, now) {
     totalFact(habit, checkIns, lastSettledDay(records, habitId, now), today),
     usualTimeFact(checkIns),
     ...versionFacts(habit, versions, checkIns, today),
+    ...planFacts(records, habitId, now),
     ...decisionFacts(decisions, habit, versions, checkIns, today),
     ...patternFacts(records, habitId, now),
   ];

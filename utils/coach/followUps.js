@@ -8,6 +8,7 @@ import { isOpen } from '../requests/queue.js';
 import { fact } from './fact.js';
 import { hintsFor, lastSettledDay } from './hints.js';
 import { feelOfMinimum } from './minimumFeel.js';
+import { latestPlanPeriods } from './planFacts.js';
 import { hasMostDays, shareOf, stretchInWords, stretchOf } from './stretch.js';
 
 export const FOLLOW_UP = 'follow-up';
@@ -16,6 +17,8 @@ export const FOLLOW_UP_SUBJECTS = ['minimum', 'plan', 'habit'];
 const WEEK = 7;
 const OLD_NEWS_AFTER_DAYS = 28;
 const STUCK = { days: 60, daysDone: 51, difficultyUnder: 2.5 };
+
+const rateOf = ({ daysDone, days }) => daysDone / days;
 
 /** The days `since` a change and the week `before` it, once it has had a week and is still news. */
 function trialFrom(firstDay, { records, habitId, lastDay }) {
@@ -39,6 +42,14 @@ function minimumVerdict({ feel, hints }) {
     : 'A smaller one might fit into more of your days.';
 }
 
+function planVerdict({ since, before }) {
+  const gain = before ? WEEK * (rateOf(since) - rateOf(before)) : 0;
+  if (hasMostDays(since) && Math.round(gain) >= -1) return 'It is working, so I would keep it.';
+  return Math.round(gain) >= 1
+    ? 'That is a step forward, so I would keep it for another week.'
+    : 'That moment may not suit your days, so I would try another.';
+}
+
 // Each gives the `id` of the record that it is about and its `text`, or nothing while it is not due.
 const FOLLOW_UPS = {
   minimum(state) {
@@ -49,6 +60,14 @@ const FOLLOW_UPS = {
     if (!trial) return null;
     const change = `Since your minimum became “${version.minimumVersion}”`;
     return { id: version.id, text: `${change}, ${trialInWords(trial)} ${minimumVerdict(state)}` };
+  },
+
+  plan(state) {
+    const { current } = latestPlanPeriods(state.records, state.habitId, state.now);
+    const trial = current && trialFrom(current.firstDay, state);
+    if (!trial) return null;
+    const change = `Since you made the plan “${current.plan.text}”`;
+    return { id: current.plan.id, text: `${change}, ${trialInWords(trial)} ${planVerdict(trial)}` };
   },
 
   habit({ records, habitId, lastDay, feel, hints }) {

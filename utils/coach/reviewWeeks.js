@@ -1,7 +1,8 @@
 import { checkInsBetween } from '../checkIns/lookup.js';
 import { addDays, mondayOf } from '../days/arithmetic.js';
 import { activeDaysBetween, todayFor } from '../days/habitDays.js';
-import { checkInsOf, habitById, reviewsOf } from '../records/select.js';
+import { OPENED_REVIEW } from '../records/definitions/preferences.js';
+import { checkInsOf, habitById, preferenceOf, reviewsOf } from '../records/select.js';
 
 export const CHECK_INS_FOR_A_REVIEW = 3;
 
@@ -48,4 +49,12 @@ export function reviewsDue(records, habitId, now) {
       weekStart,
       enoughCheckIns: checkInsOfWeek(records, habitId, weekStart).length >= CHECK_INS_FOR_A_REVIEW,
     }));
+}
+
+/** The review of the week just ended, once it is written and until it has been opened. */
+export function unopenedReview(records, habitId, today) {
+  const lastWeek = addDays(mondayOf(today), -7);
+  const review = reviewsOf(records, habitId).findLast(({ weekStart }) => weekStart === lastWeek);
+  const isWritten = review?.status === 'ready' && !review.tooFewCheckIns;
+  return isWritten && review.id !== preferenceOf(records, OPENED_REVIEW) ? review : null;
 }

@@ -10,6 +10,7 @@ export const sentHabit = ({ z, text, orNull }) =>
     name: text(MAX_LENGTH.name),
     minimumVersion: text(MAX_LENGTH.minimum),
     fullVersion: orNull(text(MAX_LENGTH.minimum)),
+    plan: orNull(text(MAX_LENGTH.plan)),
   });
 
 export const sentCheckIn = ({ z, text, day, difficulty, timeOfDay, orNull, described }) =>

@@ -1,6 +1,9 @@
 /** The days that the last zone switch jumped over, oldest first. */
 export const SKIPPED_DAYS = 'skippedDays';
 
+/** The id of the newest review that has been shown. */
+export const OPENED_REVIEW = 'openedReview';
+
 export const coachDraftId = (habitId) => `coachDraft:${habitId}`;
 
 export const reflectionDraftId = (habitId) => `reflectionDraft:${habitId}`;
