@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { OperatorError } from '../../server/errors.js';
 import { chatBody } from '../../utils/coach/context.js';
 import { reviseMemories } from '../../utils/operations/memories.js';
+import { declineInWords } from '../../utils/operations/proposals.js';
 import { recordsFrom } from './sampleRecords.js';
 
 function isPattern(source) {
@@ -76,9 +77,12 @@ export async function converse({ messages, ...history }, ask, now = Date.now()) 
   const replies = [];
   for (const text of messages) {
     const replyTo = store({ role: 'user', text });
-    const { remember, forget, ...reply } = await ask(chatBody(records, replyTo, now));
+    const { remember, forget, declines, ...reply } = await ask(chatBody(records, replyTo, now));
     if (!reply.failure) {
-      store({ role: 'coach', replyTo, ...reply });
+      if (declines) records = declineInWords(records, { habitId }, { now });
+      const versionId = records.habitVersions.at(-1).id;
+      const proposal = reply.proposal && { ...reply.proposal, versionId };
+      store({ role: 'coach', replyTo, ...reply, proposal });
       records = reviseMemories(records, { habitId, remember, forget }, { now, newId: randomUUID });
     }
     replies.push(reply);
