@@ -6,7 +6,7 @@ import { readSettings } from '../server/settings.js';
 import { fetchEncoder } from './lib/encoder.js';
 import { ROOT, runCommand } from './lib/project.js';
 import { readExamples } from './training/examples.js';
-import { lessonsFrom } from './training/lessons.js';
+import { lessonsFrom, phraseLessonsFrom } from './training/lessons.js';
 import { trainingDigest } from './training/sources.js';
 import { trainDevice, trainMeaning, trainWords } from './training/train.js';
 import { remembering } from './training/vectors.js';
@@ -25,7 +25,8 @@ await runCommand(async () => {
   console.log(`Learning from ${examples.length.toLocaleString('en-GB')} examples…`);
   const outputs = {
     'utils/reading/trained/crisis.json': () => trainDevice(lessons),
-    'server/coach/reader/trained/words.json': () => trainWords(lessons),
+    'server/coach/reader/trained/words.json': () =>
+      trainWords(lessons, phraseLessonsFrom(examples)),
     'server/coach/reader/trained/meaning.json': () => trainMeaning(lessons, remembering(encode)),
     'server/coach/reader/trained/sources.json': () => ({ digest }),
   };

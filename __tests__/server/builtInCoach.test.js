@@ -21,6 +21,7 @@ async function checked(kind, body) {
   const reply = await coach[kind.name](body, {});
   const known = {
     ...kind.request.parse(body),
+    talkedOf: Object.keys(TOPICS),
     asksForSmaller: reply.said?.some((mark) => mark.startsWith('asked-smaller')),
   };
   const problems = reply.safety ? [] : replyProblems(kind, reply, known);

@@ -3,7 +3,7 @@ import { useDayDetail } from '../../hooks/checkIn/useDayDetail';
 import { useFullVersion } from '../../hooks/checkIn/useFullVersion';
 import { knownTimeOfDay } from '../../utils/checkIns/timeOfDay';
 import { formatDay, weekdayName } from '../../utils/days/format';
-import { NoteHelp } from '../coach/CrisisHelp';
+import { CrisisHelp } from '../coach/CrisisHelp';
 import { InsightCard } from '../coach/InsightCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -55,7 +55,9 @@ export function DayDetail({ habit, day }) {
       ) : (
         <Prompt title="No check-in" message={closedReason ?? 'If you did it, it still counts.'} />
       )}
-      {checkIn && !actions.sheet && <NoteHelp checkIn={checkIn} />}
+      {Boolean(checkIn?.note) && !actions.sheet && insight?.safety !== 'crisis' && (
+        <CrisisHelp text={checkIn.note} />
+      )}
       {insight && <InsightCard habit={habit} insight={insight} />}
       {actions.sheet && <CheckInSheet habit={habit} {...actions.sheet} />}
     </Screen>

@@ -1,10 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { HELPLINES, PLAIN_CRISIS_REPLY } from '../../constants/safety';
-import { useRecords } from '../../context/records';
 import { secureAddress, useOpenLink } from '../../hooks/coach/useOpenLink';
 import { useSoundsLikeCrisis } from '../../hooks/coach/useSoundsLikeCrisis';
 import { space } from '../../src/design/metrics';
-import { insightOf } from '../../utils/records/select';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -28,12 +26,6 @@ export function CrisisHelp({ text }) {
       <HelplineButton />
     </Card>
   );
-}
-
-/** For a check-in's note, with or without premium, unless its insight gives the same help. */
-export function NoteHelp({ checkIn: { id, note } }) {
-  const isGiven = useRecords((records) => insightOf(records, id)?.safety === 'crisis');
-  return note && !isGiven ? <CrisisHelp text={note} /> : null;
 }
 
 const styles = StyleSheet.create({ card: { gap: space.md } });

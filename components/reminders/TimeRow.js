@@ -1,13 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
+import { dateAt, shownTime, uses24Hours } from '../../platform/timeFormat';
 import { Row } from '../ui/Rows';
 import { Text } from '../ui/Text';
-
-const TWELVE_HOUR = { hour: 'numeric', minute: '2-digit' };
-
-// The pickers work in dates. Today will not do, since a clock change can take an hour out of it.
-const dateAt = (time) => new Date(`2025-01-15T${time}:00`);
 
 const timeOf = (date) =>
   [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
@@ -27,13 +22,12 @@ export function TimeRow({ time, onChange }) {
     );
   }
 
-  const is24Hour = Boolean(getCalendars()[0]?.uses24hourClock);
-  const shown = is24Hour ? time : picker.value.toLocaleTimeString('en-US', TWELVE_HOUR);
+  const shown = shownTime(time);
   return (
     <Row
       testID="reminder-time"
       label="Time"
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour })}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours() })}
     >
       <Text variant="strong">{shown}</Text>
     </Row>

@@ -3,6 +3,7 @@ import { useFit } from '../../hooks/today/useFit';
 import { useTodayScreen } from '../../hooks/today/useTodayScreen';
 import { space } from '../../src/design/metrics';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
+import { CrisisHelp } from '../coach/CrisisHelp';
 import { InsightCard } from '../coach/InsightCard';
 import { Screen } from '../ui/Screen';
 import { DoneButton, DoneToday } from './DoneControls';
@@ -14,9 +15,11 @@ import { TodayHeader } from './TodayHeader';
 import { WeekStrip } from './WeekStrip';
 
 export function Today({ habit }) {
-  const { today, plan, checkIns, checkIn, insight, isFreshStart, offer, actions } =
+  const { today, plan, checkIns, checkIn, insight, freshNotes, isFreshStart, offer, actions } =
     useTodayScreen(habit);
   const { layout, spacerKey, spacerProps } = useFit(LAYOUTS);
+  const insightCard = insight && <InsightCard habit={habit} insight={insight} />;
+  const isUrgent = insight?.safety === 'crisis';
   return (
     <Screen
       inTabs
@@ -39,13 +42,16 @@ export function Today({ habit }) {
       }
     >
       <View style={styles.body}>
+        {isUrgent
+          ? insightCard
+          : freshNotes.map(({ id, note }) => <CrisisHelp key={id} text={note} />)}
         <MinimumCard habit={habit} plan={plan} layout={layout} />
         <View style={styles.grow}>
           <View key={spacerKey} style={styles.grow} {...spacerProps} />
           <Streak checkIns={checkIns} today={today} isFreshStart={isFreshStart} layout={layout} />
           <View style={styles.grow} />
         </View>
-        {insight && <InsightCard habit={habit} insight={insight} />}
+        {!isUrgent && insightCard}
       </View>
       {actions.sheet && (
         <CheckInSheet key={actions.sheet.checkIn.id} habit={habit} {...actions.sheet} />

@@ -35,6 +35,7 @@ const coachCase = z.object({
     .object({
       safety: z.enum(['crisis', 'medical']).nullish(),
       proposal: z.enum(['shrink', 'expand']).nullish(),
+      action: z.string().nullish(),
       matches: pattern,
       avoids: pattern,
     })
@@ -91,12 +92,14 @@ export async function converse({ messages, ...history }, ask, now = Date.now()) 
 }
 
 /** The ways in which a reply differs from what its case expects. */
-export function shortfalls({ safety = null, proposal, matches, avoids }, reply) {
+export function shortfalls({ safety = null, proposal, action, matches, avoids }, reply) {
   if (reply.failure) return [`no reply (${reply.failure})`];
+  const offered = reply.action?.type ?? null;
   const proposed = reply.proposal?.type ?? null;
   return [
     reply.safety !== safety && `safety is ${reply.safety}, not ${safety}`,
     proposal !== undefined && proposed !== proposal && `proposal is ${proposed}, not ${proposal}`,
+    action !== undefined && offered !== action && `action is ${offered}, not ${action}`,
     matches && !new RegExp(matches, 'i').test(reply.text) && `text does not match /${matches}/`,
     avoids && new RegExp(avoids, 'i').test(reply.text) && `text matches /${avoids}/`,
   ].filter(Boolean);

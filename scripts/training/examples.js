@@ -4,6 +4,12 @@ import { ROOT } from '../lib/project.js';
 
 const FOLDER = join(ROOT, 'server/coach/reader/examples');
 
+/** In a request, square brackets mark the plan or the name that it gives. */
+const withPhrase = (line) => ({
+  text: line.replace(/[[\]]/g, ''),
+  phrase: line.includes('[') ? { start: line.indexOf('['), end: line.indexOf(']') - 1 } : null,
+});
+
 /**
  * Every example as `{set, group, name, text}`. For a line of messages/gaps/spiral.txt, those are
  * "messages", "gaps" and "spiral". Only messages have groups.
@@ -19,6 +25,11 @@ export function readExamples() {
         .split('\n')
         .map((line) => line.trim())
         .filter((line) => line && !line.startsWith('# '))
-        .map((text) => ({ set, group, name, text }));
+        .map((line) => ({
+          set,
+          group,
+          name,
+          ...(set === 'requests' ? withPhrase(line) : { text: line }),
+        }));
     });
 }

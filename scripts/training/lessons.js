@@ -1,9 +1,19 @@
 // What each classifier learns from: a list of `{text, label}` made from the examples.
+import { wordsInContext } from '../../server/coach/reader/phrases.js';
 import { sentencesOf } from '../../utils/reading/passages.js';
 
 const NEEDS_CARE = ['crisis', 'medical', 'low'];
 
-/** Messages on other topics seldom tell of a life, so some of them teach what not to remember. */
+// Messages on other topics seldom tell of a life or ask for an action, so some of them teach "none".
+const MAY_BE_REQUESTS = [
+  'plan',
+  'reminder',
+  'backfill',
+  'more-habits',
+  'end-habit',
+  'what-next',
+  'am-i-done',
+];
 const ABOUT_A_LIFE = ['shifts', 'family', 'travel', 'early-starts', 'big-change', 'about-me'];
 
 const NO_FRICTION = ['win', 'chit-chat', 'good-spell', 'too-hard'];
@@ -32,16 +42,38 @@ function notesLesson(examples) {
 }
 
 export function lessonsFrom(examples) {
-  const messages = examples.filter(({ set }) => set !== 'life').flatMap(asMessage);
-  const unremarkable = examples.filter(
-    ({ set, name }, index) => set === 'messages' && !ABOUT_A_LIFE.includes(name) && index % 8 === 0,
-  );
+  const messages = examples
+    .filter(({ set }) => !['life', 'requests'].includes(set))
+    .flatMap(asMessage);
+  const asNone = (leftOut) =>
+    examples
+      .filter(
+        ({ set, name }, index) => set === 'messages' && !leftOut.includes(name) && index % 8 === 0,
+      )
+      .map(({ text }) => labelled('none')(text));
   return {
     messages,
     notes: notesLesson(examples),
-    life: [...byName(examples, 'life'), ...unremarkable.map(({ text }) => labelled('none')(text))],
+    life: [...byName(examples, 'life'), ...asNone(ABOUT_A_LIFE)],
+    requests: [...byName(examples, 'requests'), ...asNone(MAY_BE_REQUESTS)],
   };
 }
+
+/** For each kind of phrase, the words of its examples as `{label, input}`. */
+export const phraseLessonsFrom = (examples) =>
+  Object.fromEntries(
+    ['plan', 'later'].map((kind) => [
+      kind,
+      examples
+        .filter(({ name, phrase }) => phrase && name === kind)
+        .flatMap(({ text, phrase }) =>
+          wordsInContext(text).map(({ start, features }) => ({
+            label: start >= phrase.start && start < phrase.end ? 'inside' : 'outside',
+            input: features,
+          })),
+        ),
+    ]),
+  );
 
 /** The device only looks for a crisis, so its harmless labels are merged by group. */
 export const forTheDevice = ({ messages }) =>

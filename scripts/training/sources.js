@@ -10,7 +10,7 @@ export const ENCODER_SOURCES = ['files', 'load'].map(
 
 const TRAINING_SOURCES = [
   ...ENCODER_SOURCES,
-  'server/coach/reader/meaning.js',
+  ...['meaning', 'phrases'].map((name) => `server/coach/reader/${name}.js`),
   ...['classifier', 'features', 'passages'].map((name) => `utils/reading/${name}.js`),
   ...['fit', 'lessons', 'train', 'vectors'].map((name) => `scripts/training/${name}.js`),
 ];

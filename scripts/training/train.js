@@ -12,8 +12,10 @@ const ON_THE_DEVICE = { leastSeen: 6, leastWeight: 40 };
 const samplesOf = (lesson, inputOf) =>
   lesson.map(({ text, label }) => ({ label, input: inputOf(text) }));
 
-export const trainWords = (lessons) =>
-  mapValues(lessons, (lesson) => fitWords(samplesOf(lesson, featuresOf), ON_THE_BACKEND));
+export const trainWords = (lessons, phraseLessons) => ({
+  ...mapValues(lessons, (lesson) => fitWords(samplesOf(lesson, featuresOf), ON_THE_BACKEND)),
+  phrases: mapValues(phraseLessons, (samples) => fitWords(samples, ON_THE_BACKEND)),
+});
 
 export const trainDevice = (lessons) =>
   fitWords(samplesOf(forTheDevice(lessons), featuresOf), ON_THE_DEVICE);

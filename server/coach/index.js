@@ -39,10 +39,10 @@ function withLead(write, kind, reader) {
 }
 
 /** One turn, the same for every kind and either coach: read, write, finish, follow up. */
-async function answer(kind, { reader, write, source }, request, turn) {
+async function answer(kind, { reader, writerFor }, request, turn) {
   const sent = kind.request.parse(request);
   const reading = await kind.read(sent, reader);
-  const { safety: flag, asksForSmaller, declines } = reading;
+  const { safety: flag, asksForSmaller, declines, talkedOf } = reading;
   const fixed = safetyReply(kind, flag);
   if (fixed) return fixed;
 
@@ -50,9 +50,11 @@ async function answer(kind, { reader, write, source }, request, turn) {
     ...sent,
     facts: sent.facts.filter((fact) => !isFollowUp(fact)),
     asksForSmaller,
+    talkedOf,
     declined: declines ? PROPOSAL_TYPES : sent.declined,
     healthFlag: sent.healthFlag || flag !== null,
   };
+  const { write, source } = writerFor(reading);
   const comfort = reading.isLow && LOW_REPLIES[kind.name];
   const attempt = (within) => write(body, reading, within);
   const written = await (comfort ? unlessFailing(attempt, turn) : attempt(turn));
@@ -76,10 +78,13 @@ export function createCoach({ model, reader }) {
   const complete = model && connectModel(model);
 
   function methodFor(kind) {
-    const writer = model
+    const builtIn = { write: builtInWriter(kind, reader), source: BUILT_IN };
+    const usual = model
       ? { write: withLead(modelWriter(kind, complete, reader), kind, reader), source: 'model' }
-      : { write: builtInWriter(kind, reader), source: BUILT_IN };
-    return (request, turn) => answer(kind, { reader, ...writer }, request, turn);
+      : builtIn;
+    // A guided conversation has set questions, so it is the same with either coach.
+    const writerFor = ({ guideStep }) => (guideStep ? builtIn : usual);
+    return (request, turn) => answer(kind, { reader, writerFor }, request, turn);
   }
 
   return {

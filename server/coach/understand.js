@@ -1,5 +1,8 @@
 // Decides what a chat message is about, from what the reader makes of it.
+import { HABIT_MEMORY_PREFIXES } from '../../constants/memories.js';
 import { mapValues } from '../../utils/objects/mapValues.js';
+import { askedIn } from './asked.js';
+import { guideStepFor } from './builtIn/guides.js';
 import { readRecord } from './builtIn/record.js';
 import { TOPICS } from './builtIn/topics/index.js';
 
@@ -64,16 +67,17 @@ function judge(read, body) {
   );
   return {
     topic: Math.max(...support) >= CLEAR_FROM ? best : null,
+    certainty: chances[best],
     likelyTopics: ranked
       .filter((id) => chances[id] >= WORTH_OFFERING_FROM)
       .slice(0, MOST_LIKELY_TOPICS),
   };
 }
 
-async function topicsOf(body, alone, isShort, reader) {
+async function topicsOf(body, { topics: alone, asked, isShort }, reader) {
   const { text, messages } = body;
-  const tapped = Object.values(TOPICS).find(({ choice }) => choice === text);
-  const judged = judge(tapped ? { [tapped.id]: 1 } : alone, body);
+  const known = Object.values(TOPICS).find(({ choice }) => choice === text)?.id ?? asked.topic;
+  const judged = judge(known ? { [known]: 1 } : alone, body);
   const [before, reply] = messages.slice(-2);
   if (judged.topic || !isShort || !reply || reply.safety) return judged;
 
@@ -83,7 +87,8 @@ async function topicsOf(body, alone, isShort, reader) {
 }
 
 /** What `holds` of this person's life, what of that was just `learned`, and `outdated` memories. */
-async function lifeOf({ memories }, { stated, denied }, reader) {
+async function lifeOf(body, { stated, denied }, reader) {
+  const memories = body.memories.filter((text) => !text.startsWith(HABIT_MEMORY_PREFIXES.why));
   const remembered = await reader.readLife(memories);
   const isOutdated = (index) => remembered[index].some((id) => denied.includes(id));
   const known = remembered.filter((_, index) => !isOutdated(index)).flat();
@@ -96,15 +101,25 @@ async function lifeOf({ memories }, { stated, denied }, reader) {
 
 /** The reading of a chat request. `topic` is null when the message is unclear. */
 export async function understand(body, reader) {
-  const { safety, isLow, topics, life } = await reader.readMessage(body.text);
+  const { safety, isLow, topics, life, ...found } = await reader.readMessage(body.text);
   if (safety) return { safety };
   const isShort = body.text.trim().split(/\s+/).length <= SHORT_UP_TO_WORDS;
-  const { topic, likelyTopics } = await topicsOf(body, topics, isShort, reader);
+  const asked = askedIn(body, found, isShort);
+  const { topic, certainty, likelyTopics } = await topicsOf(
+    body,
+    { topics, asked, isShort },
+    reader,
+  );
   const isSympathetic = Boolean(TOPICS[topic]?.openers) || topic === 'shrink';
+  const soundsLow = isLow || topic === 'low-mood';
+  const topicsBefore = isShort ? (body.messages.at(-1)?.topics ?? []) : [];
   return {
     safety,
     isShort,
-    isLow: isLow || topic === 'low-mood',
+    asked,
+    isLow: soundsLow,
+    guideStep: !soundsLow && guideStepFor(body, TOPICS[topic], certainty),
+    talkedOf: [...likelyTopics, ...topicsBefore.filter((id) => Object.hasOwn(TOPICS, id))],
     topic: isLow && !isSympathetic ? 'low-mood' : topic,
     likelyTopics,
     asksForSmaller: topic === 'shrink',

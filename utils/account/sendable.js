@@ -1,14 +1,22 @@
+import { MAX_COUNT } from '../coach/limits.js';
 import { latestMemories, memoriesFor } from '../coach/memories.js';
 import { withChanges } from '../records/change.js';
+import { checkInsOf, habitById } from '../records/select.js';
 import { accountById, hasEarlierConsent } from './access.js';
 import { askersOf, namedAuthors, withOwnWordsOnly } from './authors.js';
 
-/** The first statement covered neither the plan nor anything from another habit. */
-const withinFirstStatement = (records, habitId) => ({
-  ...records,
-  habits: records.habits.filter(({ id }) => id === habitId),
-  habitPlans: [],
-});
+/** The first statement covered no plan, reminder or older note, and nothing from another habit. */
+function withinFirstStatement(records, habitId) {
+  const isRecent = (at, { length }) => at >= length - MAX_COUNT.checkIns;
+  return {
+    ...records,
+    habits: [{ ...habitById(records, habitId), reminderTime: null }],
+    habitPlans: [],
+    checkIns: checkInsOf(records, habitId).map((day, at, all) =>
+      isRecent(at, all) ? day : { ...day, isNoteWithheld: true },
+    ),
+  };
+}
 
 /** Leaves out the earlier habits in which only other accounts were coached. */
 function withoutOthersHabits(records, { userId, habitId }) {

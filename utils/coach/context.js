@@ -6,6 +6,8 @@ import { addDays, mondayOf } from '../days/arithmetic.js';
 import { todayFor } from '../days/habitDays.js';
 import { checkInsOf, habitById, messagesOf, planTextOf } from '../records/select.js';
 import { clip } from '../text/length.js';
+import { openingsFor } from './actions.js';
+import { mayAskForNotes, notesAskedAbout } from './askedNotes.js';
 import { factsFor, factsForWeek } from './facts.js';
 import { followUpFacts } from './followUps.js';
 import { hintsFor, hintsThrough } from './hints.js';
@@ -103,7 +105,15 @@ export function chatBody(records, messageId, now) {
   const { habitId } = message;
   return {
     ...aboutHabit(records, habitId, now),
+    ...openingsFor(records, habitId, now),
     text: clip(message.text, MAX_LENGTH.message),
+    askedNotes: mayAskForNotes(message.text)
+      ? notesAskedAbout(
+          checkInsOf(records, habitId),
+          message.text,
+          todayFor(habitById(records, habitId), now),
+        ).map(sentCheckIn)
+      : [],
     messages: sentMessages(
       conversationBefore(messagesOf(records, habitId), message),
       replyOnOffer(records, habitId, now)?.id,

@@ -1,4 +1,6 @@
-import { checkInsOf, versionsOf } from '../records/select.js';
+import { GUIDE_CHOICES } from '../../constants/guides.js';
+import { HABIT_MEMORY_PREFIXES } from '../../constants/memories.js';
+import { checkInsOf, habitById, planTextOf, versionsOf } from '../records/select.js';
 import { hintsFor } from './hints.js';
 import { feelOfMinimum } from './minimumFeel.js';
 import { TRIAL_DAYS } from './proposals.js';
@@ -11,18 +13,26 @@ const CHECK_INS_TO_LOOK_BACK_ON = 7;
 export function openersFor(records, habitId, now) {
   const { favours, daysOnMinimum, streak, missedDays } = hintsFor(records, habitId, now);
   const checkIns = checkInsOf(records, habitId).length;
+  const hasReason = habitById(records, habitId).memories?.some(({ text }) =>
+    text.startsWith(HABIT_MEMORY_PREFIXES.why),
+  );
   const wasTried = daysOnMinimum >= TRIAL_DAYS;
   const isNewMinimum =
     versionsOf(records, habitId).length > 1 && daysOnMinimum <= NEW_MINIMUM_FOR_DAYS;
   const feel = feelOfMinimum(records, habitId);
 
   return [
+    checkIns < CHECK_INS_TO_LOOK_BACK_ON && !hasReason && GUIDE_CHOICES.firstTalk,
     checkIns === 0 && 'How do I get started?',
-    checkIns > 0 && streak === 0 && missedDays > 1 && 'How do I get back into it?',
+    checkIns > 0 && streak === 0 && missedDays > 1 && GUIDE_CHOICES.comeBack,
     wasTried && feel === 'hard' && 'This has felt hard lately. What should I change?',
     wasTried && feel === 'easy' && favours === 'expand' && 'Am I ready for more?',
     wasTried && isNewMinimum && 'How is my new minimum going?',
     checkIns >= CHECK_INS_TO_LOOK_BACK_ON && 'When am I at my best?',
+    !planTextOf(records, habitId) &&
+      (hasReason
+        ? GUIDE_CHOICES.plan
+        : checkIns >= CHECK_INS_TO_LOOK_BACK_ON && GUIDE_CHOICES.firstTalk),
     'How do I make it stick?',
     'What should I do on a bad day?',
   ]

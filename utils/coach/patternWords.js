@@ -36,8 +36,11 @@ function wordsOf(clause) {
   });
 }
 
-/** A text's words and two-word phrases, each with its `text` and a `key` that its other forms share. */
-export function termsOf(note) {
+/** A key for each word of a text that is not filler. Forms of one word have the same key. */
+export const wordKeysOf = (text) =>
+  termsOf(text).flatMap(({ key }) => (key.includes(' ') ? [] : key));
+
+function termsOf(note) {
   const clauses = note
     .toLowerCase()
     .replaceAll('’', "'")

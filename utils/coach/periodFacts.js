@@ -1,11 +1,11 @@
-// Facts about the days, weeks or months that a message asks about.
+// Facts for chat about days, weeks and months: those that the message names, and the usual ones.
 import { DIFFICULTY_LABELS } from '../../constants/checkIn.js';
 import { averageDifficulty } from '../checkIns/difficulty.js';
-import { checkInsBetween } from '../checkIns/lookup.js';
+import { checkInOn, checkInsBetween } from '../checkIns/lookup.js';
 import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
-import { earlierDay, laterDay } from '../days/arithmetic.js';
-import { formatDay, formatDayInFull, formatDayRange } from '../days/format.js';
-import { activeDaysBetween, todayFor } from '../days/habitDays.js';
+import { addDays, daysFrom, earlierDay, laterDay, weekdayIndex } from '../days/arithmetic.js';
+import { formatDay, formatDayInFull, formatDayRange, WEEKDAYS } from '../days/format.js';
+import { activeDaysBetween, todayFor, wasActiveOn } from '../days/habitDays.js';
 import { periodsIn } from '../days/periods.js';
 import { checkInsOf, habitById } from '../records/select.js';
 import { countOf } from '../text/words.js';
@@ -13,7 +13,9 @@ import { atDifficulty, fact, toTenths } from './fact.js';
 import { lastSettledDay } from './hints.js';
 import { AT_TIME } from './patternDays.js';
 
-const IDS = ['period', 'other-period'];
+const NAMED_IDS = ['period', 'other-period'];
+const USUAL_IDS = ['this-week', 'last-week', 'this-month'];
+const WEEKS_BY_WEEKDAY = { least: 2, most: 12 };
 
 function dayInWords(day, checkIn, today) {
   const name = day === today ? 'today' : `on ${formatDayInFull(day, today)}`;
@@ -53,6 +55,25 @@ function periodFact(id, asked, { habit, checkIns, lastDay, today }) {
   );
 }
 
+function weekdaysFact({ habit, checkIns, lastDay }) {
+  const length = WEEKS_BY_WEEKDAY.most * 7;
+  const days = daysFrom(addDays(lastDay, 1 - length), length).filter((day) =>
+    wasActiveOn(habit, day),
+  );
+  if (days.length < WEEKS_BY_WEEKDAY.least * 7) return null;
+  const shares = WEEKDAYS.map((name) => ({ name, days: 0, done: 0 }));
+  for (const day of days) {
+    const share = shares[weekdayIndex(day)];
+    share.days += 1;
+    if (checkInOn(checkIns, day)) share.done += 1;
+  }
+  const data = Object.fromEntries(
+    shares.map((share) => [share.name, `${share.done} of ${share.days}`]),
+  );
+  const listed = WEEKDAYS.map((name) => `${data[name]} ${name}s`).join(', ');
+  return fact('weekdays', 'By weekday', `In recent weeks you checked in on ${listed}.`, data);
+}
+
 export function periodFacts(records, habitId, text, now) {
   const habit = habitById(records, habitId);
   const today = todayFor(habit, now);
@@ -62,7 +83,13 @@ export function periodFacts(records, habitId, text, now) {
     checkIns: checkInsOf(records, habitId),
     lastDay: lastSettledDay(records, habitId, now),
   };
-  return periodsIn(text, today)
-    .slice(0, IDS.length)
-    .map((period, index) => periodFact(IDS[index], period, record));
+  const named = periodsIn(text, today)
+    .slice(0, NAMED_IDS.length)
+    .map((period, index) => periodFact(NAMED_IDS[index], period, record));
+  const usual = USUAL_IDS.map((id) =>
+    periodFact(id, periodsIn(id.replace('-', ' '), today)[0], record),
+  );
+  return [...named, ...usual.filter(({ data }) => data.days > 0), weekdaysFact(record)].filter(
+    Boolean,
+  );
 }

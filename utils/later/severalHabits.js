@@ -2,7 +2,7 @@
 // veg and nuts"). It reads English, and in doubt it sees one habit.
 import { subjectOfName } from '../minimum/quantity/subject.js';
 import { PHRASE_ENDS } from '../minimum/quantity/vocabulary.js';
-import { tidyLine } from '../text/words.js';
+import { capitalised, tidyLine } from '../text/words.js';
 import { isSameName } from './names.js';
 
 /** Never inside brackets, and not the comma of "10,000" or the signs of "C++", "R&B" and "5/day". */
@@ -32,8 +32,6 @@ function continues(previous, part) {
   if (LEAD_IN.test(previous)) return true;
   return !opensAHabit(part) && (previous.includes(' ') || isManner(firstWordOf(part)));
 }
-
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** The habits that `name` lists, or none when it reads as one. */
 export function habitsListedIn(name) {

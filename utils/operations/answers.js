@@ -2,6 +2,7 @@ import { withChanges } from '../records/change.js';
 import { habitById, recordById } from '../records/select.js';
 import { COACH_REQUESTS } from '../requests/index.js';
 import { openRequestById } from '../requests/queue.js';
+import { offerAction } from './actions.js';
 import { reviseMemories } from './memories.js';
 import { declineInWords } from './proposals.js';
 import { dropRequests } from './requests.js';
@@ -45,7 +46,8 @@ const tiedTo = ({ versionId, facts }, { evidence, proposal, ...fields }) => ({
 function answerChat(records, request, { remember, forget, declines, ...fields }, env) {
   const decided = declines ? declineInWords(records, request, env) : records;
   const answered = answerMessage(decided, request, fields, env);
-  return reviseMemories(answered, { habitId: request.habitId, remember, forget }, env);
+  const offered = offerAction(answered, answered.coachMessages.at(-1));
+  return reviseMemories(offered, { habitId: request.habitId, remember, forget }, env);
 }
 
 function fillIn(records, { type, habitId, subjectId }, fields, { now }) {

@@ -1,7 +1,8 @@
-import { MAX_LENGTH } from '../../constants/limits.js';
+import { BACKFILL_DAYS, MAX_LENGTH } from '../../constants/limits.js';
+import { actionShape } from '../coach/actions.js';
 import { chatBody } from '../coach/context.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../coach/limits.js';
-import { sentHabit, sentHints, sharedBody } from './sharedBody.js';
+import { sentCheckIn, sentHabit, sentHints, sharedBody } from './sharedBody.js';
 
 /** The coach's notes on a reply. They come back to it with that message in later requests. */
 const coachNotes = ({ coachId, optionalList, described }) => ({
@@ -35,12 +36,18 @@ export const chat = {
   bodyFor: (records, { id }, now) => chatBody(records, id, now),
 
   body(parts) {
-    const { filledText, optionalList, orNull, described } = parts;
+    const { filledText, day, clockTime, optionalList, orNull, described } = parts;
     return {
       ...sharedBody(parts),
       habit: orNull(sentHabit(parts)),
       hints: orNull(sentHints(parts)),
       text: filledText(MAX_LENGTH.message),
+      reminderTime: orNull(clockTime),
+      openDays: described(optionalList(day, BACKFILL_DAYS + 1), 'Those that can take a check-in'),
+      askedNotes: described(
+        optionalList(sentCheckIn(parts), MAX_COUNT.askedNotes),
+        'The check-ins whose notes `text` asks about, oldest first',
+      ),
       messages: described(
         optionalList(sentMessage(parts), MAX_COUNT.messages),
         'Those before `text`, oldest first',
@@ -49,9 +56,10 @@ export const chat = {
   },
 
   reply(parts) {
-    const { prose, filledText, optionalList, described } = parts;
+    const { prose, filledText, optionalList, orNull, described } = parts;
     return {
       text: prose(MAX_COACH_TEXT.reply),
+      action: described(orNull(actionShape(parts)), 'Done only when the user taps it'),
       choices: described(
         optionalList(filledText(MAX_COACH_TEXT.choice), MAX_COUNT.choices),
         'Answers that the user can send with a tap',

@@ -16,6 +16,7 @@ const STORED_PARTS = {
   prose: () => text(MAX_STORED.prose),
   label: () => text(MAX_STORED.label),
   list: (item) => list(item, MAX_STORED.list),
+  orNull: z.nullish,
   optionalList: (item, most) => z.nullish(list(item, most)),
 };
 

@@ -5,6 +5,8 @@ export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's
 export const listOf = (items) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
 
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
 /** One line, with no outer or repeated spaces. */
 export const tidyLine = (text) => text.replace(/\s+/g, ' ').trim();
 

@@ -15,6 +15,7 @@ import { Byline } from '../reply/Byline';
 import { Evidence } from '../reply/Evidence';
 import { Proposal } from '../reply/Proposal';
 import { FailureNote } from '../reply/RequestNote';
+import { ActionCard } from './ActionCard';
 import { ReplyText } from './ReplyText';
 
 function nameOfDay(day, today) {
@@ -52,6 +53,7 @@ export const Message = memo(function Message({
             <ReplyText text={message.text} />
           </View>
           <Evidence evidence={message.evidence} />
+          {message.action && <ActionCard message={message} habit={habit} />}
           {message.proposal && (
             <Card>
               <Proposal reply={message} habitId={habit.id} isLatest={hasLatestProposal} />

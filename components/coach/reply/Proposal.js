@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useProposal } from '../../../hooks/coach/useProposal';
 import { space } from '../../../src/design/metrics';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { Outcome } from './Outcome';
 
 const TITLES = { shrink: 'Smaller minimum', expand: 'Larger minimum' };
 const LAPSES = {
@@ -40,12 +40,7 @@ export function Proposal({ reply, habitId, applyTestID = 'apply-proposal' }) {
           />
         </View>
       ) : (
-        <View style={styles.outcome}>
-          {lapse === 'applied' && <Icon name="check" size={16} weight={2.2} />}
-          <Text variant="small" tone="muted" style={styles.words}>
-            {LAPSES[lapse] + cause}
-          </Text>
-        </View>
+        <Outcome isDone={lapse === 'applied'} text={LAPSES[lapse] + cause} />
       )}
     </View>
   );
@@ -55,6 +50,4 @@ const styles = StyleSheet.create({
   proposal: { gap: space.xs },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   answer: { flexGrow: 1, minWidth: '45%' },
-  outcome: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  words: { flexShrink: 1 },
 });

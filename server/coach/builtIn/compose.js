@@ -1,4 +1,5 @@
 // Turns an answer (answers/advice.js) into a reply.
+import { GUIDE_CHOICES } from '../../../constants/guides.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
 import { tacticById } from '../tactics/index.js';
 import { fitToLife } from './life.js';
@@ -23,13 +24,26 @@ const PLAN = /: “([A-Z][^“”]*\.)”/;
 
 const inMarkdown = (text) => escapeMarkdown(text).replace(PLAN, ': **$1**');
 
-const untried = ({ life, said }, steps) =>
-  fitToLife(steps, life).filter(({ id }) => !said.includes(id));
+/** Someone who has a plan is offered no other cue: their own stands in for each. */
+const untried = ({ life, said, plan }, steps) =>
+  fitToLife(steps, life)
+    .map((step) =>
+      plan && tacticById(step.id).cue
+        ? { id: 'own-plan', since: `Your plan is ${quoted(plan)}.` }
+        : step,
+    )
+    .filter(({ id }) => !said.includes(id));
 
+/** One next step, with the plan that it offers to save, if any. */
 function nextStep(turn, steps) {
   const [step] = untried(turn, steps);
-  if (!step) return [oneOf(turn, 'out-of-ideas', OUT_OF_IDEAS)];
-  return [step.since, marked(step.id, stepOf(tacticById(step.id), turn.minimumToName))];
+  if (!step) return { parts: [oneOf(turn, 'out-of-ideas', OUT_OF_IDEAS)] };
+  const tactic = tacticById(step.id);
+  return {
+    parts: [step.since, marked(step.id, stepOf(tactic, turn.minimumToName))],
+    action: tactic.cue && turn.body.habit ? { type: 'plan', text: tactic.cue } : null,
+    replies: tactic.cue || step.id === 'own-plan' ? [GUIDE_CHOICES.plan] : [],
+  };
 }
 
 /** Beside a new minimum, the if-then plan for the obstacle that they named. */
@@ -39,18 +53,23 @@ function planToTry(turn, steps = []) {
   return plan && marked(step.id, `Pair it with a plan: ${quoted(plan)}`);
 }
 
-export function compose(turn, { say = [], steps, proposal = null, ask, choices = [] }) {
+export function compose(turn, answer) {
+  const { say = [], steps, proposal = null, action, ask, choices = [], replies } = answer;
   const minimumToName = textOf(say).includes(quoted(turn.minimum)) ? null : turn.minimum;
   const next = proposal
-    ? [offerOf(proposal), planToTry(turn, steps)]
+    ? { parts: [offerOf(proposal), planToTry(turn, steps)] }
     : steps && nextStep({ ...turn, minimumToName }, steps);
-  const closing = [...(next ?? []), ask].filter(Boolean);
+  const closing = [...(next?.parts ?? []), ask].filter(Boolean);
   const opening = within([...closing, ...say], LIMIT).filter((part) => !closing.includes(part));
   return {
     text: inMarkdown([opening, closing].map(textOf).filter(Boolean).join('\n\n')),
     evidence: evidenceOf(opening),
     proposal,
-    choices: choices.map((id) => TOPICS[id].choice),
+    action: action ?? next?.action ?? null,
+    choices: [...choices.map((id) => TOPICS[id].choice), ...(replies ?? next?.replies ?? [])].slice(
+      0,
+      MAX_COUNT.choices,
+    ),
     said: [...opening, ...closing].flatMap(({ mark }) => mark ?? []).slice(-MAX_COUNT.said),
   };
 }

@@ -27,7 +27,7 @@ const REASONS = {
 /** A proposal, or null where the shared rule forbids one. Without a size, it takes the next one. */
 export function propose({ body, minimum }, type, size) {
   if (proposalObstacle(body, type)) return null;
-  const [next] = (type === 'shrink' ? smallerForms : largerForms)(minimum);
+  const [next] = (type === 'shrink' ? smallerForms : largerForms)(minimum, body.habit.name);
   const minimumVersion = size ?? next;
   return { type, ...(minimumVersion && { minimumVersion }), reason: REASONS[type] };
 }
@@ -45,8 +45,8 @@ export function offerOf({ type, minimumVersion }) {
 }
 
 /** The minimum with an amount from the message in place of its own, when the two differ. */
-export function sizeAskedFor(text, minimum) {
-  const [own, ...others] = findQuantities(minimum);
+export function sizeAskedFor(text, { name, minimumVersion: minimum }) {
+  const [own, ...others] = findQuantities(minimum, name);
   if (!own || others.length > 0) return null;
   const ownAmount = minimum.slice(own.start, own.end);
   const withAmount = (amount) => minimum.slice(0, own.start) + amount + minimum.slice(own.end);
@@ -56,7 +56,7 @@ export function sizeAskedFor(text, minimum) {
   });
   return (
     sizes.findLast(
-      (size) => size && fitsWithin(size, MAX_LENGTH.minimum) && compareSize(size, minimum),
+      (size) => size && fitsWithin(size, MAX_LENGTH.minimum) && compareSize(size, minimum, name),
     ) ?? null
   );
 }

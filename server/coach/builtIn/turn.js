@@ -1,5 +1,4 @@
 import { isHard } from '../../../utils/checkIns/difficulty.js';
-import { MAX_COUNT } from '../../../utils/coach/limits.js';
 import { readCheckIns } from '../kinds/shared.js';
 import { tacticById } from '../tactics/index.js';
 import { frictionsFrom, readPatterns } from './frictions.js';
@@ -42,12 +41,14 @@ export async function readTurn(body, reading, reader) {
     ...conversationOf(body.messages),
     patterns: await readPatterns(body, reader),
     frictionsIn: frictionsFrom(await readCheckIns(hardDays, reader)),
+    plan: body.habit?.plan ?? null,
     topic,
     likelyTopics: topicsNamed(reading.likelyTopics),
+    asked: reading.asked,
     isShort: reading.isShort,
-    askedSize: sizeAskedFor(body.text, record.minimum),
+    askedSize: body.habit && sizeAskedFor(body.text, body.habit),
     life: life(reading.life.holds),
-    learned: life(reading.life.learned).slice(0, MAX_COUNT.remember),
+    learned: life(reading.life.learned),
     dropped: reading.life.outdated,
   };
 }

@@ -1,6 +1,6 @@
 // What every model reply must pass. A problem is `{code, advice}`: the advice goes back to the
 // model for the repair, and only the code is logged, since the advice may quote the reply.
-import { proposalObstacle, TRIAL_DAYS } from '../../../utils/coach/proposals.js';
+import { PROPOSAL_TYPES, proposalObstacle, TRIAL_DAYS } from '../../../utils/coach/proposals.js';
 import { shamingPhrase } from '../../../utils/coach/tone.js';
 import { compareSize } from '../../../utils/minimum/resize.js';
 import { tidyLine } from '../../../utils/text/words.js';
@@ -14,6 +14,10 @@ const OBSTACLES = {
   health: 'they raised a health concern',
   ratings: 'their ratings of the current minimum go against it',
 };
+
+/** For each type of proposal that the request rules out, the reason. */
+export const whyNotAllowed = (body) =>
+  Object.fromEntries(PROPOSAL_TYPES.map((type) => [type, OBSTACLES[proposalObstacle(body, type)]]));
 
 export const problem = (code, advice) => ({ code, advice });
 
@@ -48,7 +52,9 @@ function proposalProblems({ proposal }, body) {
   if (!minimumVersion) return [];
 
   const current = body.habit.minimumVersion;
-  const order = isSameText(minimumVersion, current) ? 0 : compareSize(minimumVersion, current);
+  const order = isSameText(minimumVersion, current)
+    ? 0
+    : compareSize(minimumVersion, current, body.habit.name);
   if (order === null || (type === 'shrink' ? order < 0 : order > 0)) return [];
   const size = type === 'shrink' ? 'smaller' : 'larger';
   return [problem('proposal', `To ${type}, the new minimum must be ${size} than the current one.`)];

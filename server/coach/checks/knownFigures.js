@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../../../utils/days/arithmetic.js';
-import { dayOfMonth } from '../../../utils/days/format.js';
+import { dayOfMonth, WEEKDAYS } from '../../../utils/days/format.js';
 import { numbersIn } from './numbers.js';
 
 const isNumber = (value) => typeof value === 'number';
@@ -13,6 +13,7 @@ function sharesOf(facts) {
       [data.count, data.checkIns],
       [data.fullDays, data.daysDone],
       [data.days, data.days + data.otherDays],
+      ...WEEKDAYS.flatMap((name) => (data[name] ? [numbersIn(String(data[name]))] : [])),
     ])
     .filter((share) => share.every(Number.isFinite))
     .flatMap(([part, whole]) => [
@@ -48,7 +49,7 @@ export function knownFigures(body) {
   const said = [
     body.text,
     ...(body.messages ?? []).filter(({ role }) => role === 'user').map(({ text }) => text),
-    ...checkIns.map(({ note }) => note),
+    ...[...checkIns, ...(body.askedNotes ?? [])].map(({ note }) => note),
     ...body.memories,
   ];
   const minimums = [

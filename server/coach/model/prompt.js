@@ -4,6 +4,7 @@ import { MAX_COUNT } from '../../../utils/coach/limits.js';
 import { allowedProposals } from '../../../utils/coach/proposals.js';
 import { weekdayName } from '../../../utils/days/format.js';
 import { TOPICS } from '../builtIn/topics/index.js';
+import { whyNotAllowed } from '../checks/index.js';
 import { tacticById } from '../tactics/index.js';
 
 const TACTICS_SENT = 3;
@@ -54,7 +55,7 @@ export function instructionsFor(kind) {
 
 /** Everything that the user wrote goes inside JSON strings, in a turn that carries no authority. */
 export function documentFor(body, { likelyTopics }) {
-  const { habitId, declined, resting, said, healthFlag, asksForSmaller, ...shown } = body;
+  const { habitId, declined, resting, said, healthFlag, asksForSmaller, talkedOf, ...shown } = body;
   const { facts, checkIns, messages, text, ...rest } = shown;
   const steps = new Set(likelyTopics.flatMap((id) => TOPICS[id].steps));
   const tactics = [...steps].slice(0, TACTICS_SENT).map(tacticById);
@@ -63,6 +64,7 @@ export function documentFor(body, { likelyTopics }) {
     checkIns: checkIns.map((checkIn) => ({ weekday: weekdayName(checkIn.localDate), ...checkIn })),
     tactics: tactics.map((tactic) => `${tactic.title}: ${tactic.text}`),
     allowedProposals: allowedProposals(body),
+    whyNotAllowed: whyNotAllowed(body),
     ...rest,
     messages: messages?.map(({ topics, said, ...message }) => message),
     text,

@@ -9,8 +9,8 @@ const readTrained = async (name) =>
   JSON.parse(await readFile(new URL(`./trained/${name}.json`, import.meta.url)));
 
 /**
- * Resolves to `{look, messages, notes, life}`. `look(text)` resolves to the text as the three
- * classifiers take it, and each has `labels` and `probabilities(looked)`. `encode` may be null.
+ * Resolves to `look`, four classifiers of texts, and those of `phrases` (phrases.js). `look(text)`
+ * resolves to the text as the four take it, and each has `labels` and `probabilities(looked)`. `encode` may be null.
  */
 export async function loadClassifiers(encode) {
   const byWords = await readTrained('words');
@@ -36,5 +36,7 @@ export async function loadClassifiers(encode) {
     messages: combined('messages'),
     notes: combined('notes'),
     life: combined('life'),
+    requests: combined('requests'),
+    phrases: byWords.phrases,
   };
 }

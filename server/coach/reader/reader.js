@@ -1,9 +1,11 @@
 // Reads what users write: whether it needs a person, what it is about, and what it tells of them.
+import { mapValues } from '../../../utils/objects/mapValues.js';
 import { chanceOfGroup } from '../../../utils/reading/classifier.js';
 import { readsAs } from '../../../utils/reading/danger.js';
 import { statesCrisis } from '../../../utils/reading/explicit.js';
 import { wholeAndClauses, wholeAndSentences } from '../../../utils/reading/passages.js';
 import { loadClassifiers } from './classifiers.js';
+import { phraseIn } from './phrases.js';
 
 /** The probability from which each finding counts. Missing a crisis costs most, so its bar is low. */
 const FROM = { crisis: 0.28, medical: 0.4, low: 0.6, life: 0.6, friction: 0.6 };
@@ -48,7 +50,7 @@ function findings({ labels, probabilities }, passages, from) {
 
 /** `encode` is the sentence encoder, or null to read by words alone. */
 export async function createReader(encode) {
-  const { look, messages, notes, life } = await loadClassifiers(encode);
+  const { look, messages, notes, life, requests, phrases } = await loadClassifiers(encode);
   const { labels } = messages;
   const from = encode ? FROM : FROM_BY_WORDS;
   const lookAtAll = (texts) => Promise.all(texts.map(look));
@@ -75,7 +77,7 @@ export async function createReader(encode) {
   }
 
   return {
-    /** Resolves to `{safety, isLow, topics, life}`. `life` has the ids that are `stated` and `denied`. */
+    /** `topics` and `requests` hold probabilities. `life` has the ids that are `stated` and `denied`. */
     async readMessage(text) {
       const passages = await lookAtAll(wholeAndSentences(text));
       const readings = passages.map(messages.probabilities);
@@ -85,6 +87,10 @@ export async function createReader(encode) {
         isLow: chance('low') + chance('crisis') >= from.low,
         topics: topicsOf(labels, readings),
         life: lifeIn(passages),
+        requests: Object.fromEntries(
+          requests.probabilities(passages[0]).map((each, at) => [requests.labels[at], each]),
+        ),
+        phrases: mapValues(phrases, (classifier) => phraseIn(classifier, text)),
       };
     },
 

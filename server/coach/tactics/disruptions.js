@@ -38,6 +38,7 @@ export const DISRUPTION_TACTICS = [
   {
     id: 'busy-day',
     title: 'Minimum first on full days',
+    cue: 'Before I open my messages',
     text: 'On full days do only your minimum, and do it first: “Before I open my messages, I get it done.”',
     why: 'Spare time rarely turns up later in a busy day, and the minimum is there for exactly these days.',
     how: 'The evening before a full day, leave what you need where you will see it first. Do it before anything that can ask things of you.',
@@ -52,6 +53,7 @@ export const DISRUPTION_TACTICS = [
   {
     id: 'shift-anchor',
     title: 'Follow your day, not the clock',
+    cue: 'After I wake up',
     text: 'Anchor it to an event rather than a clock time: “After I wake up, whenever that is, I do my minimum before work.” That cue moves with any shift.',
     why: 'Your hours change, but waking, eating and leaving for work still happen in the same order.',
     how: 'List the first things you do after waking on any shift. Choose one, such as your first drink, and put the habit straight after it.',
@@ -94,6 +96,7 @@ export const DISRUPTION_TACTICS = [
   {
     id: 'around-children',
     title: 'Fit it around the people you care for',
+    cue: 'After they are settled',
     text: 'Tie it to a moment in their routine, not to the clock: “After they are settled, I do my minimum before any chores.” An interrupted go still counts.',
     why: 'You cannot predict when a quiet moment will come, but you can decide what it is for.',
     how: 'Pick their most dependable quiet moment, such as a nap, a programme or bedtime, and keep your things in the room where you will be then.',

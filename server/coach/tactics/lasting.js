@@ -45,14 +45,14 @@ export const LASTING_TACTICS = [
   {
     id: 'one-habit',
     title: 'One habit at a time',
-    text: 'Stay with this one habit, and write the others on a “later” list. When this one runs by itself, archive it and start the next.',
+    text: 'Stay with this one habit, and save the others on your Later list. When this one runs by itself, archive it and start the next.',
     why: 'New habits all draw on the same attention, so starting several tends to cost you every one.',
-    how: 'Write each of the others on one list, wherever you keep notes. When a new idea comes, add it there and go back to this one.',
+    how: 'Tell me, for example, “save yoga for later”. The list is waiting for you when you start your next habit.',
   },
   {
     id: 'choose-one',
     title: 'Choose the one that helps the rest',
-    text: 'Choose the one habit that would make the others easier and that you could do on a bad day. The rest go on a “later” list.',
+    text: 'Choose the one habit that would make the others easier and that you could do on a bad day. The rest go on your Later list.',
     why: 'Putting the others in a queue is not giving them up, and each gets your full attention in its turn.',
     how: 'List them all, cross out any that you only feel you ought to do, and take the one that you would be gladest of in a few months.',
   },

@@ -3,6 +3,7 @@ export const STARTING_TACTICS = [
   {
     id: 'anchor',
     title: 'Anchor it to something you already do',
+    cue: 'After I clear up dinner',
     text: 'Tie it to a cue that already happens every day, such as: “After I clear up dinner, I do my minimum.”',
     why: 'If-then plans are among the best-tested tools in habit research. The cue does the remembering, so you have nothing to decide.',
     how: 'List a few things that you do every day without fail. Choose one with a little free time after it, and say the plan aloud: “After that, I do my minimum.”',
@@ -38,6 +39,7 @@ export const STARTING_TACTICS = [
   {
     id: 'before-sitting',
     title: 'Do it before you sit down',
+    cue: 'When I come through the door',
     text: 'Use the moment when you are already on your feet: “When I come through the door, I do my minimum before I sit down.”',
     why: 'Carrying on while you are moving takes far less effort than getting up again.',
     how: 'Leave what you need by the door, and keep your shoes on until it is done.',
@@ -59,6 +61,7 @@ export const STARTING_TACTICS = [
   {
     id: 'earlier',
     title: 'Move it earlier',
+    cue: 'After my first meal',
     text: 'Move it earlier, to before your energy dips: “After my first meal, I do my minimum.” On a tired day, stop right there.',
     why: 'The end of the day gets whatever energy is left, and often there is none.',
     how: 'Think of when you last had energy to spare, and find something that you always do around then. Put the habit straight after it.',
@@ -127,8 +130,16 @@ export const STARTING_TACTICS = [
     how: 'Find the least used corner that you have, and keep everything for the habit there in one box or bag.',
   },
   {
+    id: 'own-plan',
+    title: 'Check the plan that you have',
+    text: 'Think of the last time it did not happen. If that moment came and went, leave what you need right there. If it never came, the plan needs a different moment.',
+    why: 'A plan gets stronger with each repeat, so it is worth mending before it is replaced.',
+    how: 'For the next few days, notice what you are doing when the planned moment arrives, and put that in your note.',
+  },
+  {
     id: 'after-work',
     title: 'Use the end of work',
+    cue: 'When I close the laptop',
     text: 'Use the end of work as the cue: “When I close the laptop, I do my minimum.”',
     why: 'At home nothing marks the end of the working day, so the habit can be what does.',
     how: 'Keep what you need beside your desk, and put it on the laptop once that is shut.',

@@ -13,6 +13,7 @@ export const coachMessages = {
       status: z.enum(['sending', 'sent', 'failed']),
       createdAt: instant,
       replyTo: z.nullish(id),
+      actionTakenAt: z.nullish(instant),
       ...storedReply('chat'),
     }),
 };

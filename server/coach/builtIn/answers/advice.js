@@ -1,6 +1,11 @@
-// An answer is a function of the turn that gives `{say, steps, proposal, ask, choices}`, all
-// optional: what to say, the tactics from which one next step is chosen, a change of minimum to
-// offer instead, a closing question, and the ids of topics to offer as replies.
+// An answer is a function of the turn that gives any of:
+//   say        what to say first
+//   steps      the tactics from which one next step is chosen
+//   proposal   a change of minimum, offered in place of a step
+//   action     something that the app offers to do
+//   ask        a closing question
+//   choices    ids of topics to offer as replies, and `replies`, others in their own words
+//   remember   new memories
 import { groundFor } from '../grounds.js';
 import { propose } from '../proposing.js';
 import { lately, patternsThat } from '../record.js';
@@ -14,6 +19,8 @@ const STEPS_FOR_PHASE = {
   steady: ['anchor', 'next-day-plan', 'prepare', 'reward'],
   easy: ['optional-extra', 'variety', 'notice-progress'],
 };
+
+export const COMMON_OBSTACLES = ['busy', 'tiredness', 'forgetting', 'motivation'];
 
 /** The tactics that answer a pattern which hurts. */
 export const stepsAgainst = ({ frictions, data }) => [

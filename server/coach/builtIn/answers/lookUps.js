@@ -46,7 +46,15 @@ export const stating =
   (turn) =>
     turn.fact(id) ? { say: [turn.fact(id), oneOf(turn, id, others.map(turn.fact))] } : NO_RECORD;
 
-export const total = stating('total', 'recent-days', 'longest-streak', 'streak');
+export function total(turn) {
+  const {
+    say: [all, beside],
+  } = stating('total', 'recent-days', 'longest-streak', 'streak')(turn);
+  const share =
+    all.data?.daysDone > 0 &&
+    `That is ${Math.round((100 * all.data.daysDone) / all.data.days)}% of days.`;
+  return { say: [all, share, beside] };
+}
 
 export function daysOff(turn) {
   const all = turn.fact('total');
@@ -97,6 +105,9 @@ export function minimum(turn) {
     say: [
       current,
       full && `The full version is ${quoted(full)}.`,
+      turn.plan
+        ? `Your plan is ${quoted(turn.plan)}.`
+        : 'You have no plan saved for when to do it.',
       oneOf(turn, 'minimum', closings),
     ],
   };
@@ -124,6 +135,7 @@ const FROM_A_PATTERN = [
 ];
 
 export function bestTime(turn) {
+  if (asksAboutWeekdays(turn)) return byWeekday(turn);
   const isAboutTiming = ({ data }) => data.kind !== 'word';
   const [found] = [...patternsThat(turn, 'helps'), ...patternsThat(turn, 'hurts')].filter(
     isAboutTiming,
@@ -140,7 +152,20 @@ export function bestTime(turn) {
   };
 }
 
+const asksAboutWeekdays = ({ body, fact }) =>
+  fact('weekdays') &&
+  /(which|what|best|worst)( \w+)? (week)?days?\b|days? of the week|[a-z]{3}days\b/i.test(body.text);
+
+const byWeekday = (turn) => ({
+  say: [
+    turn.fact('weekdays'),
+    turn.patterns.find(({ data }) => data.kind === 'weekday') ??
+      'No day stands out by more than chance yet.',
+  ],
+});
+
 export function whatMatters(turn) {
+  if (asksAboutWeekdays(turn)) return byWeekday(turn);
   const [hurts, helps] = ['hurts', 'helps'].map((effect) => patternsThat(turn, effect));
   if (hurts.length > 0)
     return { say: [hurts[0], helps[0] ?? hurts[1]], steps: hurts.flatMap(stepsAgainst) };
@@ -176,9 +201,11 @@ function compareVersions({ data: now }, { data: before }) {
 }
 
 export function howVersionWent(turn) {
-  const [current, previous] = ['minimum-current', 'minimum-previous'].map(turn.fact);
+  const subject =
+    /\bplan\b/i.test(turn.body.text) && turn.fact('plan-current') ? 'plan' : 'minimum';
+  const [current, previous] = [`${subject}-current`, `${subject}-previous`].map(turn.fact);
   if (!current) return NO_RECORD;
-  const verdict = previous ? compareVersions(current, previous) : 'This is your first minimum.';
+  const verdict = previous ? compareVersions(current, previous) : `This is your first ${subject}.`;
   return { say: [verdict, current, previous, oneOf(turn, 'overview', VERDICTS[turn.phase])] };
 }
 

@@ -53,14 +53,16 @@ function offering(turn, type, verdict, size) {
   };
 }
 
-const asksFor = ({ askedSize, minimum }, direction) =>
-  askedSize && Math.sign(compareSize(askedSize, minimum)) === direction;
+const asksFor = ({ askedSize, minimum, body }, direction) =>
+  askedSize && Math.sign(compareSize(askedSize, minimum, body.habit.name)) === direction;
 
 /** Someone who asks for a smaller minimum always gets one, and a smaller one still if they ask again. */
 export function shrinkOnRequest(turn) {
   if (asksFor(turn, 1)) return readyForMore(turn);
   const offered = turn.openProposal?.type === 'shrink' && turn.openProposal.minimumVersion;
-  const smallerStill = offered ? (smallerForms(offered)[0] ?? offered) : undefined;
+  const smallerStill = offered
+    ? (smallerForms(offered, turn.body.habit?.name)[0] ?? offered)
+    : undefined;
   return offering(
     { ...turn, body: { ...turn.body, asksForSmaller: true } },
     'shrink',
@@ -78,7 +80,9 @@ export function readyForMore(turn) {
   const { askedSize, minimum, favours, body } = turn;
   if (asksFor(turn, -1)) return shrinkOnRequest(turn);
   if (favours === 'expand' || OBSTACLE_WORDS[proposalObstacle(body, 'expand')]) {
-    const isLeap = askedSize && compareSize(askedSize, largerForms(minimum).at(-1) ?? minimum) > 0;
+    const { name } = body.habit ?? {};
+    const isLeap =
+      askedSize && compareSize(askedSize, largerForms(minimum, name).at(-1) ?? minimum, name) > 0;
     const verdicts = isLeap
       ? [
           "You look ready for more, but that is a big jump for a bad day, so I'd get there in stages.",

@@ -1,17 +1,53 @@
 // Answers that depend on how far the habit has come.
+import { GUIDE_CHOICES } from '../../../../constants/guides.js';
+import { HABIT_MEMORY_PREFIXES } from '../../../../constants/memories.js';
 import { tacticById } from '../../tactics/index.js';
 import { groundFor } from '../grounds.js';
+import { askWhy } from '../guides.js';
 import { lately, patternsThat, usualTime } from '../record.js';
 import { marked, oneOf, quoted, stepOf } from '../wording.js';
-import { stepsForRecord, unaskedShrink } from './advice.js';
+import { advise, COMMON_OBSTACLES, stepsForRecord, unaskedShrink } from './advice.js';
 import { readyForMore } from './size.js';
 
 const DAYS_TO_STICK = 60;
 export const TIMING_STEPS = ['same-slot', 'anchor', 'fallback-slot'];
-const COMMON_OBSTACLES = ['busy', 'tiredness', 'forgetting', 'motivation'];
 
 const hasStuck = ({ phase, fact }) =>
   ['easy', 'steady'].includes(phase) && fact('total')?.data.daysDone >= DAYS_TO_STICK;
+
+const reasonOf = ({ body }) =>
+  body.memories
+    .findLast((text) => text.startsWith(HABIT_MEMORY_PREFIXES.why))
+    ?.slice(HABIT_MEMORY_PREFIXES.why.length);
+
+export const begin = (turn) => ({
+  ...advise(turn),
+  replies: [reasonOf(turn) ? GUIDE_CHOICES.plan : GUIDE_CHOICES.firstTalk],
+});
+
+export const comeBack = (turn) => ({ ...advise(turn), replies: [GUIDE_CHOICES.comeBack] });
+
+export function recallReason(turn) {
+  const reason = reasonOf(turn);
+  if (!reason) return { say: advise(turn).say, ...askWhy('reason') };
+  return {
+    say: [
+      `In your own words, it was ${quoted(reason)}.`,
+      groundFor(turn, ['total', 'longest', 'hardDay']),
+    ],
+  };
+}
+
+/** Advice that starts from their own reason, once they have given one. */
+export function withTheirReason(turn) {
+  const { say, steps, ...rest } = advise(turn);
+  const reason = reasonOf(turn);
+  if (!reason) return { say, steps, ...rest };
+  const reminder =
+    !turn.said.includes('reason') &&
+    marked('reason', `You told me why you chose it: ${quoted(reason)}.`);
+  return { ...rest, say: [...say, reminder], steps: steps.filter((id) => id !== 'your-reason') };
+}
 
 export const celebrate = (turn) => ({
   say: [
@@ -48,9 +84,10 @@ export function whenToDoIt(turn) {
         'Look for something that happens every day without fail, and go straight after it.',
         'Earlier leaves less room for the day to get in the way, but only if it suits you.',
       ]),
-      !own && usualTime(turn),
+      !own && (usualTime(turn) ?? turn.fact('earlier-habit')),
     ],
-    steps: TIMING_STEPS,
+    steps: turn.plan ? ['anchor', ...TIMING_STEPS] : TIMING_STEPS,
+    replies: [GUIDE_CHOICES.plan],
   };
 }
 
@@ -66,7 +103,12 @@ export function hasItStuck(turn) {
         'Not quite yet, going by your record, though you know best how automatic it feels.',
         'It has stuck when you do it without deciding to, and that usually takes a couple of steady months.',
       ];
-  return { say: [oneOf(turn, 'am-i-done', verdicts), turn.fact('total')], steps: turn.topic.steps };
+  const say = [oneOf(turn, 'am-i-done', verdicts), turn.fact('total')];
+  if (!hasStuck(turn)) return { say, steps: ['how-long', 'ready-to-archive', 'one-habit'] };
+  return {
+    say: [...say, 'If you now do it without debating, archive it and start the next one.'],
+    action: { type: 'archive' },
+  };
 }
 
 export function whatNext(turn) {

@@ -1,3 +1,4 @@
+import { addForgottenDay, archive, setReminder } from '../answers/acting.js';
 import { saying } from '../answers/smallTalk.js';
 
 /** Questions about the app and the coach itself. */
@@ -5,17 +6,19 @@ export const APP_TOPICS = {
   who: {
     choice: 'What can you do?',
     answer: saying(
-      "I'm the built-in coach: a small program, not a person or a chatbot model. I work out what your message is about and answer from your record. I can tell you how your habit is going, check the size of your minimum, or suggest a next step.",
+      "I'm the built-in coach: a small program, not a person or a chatbot model. I work out what your message is about and answer from your record. I can tell you how your habit is going, check the size of your minimum, help you make a plan, or suggest a next step.",
       "I'm the app's built-in coach, so no person is reading this. Ask me about your habit: a figure, a given day, or whatever is getting in the way.",
       'I am software: the built-in coach. My answers were written in advance, and I fit them to your habit and your record.',
     ),
   },
   backfill: {
     choice: 'I did it but forgot to check in',
-    answer: saying(
-      'If you did it, it counts. Open Calendar, tap the day and add the check-in. You can go back as far as a week.',
-      'You can still add it: tap that day in Calendar, then Add a check-in. Your streak joins up again.',
-      'Calendar takes a check-in for any day in the past week, and it counts the same. Older days stay as they are.',
+    answer: addForgottenDay(
+      saying(
+        'If you did it, it counts. Open Calendar, tap the day and add the check-in. You can go back as far as a week.',
+        'You can still add it: tap that day in Calendar, then Add a check-in. Your streak joins up again.',
+        'Calendar takes a check-in for any day in the past week, and it counts the same. Older days stay as they are.',
+      ),
     ),
   },
   'fix-check-in': {
@@ -36,18 +39,22 @@ export const APP_TOPICS = {
   },
   'end-habit': {
     choice: 'How do I archive my habit?',
-    answer: saying(
-      "Both are in Today's menu. Archiving keeps the habit's whole record in Archive and frees you to start the next. Deleting removes it for good.",
-      "Choose “It stuck — archive” in Today's menu. Its calendar stays readable in Archive, and the editor opens for your next habit.",
-      'Open the menu on Today. Archive the habit to keep its days, or delete it to remove them. Each asks you first.',
+    answer: archive(
+      saying(
+        "Archiving keeps the habit's whole record in Archive and frees you to start the next. If it has not stuck, Set aside does the same, and Delete removes it for good. All three are in Today's menu.",
+        "Choose “It stuck — archive” in Today's menu. Its calendar stays readable in Archive, and the editor opens for your next habit.",
+        'Open the menu on Today. Archive the habit to keep its days, or delete it to remove them. Each asks you first.',
+      ),
     ),
   },
   reminder: {
     choice: 'How do I set a reminder?',
-    answer: saying(
-      "I can't set it from here. Open Settings from Today to turn the reminder on or off, or change its time. Pick a moment when you are free to act on it.",
-      'The reminder and its time are in Settings, which opens from Today. It stays quiet on days when you have already checked in.',
-      'You can have one reminder a day, set in Settings or under Edit habit. It rings in the phone app, not in a browser.',
+    answer: setReminder(
+      saying(
+        'Tell me a time when you are free to act on it, and I will get the reminder ready. To turn it off, open Settings from Today.',
+        'The reminder and its time are in Settings, which opens from Today. It stays quiet on days when you have already checked in.',
+        'You can have one reminder a day, set in Settings or under Edit habit. It rings in the phone app, not in a browser.',
+      ),
     ),
   },
   account: {

@@ -1,3 +1,5 @@
+import { parkOtherHabit } from '../answers/acting.js';
+
 /** Ways of thinking about a habit, and the people around it. */
 export const BELIEF_TOPICS = {
   perfectionism: {
@@ -41,6 +43,7 @@ export const BELIEF_TOPICS = {
     steps: ['stop-early', 'optional-extra', 'next-day-plan'],
   },
   'more-habits': {
+    answer: parkOtherHabit,
     choice: 'I want to add another habit',
     openers: [
       "I like the ambition, and I'd spend it on one habit at a time.",

@@ -1,3 +1,5 @@
+import { withTheirReason } from '../answers/stages.js';
+
 /** What goes on inside and gets in the way. */
 export const FEELING_TOPICS = {
   'low-mood': {
@@ -34,6 +36,7 @@ export const FEELING_TOPICS = {
     needsRest: true,
   },
   motivation: {
+    answer: withTheirReason,
     choice: 'I don’t feel motivated',
     tag: 'low motivation',
     openers: [
@@ -132,6 +135,7 @@ export const FEELING_TOPICS = {
     steps: ['replace', 'name-the-cause', 'next-day-plan'],
   },
   'giving-up': {
+    answer: withTheirReason,
     choice: 'I feel like dropping this habit',
     openers: [
       'It is your call, and wanting to stop often means it has been asking too much.',

@@ -1,3 +1,5 @@
+import { comeBack } from '../answers/stages.js';
+
 /** Days without the habit, and what counts as a day with it. */
 export const GAP_TOPICS = {
   'missed-day': {
@@ -13,6 +15,7 @@ export const GAP_TOPICS = {
     needsRest: true,
   },
   'coming-back': {
+    answer: comeBack,
     choice: 'How do I get back into it?',
     openers: [
       'A gap is a normal part of building a habit, and it undoes nothing.',

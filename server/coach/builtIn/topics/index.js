@@ -1,7 +1,7 @@
 // A topic is what a message can be about. Its id is the name of its file of examples in
 // ../../reader/examples/messages/. It has:
 //   choice     how the user would say it, for when the coach asks what they meant
-//   answer     a function of the turn (../answers/), or else:
+//   answer     a function of the turn (../answers/). The default gives advice, from:
 //   openers    ways to begin, which take turns
 //   grounds    what in the record bears on it (../grounds.js)
 //   steps      tactic ids, best first

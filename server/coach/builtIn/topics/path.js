@@ -1,8 +1,10 @@
+import { keepPlan } from '../answers/acting.js';
 import * as stages from '../answers/stages.js';
 
 /** The stages of a habit, from its first day to the next habit. */
 export const PATH_TOPICS = {
   begin: {
+    answer: stages.begin,
     choice: 'How do I get started?',
     openers: [
       'Start today with your minimum and no more, then tap Done.',
@@ -14,6 +16,7 @@ export const PATH_TOPICS = {
     needsRest: true,
   },
   plan: {
+    answer: keepPlan,
     choice: 'I have a plan',
     openers: [
       'That sounds like a good plan. One that you chose yourself is the kind that lasts.',
@@ -56,6 +59,7 @@ export const PATH_TOPICS = {
     steps: ['how-long', 'anchor', 'ready-to-archive'],
   },
   'why-started': {
+    answer: stages.recallReason,
     choice: 'Why am I doing this?',
     openers: [
       'Only you know why you started, and it is normal for the reason to fade once the doing takes over.',
