@@ -44,7 +44,6 @@ export function useChat(habit) {
     messages,
     thread,
     unanswered,
-    latestProposal: stored.findLast(({ proposal }) => proposal),
     choices: !isNewDay && !unanswered && last.choices?.length > 0 && last.choices,
     // Small talk about the habit has no place straight after a safety reply.
     showsOpeners: isNewDay && !unanswered && !last?.safety,

@@ -26,8 +26,7 @@ const NO_MESSAGES = {
 export function Chat({ habit }) {
   const styles = useStyles();
   const { isPremium, mayAsk } = useAccess();
-  const { today, messages, thread, unanswered, latestProposal, choices, showsOpeners, send } =
-    useChat(habit);
+  const { today, messages, thread, unanswered, choices, showsOpeners, send } = useChat(habit);
   const isActive = habit.status === 'active';
   const canAsk = isActive && mayAsk;
   const openers = canAsk && showsOpeners && <Openers habit={habit} onSend={send} />;
@@ -40,7 +39,6 @@ export function Chat({ habit }) {
       previous={messages[index - 1]}
       habit={habit}
       today={today}
-      hasLatestProposal={messages[index] === latestProposal}
     />
   );
 

@@ -24,13 +24,7 @@ function nameOfDay(day, today) {
 }
 
 /** One message of the thread, under its day's name if `previous` was on another. */
-export const Message = memo(function Message({
-  message,
-  previous,
-  habit,
-  today,
-  hasLatestProposal,
-}) {
+export const Message = memo(function Message({ message, previous, habit, today }) {
   const styles = useStyles();
   const dayOf = ({ createdAt }) => dayAt(Date.parse(createdAt), habit.timezone);
   const day = dayOf(message);
@@ -56,7 +50,7 @@ export const Message = memo(function Message({
           {message.action && <ActionCard message={message} habit={habit} />}
           {message.proposal && (
             <Card>
-              <Proposal reply={message} habitId={habit.id} isLatest={hasLatestProposal} />
+              <Proposal reply={message} habitId={habit.id} />
             </Card>
           )}
         </View>

@@ -1,6 +1,7 @@
 // Turns an answer (answers/advice.js) into a reply.
 import { GUIDE_CHOICES } from '../../../constants/guides.js';
 import { MAX_COACH_TEXT, MAX_COUNT } from '../../../utils/coach/limits.js';
+import { escapeMarkdown } from '../../../utils/text/markdown.js';
 import { tacticById } from '../tactics/index.js';
 import { fitToLife } from './life.js';
 import { offerOf } from './proposing.js';
@@ -15,9 +16,6 @@ const OUT_OF_IDEAS = [
   'More ideas would only be more to choose from, so give one of the earlier ones a fair try.',
   'If none of my ideas fits, a smaller minimum nearly always does. Just ask me for one.',
 ];
-
-/** Replies are shown as Markdown, and what they quote of the user's must stay plain text. */
-const escapeMarkdown = (text) => text.replace(/[\\`*_~[\]<>&]/g, '\\$&');
 
 /** A tactic's if-then plan is the sentence that it quotes after a colon. */
 const PLAN = /: “([A-Z][^“”]*\.)”/;
