@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { MAX_RESTORE_MEGABYTES } from '../constants/limits';
 import { readRawValues } from '../storage/values';
 import { exportOf, FILE_FORMAT, RAW_FORMAT } from '../utils/backup/exportFile';
@@ -6,7 +5,7 @@ import { dayAt } from '../utils/days/zones';
 import { Refusal } from '../utils/operations/refusal';
 import { loadSchemas } from '../utils/schemas/load';
 import { deviceZone } from './clock';
-import { blobOf, shareJsonFile } from './files';
+import { pickFile, shareJsonFile } from './files';
 
 async function share(name, content) {
   const fileName = `${name}-${dayAt(Date.now(), deviceZone())}.json`;
@@ -25,9 +24,8 @@ export const shareRawData = async () =>
 /** The records in a file that the user picks, or null if they pick none. */
 export async function pickExport() {
   // Any type: mail and cloud apps often pass JSON on as plain text or as bytes.
-  const { assets } = await getDocumentAsync({ base64: false });
-  if (!assets?.length) return null;
-  const file = blobOf(assets[0]);
+  const file = await pickFile();
+  if (!file) return null;
   if (file.size > MAX_RESTORE_MEGABYTES * 1024 * 1024) {
     throw new Refusal(`This file can’t be restored: it is over ${MAX_RESTORE_MEGABYTES} MB.`);
   }

@@ -1,5 +1,7 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /** Hands a JSON file to the user through the share sheet. */
 export async function shareJsonFile(name, text) {
@@ -16,5 +18,9 @@ export function removeFileCopies() {
   }
 }
 
-/** A file from the document picker, as a Blob. */
-export const blobOf = (asset) => new File(asset.uri);
+/** The file that the user picks, of any type, as a Blob. Null if they pick none. */
+export async function pickFile() {
+  // Expo Go on Android may not read the picker's copy, and Android can read the original.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'android' });
+  return assets?.length ? new File(assets[0].uri) : null;
+}

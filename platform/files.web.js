@@ -1,3 +1,5 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 const DOWNLOAD_GRACE_MS = 60_000;
 
 /** Hands a JSON file to the user as a download. */
@@ -12,4 +14,7 @@ export async function shareJsonFile(name, text) {
 /** A browser leaves no copies behind. */
 export function removeFileCopies() {}
 
-export const blobOf = (asset) => asset.file;
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ base64: false });
+  return assets?.[0]?.file ?? null;
+}

@@ -1,8 +1,11 @@
 import { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
+import { device } from './device';
 
 /**
- * `cache` and `documents` map a uri to its content, `shared` lists the texts shared, and `toPick` is
- * picked next. `beforeWrite()` may throw.
+ * `cache` and `documents` map a uri to its content, as do `content` for Android's document providers
+ * and `hostCache` for Expo Go's own cache. `shared` lists the texts shared, and `toPick` is picked
+ * next. `beforeWrite()` may throw.
  */
 export const files = {};
 
@@ -10,6 +13,8 @@ export function resetFiles() {
   Object.assign(files, {
     cache: new Map(),
     documents: new Map(),
+    content: new Map(),
+    hostCache: new Map(),
     shared: [],
     toPick: null,
     shareError: null,
@@ -22,7 +27,9 @@ class Entry {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
   get volume() {
-    return files[this.uri.split('/')[0]];
+    const [name] = this.uri.split(/[:/]/);
+    if (name === 'hostCache') throw new Error("Missing 'READ' permission for accessing the file.");
+    return files[name];
   }
 }
 
@@ -77,11 +84,19 @@ export const sharing = {
   },
 };
 
+/** iOS always makes a copy. Android's goes to the cache of the installed app, which may be Expo Go. */
+function placeOfPick(isCopied) {
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid && !isCopied) return { volume: 'content', uri: 'content://downloads/document/1' };
+  const volume = isAndroid && device.isExpoGo ? 'hostCache' : 'cache';
+  return { volume, uri: `${volume}/DocumentPicker/picked.json` };
+}
+
 export const documentPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
     if (files.toPick === null) return { canceled: true, assets: null };
-    const uri = 'cache/DocumentPicker/picked.json';
-    files.cache.set(uri, files.toPick);
+    const { volume, uri } = placeOfPick(copyToCacheDirectory);
+    files[volume].set(uri, files.toPick);
     return { canceled: false, assets: [{ uri }] };
   },
 };
