@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { PALETTES } from '../src/design/colors';
@@ -6,9 +7,19 @@ import { typeStyles } from '../src/design/type';
 
 const appearances = {};
 
+/** The navigator paints its own background, which shows between screens as they move. */
+function navigatorThemeFor(scheme) {
+  const theme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...theme, colors: { ...theme.colors, background: PALETTES[scheme].page } };
+}
+
 function appearanceFor(scheme, isFontLoaded) {
   const key = `${scheme} ${isFontLoaded}`;
-  appearances[key] ??= { colors: PALETTES[scheme], type: typeStyles(isFontLoaded) };
+  appearances[key] ??= {
+    colors: PALETTES[scheme],
+    type: typeStyles(isFontLoaded),
+    navigatorTheme: navigatorThemeFor(scheme),
+  };
   return appearances[key];
 }
 
@@ -17,7 +28,11 @@ const AppearanceContext = createContext(appearanceFor('light', false));
 export function AppearanceProvider({ children }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = appearanceFor(scheme, useBundledFont());
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return (
+    <AppearanceContext value={appearance}>
+      <ThemeProvider value={appearance.navigatorTheme}>{children}</ThemeProvider>
+    </AppearanceContext>
+  );
 }
 
 export const useColors = () => useContext(AppearanceContext).colors;
