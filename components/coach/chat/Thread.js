@@ -23,13 +23,14 @@ export function Thread({ ref, messages, renderMessage, footer }) {
   const showNewest = () => list.current.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showNewest }));
 
-  // A reply that is taller than the list is shown from its first line, once, as it arrives.
+  // A reply that does not fit above the footer is shown from its first line, once, as it arrives.
+  const ending = useRef(null);
   const listHeight = useRef(Infinity);
   const revealedId = useRef(messages.at(-1).id);
   function reveal({ id, role }, { height }) {
     if (id === revealedId.current) return;
     revealedId.current = id;
-    const offset = height - listHeight.current;
+    const offset = height + ending.current.offsetHeight - listHeight.current;
     if (role === 'coach' && offset > 0 && !isReadingBack) list.current.scrollToOffset({ offset });
   }
 
@@ -49,7 +50,7 @@ export function Thread({ ref, messages, renderMessage, footer }) {
         keyExtractor={(_, index) => String(positionOf(index))}
         renderItem={renderRow}
         onLayout={({ nativeEvent }) => (listHeight.current = nativeEvent.layout.height)}
-        ListHeaderComponent={footer}
+        ListHeaderComponent={<View ref={ending}>{footer}</View>}
         initialNumToRender={FIRST_ROWS}
         windowSize={7}
         maintainVisibleContentPosition={isReadingBack ? HOLD_POSITION : undefined}
