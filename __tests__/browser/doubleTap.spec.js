@@ -91,6 +91,28 @@ const USERS = {
     records: recordsFrom({ days: '3'.padEnd(800, '.'), now }),
     screens: { Year: ['tab-calendar', 'open-year', 'close-year'] },
   },
+  'a user whose data can’t be read': {
+    records,
+    prepare: (page) => page.evaluate(() => localStorage.setItem('records:index', '{')),
+    screens: { Unreadable: ['start-over'], 'Start over': ['start-over', 'confirm'] },
+  },
+  'a user in another zone': {
+    records: recordsFrom({ habit: { timezone: 'Europe/Berlin' }, days: '33', now }),
+    screens: { Today: ['zone-offer'] },
+  },
+  'a user whose clock was ahead': {
+    records: recordsFrom({ days: '3'.repeat(20), now: Date.parse(`${month}-13T09:00:00.000Z`) }),
+    screens: { Today: ['future-offer'] },
+  },
+  'a user who is short of room': {
+    records: recordsFrom({ days: '33', now }),
+    prepare: (page) => page.evaluate(() => localStorage.setItem('filler', 'x'.repeat(4_800_000))),
+    screens: { Today: ['storage-warning'] },
+  },
+  'a user whose browser may clear their data': {
+    records: recordsFrom({ days: '33', now }),
+    screens: { Today: ['keep-safe-offer'] },
+  },
   'a signed-in user': {
     records,
     async prepare(page) {
