@@ -7,4 +7,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Set only for the build that `npm run test:phone` runs in a browser.
+if (process.env.TAKES_PHONE_FILES === 'true') {
+  config.resolver.resolveRequest = require('./scripts/phoneInBrowser/resolveRequest.cjs');
+}
+
 module.exports = config;

@@ -1,20 +1,10 @@
 import { combined, manyArchived } from '../support/archives.js';
 import { expect, expectAccessible, exported, openWith, tap, test } from '../support/browser.js';
+import { drag } from '../support/browserDrag.js';
 import { recordsFrom } from '../support/records.js';
 
 const at = '2027-01-06T09:00:00.000Z';
 const read = () => recordsFrom({ days: '333.22', now: Date.parse(at) });
-
-async function swipeLeft(page, row) {
-  const { x, y, width, height } = await row.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const pointAt = (moved) => ({ x: x + width - 40 - moved, y: y + height / 2 });
-  await touch('touchStart', pointAt(0));
-  for (let moved = 20; moved <= 160; moved += 20) await touch('touchMove', pointAt(moved));
-  await touch('touchEnd');
-}
 
 test('7. archiving opens the editor, and the Archive has the stats', async ({ page }) => {
   await openWith(page, read(), { at });
@@ -41,7 +31,7 @@ test('a swipe uncovers Delete, which asks first', async ({ page }) => {
   await openWith(page, combined(manyArchived(2), read()), { at });
   await tap(page, 'tab-archive');
   const rows = page.getByTestId('archive-row');
-  await swipeLeft(page, rows.first());
+  await drag(rows.first(), { across: -160 });
   await expect.poll(async () => (await rows.first().boundingBox()).x).toBeLessThan(-40);
   await page.getByTestId('swipe-delete').first().tap();
   await tap(page, 'confirm');

@@ -12,6 +12,7 @@ const STAMP = '.sources';
 const NOT_SOURCES =
   /^(\..*|node_modules|dist|build|android|ios|server|scripts|docs|__tests__|test-results|.*\.(md|tgz|log))$/;
 const BUILD_SCRIPTS = ['scripts/lib/webBuild.js', 'scripts/lib/webFinish.js'];
+const PHONE_RESOLVER = 'scripts/phoneInBrowser';
 
 function filesUnder(path) {
   if (!statSync(path).isDirectory()) return [path];
@@ -30,7 +31,7 @@ function fingerprint(names) {
   return hash.digest('hex').slice(0, 32);
 }
 
-async function exportWeb(folder, sources) {
+async function exportWeb(folder, sources, takesPhoneFiles) {
   // Metro caches the app config in the temp folder, even across projects: each config gets its own.
   const config = fingerprint(sources.filter((name) => /^(app\.|package)/.test(name)));
   const cache = join(ROOT, 'node_modules/.cache/web', config);
@@ -38,15 +39,22 @@ async function exportWeb(folder, sources) {
   const env = { ...process.env, ...EXPO_ENV, API_PORT: '', TMPDIR: cache, TEMP: cache };
   // Expo's progress goes to standard error, which keeps `npm pack --json` readable.
   await run(process.execPath, [EXPO_CLI, 'export', '-p', 'web', '--output-dir', folder], {
-    env,
+    env: { ...env, TAKES_PHONE_FILES: String(takesPhoneFiles) },
     stdio: ['ignore', 2, 2],
   });
 }
 
-/** Exports the web app into `folder`, unless what is there was built from the same sources. */
-export async function buildWebIfStale(folder = join(ROOT, 'dist')) {
+/**
+ * Exports the web app into `folder`, unless what is there was built from the same sources.
+ * `takesPhoneFiles` is for tests: it puts the phone's files in place of their web twins.
+ */
+export async function buildWebIfStale(
+  folder = join(ROOT, 'dist'),
+  { takesPhoneFiles = false } = {},
+) {
   const sources = readdirSync(ROOT).filter((name) => !NOT_SOURCES.test(name));
-  const stamp = fingerprint([...sources.sort(), ...BUILD_SCRIPTS]);
+  const tooling = takesPhoneFiles ? [...BUILD_SCRIPTS, PHONE_RESOLVER] : BUILD_SCRIPTS;
+  const stamp = fingerprint([...sources.sort(), ...tooling]);
   const stampFile = join(folder, STAMP);
   if (existsSync(stampFile)) {
     if (readFileSync(stampFile, 'utf8') === stamp) return;
@@ -59,9 +67,11 @@ export async function buildWebIfStale(folder = join(ROOT, 'dist')) {
   console.error('Building the web app…');
   const draft = await mkdtemp(join(tmpdir(), 'single-habit-web-'));
   try {
-    await exportWeb(draft, sources);
-    const { finishWebBuild } = await import('./webFinish.js');
-    await finishWebBuild(draft);
+    await exportWeb(draft, sources, takesPhoneFiles);
+    if (!takesPhoneFiles) {
+      const { finishWebBuild } = await import('./webFinish.js');
+      await finishWebBuild(draft);
+    }
     // Only now is the last good build replaced. Its stamp is written last.
     await rm(folder, { recursive: true, force: true });
     await cp(draft, folder, { recursive: true });
