@@ -1,6 +1,11 @@
 const IDENTIFIER = 'app.singlehabittracker';
 const PAGE = { light: '#F6F6F6', dark: '#0E0E10' };
 
+// eas.json starts with an address that leads nowhere, and no build may go out with it.
+if (process.env.API_URL?.endsWith('.invalid')) {
+  throw new Error('Set API_URL in eas.json to your backend’s https address.');
+}
+
 export default {
   name: 'Single Habit',
   slug: 'single-habit-tracker',
@@ -34,8 +39,10 @@ export default {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The app is in English only, and a mirrored layout would leave its arrows pointing backwards.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
+    './plugins/withoutPush.cjs',
     ['expo-notifications', { icon: './assets/notification.png', color: '#4F755B' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
