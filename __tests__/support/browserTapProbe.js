@@ -3,6 +3,9 @@ export function installTapProbe() {
   const CONTROLS = 'button:enabled, a[href], [data-testid="backdrop"]';
   const WAYS_HOME = ['cancel', 'save-check-in', 'back', 'tab-today'];
 
+  // The browser's refusal brings an offer to Today, and would come at a different step each time.
+  navigator.storage.persist = async () => false;
+
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter((element) =>
       element.checkVisibility({ visibilityProperty: true }),
