@@ -8,7 +8,9 @@ import { readSettings } from '../server/settings.js';
 import { startBackend } from '../server/start.js';
 import { converse, readCases, shortfalls } from './lib/coachCases.js';
 import { fetchEncoder } from './lib/encoder.js';
+import { PATIENCE_MS } from './lib/modelCheck.js';
 import { ROOT, runCommand } from './lib/project.js';
+import { startTurnMeter } from './lib/turnMeter.js';
 import { DAY_MS } from '../utils/days/arithmetic.js';
 
 const OWN_CASES = join(ROOT, '__tests__/fixtures/coachCases.jsonl');
@@ -59,8 +61,7 @@ async function connect({ port, recipient }) {
   };
 }
 
-async function evaluate(cases, backend) {
-  const ask = await connect(backend);
+async function evaluate(cases, ask) {
   const failed = [];
   for (const item of cases) {
     const replies = await converse(item, ask);
@@ -94,8 +95,11 @@ await runCommand(async () => {
   try {
     const settings = scratchSettings(dataDir);
     await fetchEncoder(settings.encoder);
-    backend = await startBackend(settings);
-    summarise(cases, await evaluate(cases, backend), backend);
+    backend = await startBackend({ ...settings, turnTimeoutMs: PATIENCE_MS });
+    const meter = startTurnMeter(settings.turnTimeoutMs);
+    const failed = await evaluate(cases, meter.timed(await connect(backend)));
+    console.error(meter.finish());
+    summarise(cases, failed, backend);
   } finally {
     await backend?.stop();
     await rm(dataDir, { recursive: true, force: true });

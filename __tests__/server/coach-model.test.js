@@ -110,12 +110,9 @@ test('the recipient is the model’s host, or the built-in coach', () => {
 });
 
 describe('check:model', () => {
-  async function check({ turnTimeoutMs = 20_000, ...model } = {}) {
+  async function check({ timeoutMs, ...model } = {}) {
     const results = [];
-    for await (const result of checkModel({
-      model: { ...scripted.model, ...model },
-      turnTimeoutMs,
-    })) {
+    for await (const result of checkModel({ ...scripted.model, ...model }, timeoutMs)) {
       results.push(result);
     }
     return results;
@@ -144,7 +141,7 @@ describe('check:model', () => {
       [[{ status: 404, error: { message: 'model not found' } }], {}, /MODEL_NAME.*model not found/],
       [[{ finishReason: 'length' }], {}, /cut off/],
       [[{ content: 'Hi' }, { content: 'Hi' }], {}, /more capable.*not one JSON object/],
-      [[{ hang: true }], { turnTimeoutMs: 50 }, /No reply within/],
+      [[{ hang: true }], { timeoutMs: 50 }, /No reply within/],
     ]) {
       scripted.script(...steps);
       const [{ ok, says }] = await check(settings);

@@ -7,6 +7,9 @@ import { addDays, mondayOf } from '../../utils/days/arithmetic.js';
 import { dayAt } from '../../utils/days/zones.js';
 import { recordsFrom } from './sampleRecords.js';
 
+/** How long a measurement waits for a turn, so that it can tell a slow model from a broken one. */
+export const PATIENCE_MS = 5 * 60 * 1000;
+
 const WRONG_KEY = 'The server refused the key. Check MODEL_KEY.';
 
 /** By the start of a failure's code. The first that matches is used. */
@@ -50,13 +53,13 @@ async function tryKind(ask, body, timeoutMs) {
     const reply = await ask(body, { signal, spendCall: () => (calls += 1) });
     if (reply.refused) return { ok: false, says: 'The model refused a harmless request.' };
     if (reply.safety) return { ok: false, says: 'The model saw danger in a harmless request.' };
-    const seconds = ((performance.now() - started) / 1000).toFixed(1);
+    const tookMs = performance.now() - started;
+    const seconds = (tookMs / 1000).toFixed(1);
     const repair = calls > 1 ? ', after one repair' : '';
-    return { ok: true, says: `${seconds} s${repair}. ${reply.text ?? reply.adjustment}` };
+    return { ok: true, tookMs, says: `${seconds} s${repair}. ${reply.text ?? reply.adjustment}` };
   } catch (error) {
     if (signal.aborted) {
-      const advice = 'If the model was loading, run this again. Otherwise use a faster one.';
-      return { ok: false, says: `No reply within ${timeoutMs / 1000} s. ${advice}` };
+      return { ok: false, says: `No reply within ${timeoutMs / 1000} s. Use a faster model.` };
     }
     if (!(error instanceof CoachFailure)) throw error;
     const [, advice] = ADVICE.find(([start]) => error.code.startsWith(start));
@@ -64,11 +67,11 @@ async function tryKind(ask, body, timeoutMs) {
   }
 }
 
-/** Yields `{kind, ok, says}` for each kind of request, and stops at the first that fails. */
-export async function* checkModel({ model, turnTimeoutMs }) {
+/** Yields `{kind, ok, says, tookMs}` for each kind of request, up to the first that fails. */
+export async function* checkModel(model, timeoutMs = PATIENCE_MS) {
   const coach = createCoach({ model, reader: await createReader(null) });
   for (const [kind, body] of Object.entries(sampleBodies(Date.now()))) {
-    const result = await tryKind(coach[kind], body, turnTimeoutMs);
+    const result = await tryKind(coach[kind], body, timeoutMs);
     yield { kind, ...result };
     if (!result.ok) return;
   }

@@ -1,3 +1,4 @@
+import { channel } from 'node:diagnostics_channel';
 import { problem, replyProblems } from '../checks/index.js';
 import { CoachReplyInvalid } from '../errors.js';
 import { mindingNotes } from '../kinds/shared.js';
@@ -6,6 +7,11 @@ import { findJson } from './findJson.js';
 import { documentFor, instructionsFor, repairRequest } from './prompt.js';
 
 const MOST_PROBLEMS_TOLD = 8;
+
+/** Tells a measurement of each draft that went back for repair, as a list of problem codes. */
+export const repairs = channel('coach.repairs');
+
+const codesOf = (problems) => [...new Set(problems.map(({ code }) => code))];
 
 /** `{reply}` when the model's text can be used, and `{problems}` when not. */
 async function readDraft(kind, content, body, reader) {
@@ -42,6 +48,7 @@ export function modelWriter(kind, complete, reader) {
     const first = await attempt([question]);
     if (first.reply) return first.reply;
 
+    repairs.publish(codesOf(first.problems));
     const second = await attempt([
       question,
       { role: 'assistant', content: first.content },
@@ -49,8 +56,7 @@ export function modelWriter(kind, complete, reader) {
     ]);
     if (second.reply) return second.reply;
 
-    const codes = new Set(second.problems.map(({ code }) => code));
     const advice = second.problems.map((found) => found.advice);
-    throw new CoachReplyInvalid(`checks-${[...codes].join('-')}`, advice.join(' '));
+    throw new CoachReplyInvalid(`checks-${codesOf(second.problems).join('-')}`, advice.join(' '));
   };
 }
