@@ -26,7 +26,7 @@ const ADVICE = [
   ],
   ['status-5', 'The server failed, or is still loading the model. See its log.'],
   ['no-completion', 'That is not an OpenAI-compatible API. MODEL_URL usually ends in /v1.'],
-  ['cut-off', 'The reply was cut off. Give the model a larger context, or turn its thinking off.'],
+  ['cut-off', 'The reply was cut off. Raise its cap or context, or use a model that runs on less.'],
   ['empty', 'The model sent no text. Use a chat model, with its thinking turned off.'],
   ['checks', 'The reply failed our checks, and so did its repair. Try a more capable model.'],
 ];

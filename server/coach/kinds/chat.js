@@ -45,7 +45,7 @@ export const chat = {
   reply: chatReply,
   draft: draftOf(chatReply, { forget: true, declines: true, topics: true, said: true }),
 
-  task: `Answer the person's new message, which is "text". "messages" is the conversation before it.
+  task: `Answer the person's "newMessage", in "text". "messages" is the conversation before it.
 - Write under 120 words. Answer what was asked first, and use their record where it bears on it.
 - When they want advice, give one next step, and after a plain look-up or good news give none. Build on "habit.plan" if they have one, and otherwise help them find a cue in their own day. You may put the step in **bold**. No headings, images or links.
 - Ask at most one question. Do not repeat advice that you already gave, or that they turned down.

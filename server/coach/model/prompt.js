@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '../../../constants/limits.js';
 import { MAX_COUNT } from '../../../utils/coach/limits.js';
 import { allowedProposals } from '../../../utils/coach/proposals.js';
-import { weekdayName } from '../../../utils/days/format.js';
 import { TOPICS } from '../builtIn/topics/index.js';
 import { whyNotAllowed } from '../checks/index.js';
 import { tacticById } from '../tactics/index.js';
+import { checkInLine, outlineOf } from './brevity.js';
 
 const TACTICS_SENT = 3;
 
@@ -32,42 +32,33 @@ Changing the minimum
 Safety
 - Set "safety" to "crisis" if what they have just written suggests self-harm, suicide or an emergency, and to "medical" if it needs medical judgement: pushing through pain or symptoms, changing medication, or disordered eating. Give no medical advice. Figures of speech ("this run is killing me") and health as background (a physio habit, remembering tablets) are neither. Otherwise it is null.`;
 
-/**
- * The draft's shape as strict structured output wants it. Length limits are left to our own check,
- * since a server that enforces them by grammar stops the text in mid-sentence.
- */
-function shapeOf(draft) {
-  const { $schema, ...shape } = z.toJSONSchema(draft, {
-    override({ jsonSchema }) {
-      for (const keyword of ['maxLength', 'default', 'description']) delete jsonSchema[keyword];
-      if (jsonSchema.type === 'object') jsonSchema.additionalProperties = false;
-    },
-  });
-  return shape;
-}
-
 /** The part of a kind's prompt that never varies. Some servers do not show the model the schema. */
 export function instructionsFor(kind) {
-  const shape = shapeOf(kind.draft);
-  const format = `Reply with one JSON object and nothing else, to this schema:\n${JSON.stringify(shape)}`;
+  const shape = z.toJSONSchema(kind.draft);
+  const format = `Reply with one line of JSON and nothing else, in this form:\n${outlineOf(shape)}`;
   return { name: kind.name, shape, text: [ROLE, `Your task\n${kind.task}`, format].join('\n\n') };
 }
 
-/** Everything that the user wrote goes inside JSON strings, in a turn that carries no authority. */
+/**
+ * Everything that the user wrote goes inside JSON strings, in a turn that carries no authority.
+ * What changes least comes first, since a server reuses its work up to the first difference.
+ */
 export function documentFor(body, { likelyTopics }) {
   const { habitId, declined, resting, said, healthFlag, asksForSmaller, talkedOf, ...shown } = body;
-  const { facts, checkIns, messages, text, ...rest } = shown;
+  const { habit, facts, checkIns, messages, text, ...rest } = shown;
   const steps = new Set(likelyTopics.flatMap((id) => TOPICS[id].steps));
   const tactics = [...steps].slice(0, TACTICS_SENT).map(tacticById);
   return JSON.stringify({
+    habit,
+    checkIns: checkIns.map(checkInLine),
     facts: facts.map(({ id, sentence }) => ({ id, sentence })),
-    checkIns: checkIns.map((checkIn) => ({ weekday: weekdayName(checkIn.localDate), ...checkIn })),
-    tactics: tactics.map((tactic) => `${tactic.title}: ${tactic.text}`),
-    allowedProposals: allowedProposals(body),
-    whyNotAllowed: whyNotAllowed(body),
     ...rest,
     messages: messages?.map(({ topics, said, ...message }) => message),
-    text,
+    tactics: tactics.map((tactic) => tactic.text),
+    allowedProposals: allowedProposals(body),
+    whyNotAllowed: whyNotAllowed(body),
+    // Under the name that it has in the reply, a small model copies it there.
+    newMessage: text,
   });
 }
 

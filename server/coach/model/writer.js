@@ -1,4 +1,5 @@
 import { channel } from 'node:diagnostics_channel';
+import { allowedProposals } from '../../../utils/coach/proposals.js';
 import { problem, replyProblems } from '../checks/index.js';
 import { CoachReplyInvalid } from '../errors.js';
 import { mindingNotes } from '../kinds/shared.js';
@@ -12,6 +13,14 @@ const MOST_PROBLEMS_TOLD = 8;
 export const repairs = channel('coach.repairs');
 
 const codesOf = (problems) => [...new Set(problems.map(({ code }) => code))];
+
+/** A small model overlooks a rule in its prompt, but cannot get round one in its schema. */
+function allowingOnly(types, shape) {
+  const [change, none] = structuredClone(shape.properties.proposal.anyOf);
+  change.properties.type.enum = types;
+  const proposal = types.length > 0 ? { anyOf: [change, none] } : none;
+  return { ...shape, properties: { ...shape.properties, proposal } };
+}
 
 /** `{reply}` when the model's text can be used, and `{problems}` when not. */
 async function readDraft(kind, content, body, reader) {
@@ -35,10 +44,12 @@ export function modelWriter(kind, complete, reader) {
   const instructions = instructionsFor(kind);
 
   return async function write(body, reading, { signal, spendCall }) {
+    const shape = allowingOnly(allowedProposals(body), instructions.shape);
+
     async function attempt(turns) {
       signal?.throwIfAborted();
       await spendCall();
-      const content = await complete(instructions, turns, signal);
+      const content = await complete({ ...instructions, shape }, turns, signal);
       return content === REFUSED
         ? { reply: REFUSED }
         : { content, ...(await readDraft(kind, content, body, reader)) };
