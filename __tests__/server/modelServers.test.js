@@ -84,6 +84,7 @@ describe('a server that ignores the schema needs no repair for', () => {
     'a draft in its thinking': `<think>${DRAFT.replace('pillow', 'desk')}</think>${DRAFT}`,
     'a broken draft in its thinking': `<think>Maybe {"text": "Put... no.</think>${DRAFT}`,
     'fields left out': JSON.stringify({ text: TEXT }),
+    'an empty item in a list': JSON.stringify({ text: TEXT, remember: [''] }),
     'a list of parts': [
       { type: 'thinking', text: '{"text": "' },
       { type: 'text', text: DRAFT },

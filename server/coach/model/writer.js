@@ -22,6 +22,15 @@ function allowingOnly(types, shape) {
   return { ...shape, properties: { ...shape.properties, proposal } };
 }
 
+/** A small model writes `[""]` where it means an empty list, which is not worth a repair. */
+const withoutEmptyItems = (json) =>
+  Object.fromEntries(
+    Object.entries(json).map(([field, value]) => [
+      field,
+      Array.isArray(value) ? value.filter(Boolean) : value,
+    ]),
+  );
+
 /** `{reply}` when the model's text can be used, and `{problems}` when not. */
 async function readDraft(kind, content, body, reader) {
   const json = findJson(content, Object.keys(kind.draft.shape));
@@ -31,7 +40,7 @@ async function readDraft(kind, content, body, reader) {
   const flag = kind.draft.shape.safety.safeParse(json.safety).data;
   if (flag && kind.fixedReply(flag)) return { reply: { safety: flag } };
 
-  const { data: reply, error } = kind.draft.safeParse(json);
+  const { data: reply, error } = kind.draft.safeParse(withoutEmptyItems(json));
   const known = reply?.proposal?.type === 'expand' ? await mindingNotes(body, reader) : body;
   const problems = error
     ? error.issues.map(({ path, message }) => problem('schema', `${path.join('.')}: ${message}`))
