@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { useToday } from '../../context/clock';
 import { useRecords, useStoredRecords } from '../../context/records';
 import { firstWeekday } from '../../platform/week';
-import { monthOf } from '../../utils/days/arithmetic';
-import { monthsBeside, yearOf, yearsOfCalendar } from '../../utils/days/months';
+import { monthOf, yearOf } from '../../utils/days/arithmetic';
+import { monthsBeside, yearsOfCalendar } from '../../utils/days/months';
 import { checkInsOf, versionsOf } from '../../utils/records/select';
 
 /** The month that is shown and, while it is open in the month's place, the `year`. */

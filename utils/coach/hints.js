@@ -1,6 +1,7 @@
 import { averageDifficulty, isEasy, isHard } from '../checkIns/difficulty.js';
 import { checkInOn, checkInsBetween, checkInsThrough, countBefore } from '../checkIns/lookup.js';
 import { currentStreak } from '../checkIns/streaks.js';
+import { firstDayOf } from '../checkIns/version.js';
 import { addDays, laterDay } from '../days/arithmetic.js';
 import { activeDaysBetween, activeRanges, lastDayOf } from '../days/habitDays.js';
 import { checkInsOf, habitById, versionsOf } from '../records/select.js';
@@ -35,11 +36,8 @@ export function hintsThrough(records, habitId, lastDay) {
   const since = activeRanges(habit, habit.startDate, lastDay).at(-1)?.firstDay ?? habit.startDate;
   const figures = figuresOf(habit, checkIns, since, lastDay);
 
-  // A check-in made on the day of a change, but before it, used up that day for the old minimum.
-  const version = versionsOf(records, habitId).at(-1);
-  const onChangeDay = checkInOn(checkIns, version.localDate);
-  const startsNextDay = onChangeDay && onChangeDay.versionId !== version.id;
-  const firstDay = addDays(version.localDate, startsNextDay ? 1 : 0);
+  const versions = versionsOf(records, habitId);
+  const firstDay = firstDayOf(versions.at(-1), versions, checkIns);
   const underVersion = checkIns.slice(countBefore(checkIns, firstDay));
   const own = figuresOf(habit, underVersion, laterDay(firstDay, since), lastDay);
 

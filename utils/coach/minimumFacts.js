@@ -4,18 +4,13 @@ import { averageDifficulty } from '../checkIns/difficulty.js';
 import { formatDay, formatDayRange } from '../days/format.js';
 import { dayAt } from '../days/zones.js';
 import { versionStats } from '../minimum/versionStats.js';
-import { clip } from '../text/length.js';
+import { clip, shorten } from '../text/length.js';
 import { countOf } from '../text/words.js';
 import { atDifficulty, fact, toTenths } from './fact.js';
 
 const VERSION_IDS = ['minimum-current', 'minimum-previous', 'minimum-earlier'];
 const DECISIONS_KEPT = 2;
 const QUOTE_IN_LABEL = 30;
-
-function shortQuote(text) {
-  const start = clip(text, QUOTE_IN_LABEL);
-  return start === text ? `“${text}”` : `“${start}…”`;
-}
 
 function periodOf({ firstDay, lastDay, hasDays }, minimum, isCurrent, today) {
   if (!hasDays) return `Your minimum is now “${minimum}”`;
@@ -32,7 +27,7 @@ function versionFact(stats, index, today) {
   const full = fullDays > 0 ? ` You did the full version on ${fullDays} of them.` : '';
   return fact(
     VERSION_IDS[index],
-    `${done} at ${shortQuote(minimumVersion)}`,
+    `${done} at “${shorten(minimumVersion, QUOTE_IN_LABEL)}”`,
     `${period}: ${done}${atDifficulty(stats.averageDifficulty)}.${full}`,
     {
       minimumVersion,

@@ -34,6 +34,8 @@ export const mondayOf = (day) => addDays(day, -weekdayIndex(day));
 
 export const monthOf = (day) => day.slice(0, 7);
 
+export const yearOf = (dayOrMonth) => dayOrMonth.slice(0, 4);
+
 export function addMonths(month, count) {
   const date = new Date(`${month}-01`);
   date.setUTCMonth(date.getUTCMonth() + count);

@@ -1,4 +1,4 @@
-import { monthOf, weekdayIndex } from './arithmetic.js';
+import { monthOf, weekdayIndex, yearOf } from './arithmetic.js';
 
 // The app's copy is English, and Intl is slow on Hermes, so the names are listed here.
 export const WEEKDAYS = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
@@ -7,8 +7,6 @@ export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );
-
-const yearOf = (day) => day.slice(0, 4);
 
 export const dayOfMonth = (day) => Number(day.slice(8));
 

@@ -1,12 +1,18 @@
 // The months and years of a calendar. A year is a "YYYY" string.
 import { checkInsBetween, countBefore } from '../checkIns/lookup.js';
-import { addDays, addMonths, earlierDay, laterDay, monthOf, weekdayIndex } from './arithmetic.js';
+import {
+  addDays,
+  addMonths,
+  earlierDay,
+  laterDay,
+  monthOf,
+  weekdayIndex,
+  yearOf,
+} from './arithmetic.js';
 import { dayOfMonth } from './format.js';
 
 const numbered = (prefix, length) =>
   Array.from({ length }, (_, index) => `${prefix}-${String(index + 1).padStart(2, '0')}`);
-
-export const yearOf = (month) => month.slice(0, 4);
 
 export const monthsOfYear = (year) => numbered(year, 12);
 

@@ -1,6 +1,14 @@
 // Finds the days, weeks and months that a message names. Each is the latest one that has begun.
 import { NUMBER_WORDS } from '../text/numberWords.js';
-import { addDays, addMonths, isDay, mondayOf, monthOf, weekdayIndex } from './arithmetic.js';
+import {
+  addDays,
+  addMonths,
+  isDay,
+  mondayOf,
+  monthOf,
+  weekdayIndex,
+  yearOf,
+} from './arithmetic.js';
 import { MONTHS, WEEKDAYS } from './format.js';
 
 const LONGEST_REACH_DAYS = 20 * 366;
@@ -32,7 +40,7 @@ function unitsBack(today, count, unit) {
   if (unit === 'day') return oneDay(addDays(today, -count));
   if (unit === 'week') return daysFrom(addDays(mondayOf(today), -7 * count), 7);
   if (unit === 'month') return wholeMonth(addMonths(monthOf(today), -count));
-  return wholeYear(today.slice(0, 4) - count);
+  return wholeYear(yearOf(today) - count);
 }
 
 function latestUnits(today, count, unit) {
@@ -49,7 +57,7 @@ function latestWeekday(today, index, isBeforeToday) {
 }
 
 function dateIn(today, month, date, year) {
-  const thisYear = Number(today.slice(0, 4));
+  const thisYear = Number(yearOf(today));
   return (year ? [year] : [thisYear, thisYear - 1])
     .map((each) => `${each}-${twoDigits(indexIn(MONTHS, month) + 1)}-${twoDigits(date)}`)
     .find((day) => isDay(day) && (year || day <= today));
