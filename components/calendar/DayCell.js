@@ -3,6 +3,7 @@ import { DIFFICULTY_LABELS } from '../../constants/checkIn';
 import { themedStyles } from '../../context/appearance';
 import { openDay } from '../../hooks/calendar/openDay';
 import { cover, radius, space } from '../../src/design/metrics';
+import { dayState } from '../../utils/checkIns/dayState';
 import { dayOfMonth, formatDayInFull } from '../../utils/days/format';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -14,9 +15,9 @@ const GAP_PERCENT = 1;
 /** The `shade` that picks a day's styles, and the `state` that a screen reader says. */
 function lookOf(checkIn, isFuture, wasActive) {
   if (isFuture) return { shade: 'None', state: checkIn && 'check-in dated after today' };
-  if (checkIn) return { shade: checkIn.difficulty ?? 0, state: 'done' };
-  if (wasActive) return { shade: 'None', state: 'no check-in' };
-  return { shade: 'Outside', state: 'not part of this habit' };
+  const state = dayState(checkIn, wasActive);
+  if (checkIn) return { shade: checkIn.difficulty ?? 0, state };
+  return { shade: wasActive ? 'None' : 'Outside', state };
 }
 
 export function DayCell({ habitId, day, checkIn, isToday, isFuture, wasActive, minimumChanged }) {

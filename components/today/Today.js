@@ -28,7 +28,7 @@ export function Today({ habit }) {
       footer={
         <>
           {offer && <Offer key={offer.text} isShort={layout.hasShortOffer} {...offer} />}
-          {!layout.hidesWeek && <WeekStrip habitId={habit.id} checkIns={checkIns} today={today} />}
+          {!layout.hidesWeek && <WeekStrip habit={habit} checkIns={checkIns} today={today} />}
           {checkIn ? (
             <DoneToday
               isShort={layout.hasShortDone}
