@@ -110,7 +110,7 @@ const USERS = {
     screens: { Today: ['storage-warning'] },
   },
   'a user whose browser may clear their data': {
-    records: recordsFrom({ days: '33', now }),
+    records: recordsFrom({ days: '3'.repeat(7), now }),
     screens: { Today: ['keep-safe-offer'] },
   },
   'a signed-in user': {

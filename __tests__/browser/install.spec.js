@@ -28,17 +28,19 @@ test('the app is installable, and asks to keep its storage once a habit exists',
   });
   expect(await timesAsked(page)).toBe(0);
 
-  await openWith(page, recordsFrom({ days: '33' }));
+  await openWith(page, recordsFrom({ days: '3'.repeat(7) }));
   await expect.poll(() => timesAsked(page)).toBe(1);
   await expect(page.getByTestId('keep-safe-offer')).toBeHidden();
 });
 
-test('when the browser refuses, Today invites an export and Settings an install', async ({
+test('when the browser refuses, the seventh check-in brings an invitation to export or install', async ({
   page,
 }) => {
   await answerPersistWith(page, false);
-  await openWith(page, recordsFrom({ days: '33' }));
-  await tap(page, 'keep-safe');
+  await openWith(page, recordsFrom({ days: '3'.repeat(6) }));
+  await expect.poll(() => timesAsked(page)).toBe(1);
+  await expect(page.getByTestId('keep-safe-offer')).toBeHidden();
+  await tap(page, 'done', 'save-check-in', 'keep-safe');
   await expectAccessible(page);
   await Promise.all([page.waitForEvent('download'), tap(page, 'export-copy')]);
   await expect(page.getByTestId('keep-safe-offer')).toBeHidden();

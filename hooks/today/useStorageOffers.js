@@ -8,6 +8,9 @@ import { useRun } from '../shell/useRun';
 
 const SNOOZE_DAYS = 30;
 
+/** A new user has little to lose, so their first days are left to the habit. */
+const KEEP_SAFE_FROM_CHECK_INS = 7;
+
 /** These offers come back after a while, because the risk does not go away. Settings keeps them. */
 function useSnooze(name, today) {
   const run = useRun();
@@ -36,7 +39,8 @@ export function useRoomOffer(today) {
 export function useKeepSafeOffer(today) {
   const { isAtRisk, invite } = useKeepSafe();
   const { isSnoozed, snooze } = useSnooze('keep-safe', today);
-  if (!isAtRisk || isSnoozed) return null;
+  const isNewUser = useRecords(({ checkIns }) => checkIns.length < KEEP_SAFE_FROM_CHECK_INS);
+  if (!isAtRisk || isNewUser || isSnoozed) return null;
   return {
     testID: 'keep-safe-offer',
     text: 'Install or export to keep your habits safe.',
