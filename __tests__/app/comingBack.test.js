@@ -7,7 +7,7 @@ const figures = () =>
     .map(({ props }) => `${props.testID} ${props.children}`);
 
 test.each([
-  ['', ['current-streak 0', 'days-done 0', 'longest-streak 0']],
+  ['', ['current-streak 0', 'longest-streak 0']],
   ['333.33', ['current-streak 2', 'days-done 5', 'longest-streak 3']],
   ['333.33.', ['days-done 5', 'current-streak 0', 'longest-streak 3']],
 ])('after "%s" the figures are, largest first, %j', async (days, expected) => {

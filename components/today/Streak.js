@@ -32,23 +32,23 @@ export function Streak({ checkIns, today, isFreshStart, layout }) {
         <Text>{leadsWithTotal ? daysDone : 'day streak'}</Text>
       </View>
       <Text centered {...quiet}>
-        {leadsWithTotal ? (
-          <>Streak {quietFigure('current-streak', streak)}</>
-        ) : (
+        {leadsWithTotal && <>Streak {quietFigure('current-streak', streak)} · </>}
+        {streak > 0 && (
           <>
-            {quietFigure('days-done', total)} {daysDone}
+            {quietFigure('days-done', total)}
+            {` ${daysDone} · `}
           </>
         )}
-        {' · Longest\u00A0'}
+        {'Longest\u00A0'}
         {quietFigure('longest-streak', longest)}
       </Text>
-      {isFreshStart && (
+      {(isFreshStart || total === 0) && (
         <Text
           centered
           variant={hidesCaptions ? 'label' : 'strong'}
-          style={!hasSmallFigure && styles.freshStart}
+          style={!hasSmallFigure && styles.welcome}
         >
-          New day, fresh start.
+          {isFreshStart ? 'New day, fresh start.' : 'Do your minimum, then tap Done.'}
         </Text>
       )}
     </View>
@@ -58,5 +58,5 @@ export function Streak({ checkIns, today, isFreshStart, layout }) {
 const styles = StyleSheet.create({
   stacked: { alignItems: 'center' },
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  freshStart: { marginTop: space.md },
+  welcome: { marginTop: space.md },
 });
