@@ -21,6 +21,7 @@ describe('choosing', () => {
   test('a starter fills the editor in one tap, and saving it writes the first version', async () => {
     await openApp();
     await tap('create-habit');
+    await tap('more-ideas');
     await tap(chip('Write'));
     expect(['habit-name-input', 'minimum-input', 'full-input'].map(valueOf)).toEqual([
       'Write',

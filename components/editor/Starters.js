@@ -7,7 +7,7 @@ import { Chip, ChipGroup } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
 /** Few enough to leave the first fields in view. */
-const AT_FIRST = { later: 5, starters: 4 };
+const AT_FIRST = { later: 5, starters: 3 };
 
 /** One-tap ways to fill a new habit: the Later list first, and then the starter habits. */
 export function Starters({ onChoose }) {
