@@ -1,4 +1,4 @@
-import { addDays, mondayOf } from '../../utils/days/arithmetic.js';
+import { addDays, mondayOf, monthOf, yearOf } from '../../utils/days/arithmetic.js';
 import { dayAt } from '../../utils/days/zones.js';
 import { spawnCli, startTestBackend } from '../support/backend.js';
 import { expect, exported, openWith, tap, test } from '../support/browser.js';
@@ -8,6 +8,8 @@ import { createTestStore } from '../support/database.js';
 // The backend keeps the real time, so the journey starts ahead of it and its receipts are good.
 const FIRST_MONDAY = mondayOf(addDays(dayAt(Date.now(), 'UTC'), 7));
 
+const dayAfter = (days) => addDays(FIRST_MONDAY, days);
+
 // The journey sets the device's zone itself, because it travels.
 test.use({ timezoneId: '' });
 
@@ -16,11 +18,11 @@ function userOn(page) {
   let day = 0;
 
   async function wake() {
-    await page.clock.setSystemTime(new Date(`${addDays(FIRST_MONDAY, day)}T08:00:00Z`));
+    await page.clock.setSystemTime(new Date(`${dayAfter(day)}T08:00:00Z`));
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
-  /** One character a day: a difficulty, or "." for a day away. Ends on the next morning. */
+  /** One character a day: a difficulty, or "." for no tap. Ends on the next morning. */
   return async function live(days) {
     await tap(page, 'tab-today');
     for (const mark of days) {
@@ -53,22 +55,44 @@ test('twelve weeks of a first habit', async ({ page, context }) => {
   const devTools = await context.newCDPSession(page);
   const moveTo = (timezoneId) => devTools.send('Emulation.setTimezoneOverride', { timezoneId });
   const streak = page.getByTestId('current-streak');
+  const shown = (testId) => page.getByTestId(testId).filter({ visible: true });
+  const button = (name) => page.getByRole('button', { name, exact: true });
   const live = userOn(page);
   let email;
   let shrunk;
+  let grown;
 
   try {
-    await test.step('weeks 1 and 2: too big a start, and a lapse', async () => {
+    await test.step('weeks 1 and 2: three ideas, a typo, too big a start and a lapse', async () => {
       await moveTo('Europe/Lisbon');
       await openWith(page, null, { at: `${FIRST_MONDAY}T08:00:00Z`, url: backend.url });
       await tap(page, 'create-habit');
-      await page.getByTestId('habit-name-input').fill('Read');
-      await page.getByTestId('minimum-input').fill('20 pages');
+      await page.getByTestId('habit-name-input').fill('Read, walk and meditate');
+      await button('Start with Read').tap();
+      await page.getByTestId('minimum-input').fill('200 pages');
       await expect(page.getByTestId('looks-big')).toBeVisible();
+      await shown('plan-input').fill('In bed');
+      await tap(page, 'save-habit', 'today-menu', 'edit-habit');
+      await shown('minimum-input').fill('20 pages');
       await tap(page, 'save-habit');
+      await expect(shown('habit-plan')).toHaveText('In bed');
+      await expect(page.getByText('day streak')).toBeVisible();
+      await expect(shown(`week-day-${dayAfter(-1)}`)).toHaveAccessibleName(/not part of this/);
       await live('3445455' + '545....');
+    });
+
+    await test.step('coming back: days done lead, with a way to start smaller', async () => {
       await expect(page.getByText('New day, fresh start.')).toBeVisible();
-      await expect(streak).toHaveText('0');
+      await expect(shown('days-done')).toHaveText('10');
+      await expect(page.getByText('Streak 0 · Longest 10')).toBeVisible();
+      await tap(page, `week-day-${dayAfter(9)}`);
+      await expect(shown('day-difficulty')).toContainText('Very hard');
+      await tap(page, 'back', 'start-smaller');
+      await expect(button(/^Smaller: /)).toBeVisible();
+      await expect(button(/^Larger: /)).toHaveCount(0);
+      await shown('plan-input').fill('On the train');
+      await tap(page, 'save-habit');
+      await expect(shown('habit-plan')).toHaveText('On the train');
     });
 
     await test.step('weeks 3 to 5: the coach, a shrink, and an easy run', async () => {
@@ -84,9 +108,21 @@ test('twelve weeks of a first habit', async ({ page, context }) => {
     await test.step('week 6: an expand from the weekly review', async () => {
       await tap(page, 'tab-coach', 'open-reviews');
       await expect(page.getByTestId('review-row').first()).toContainText('One adjustment');
-      expect(await applyProposal(page, 'apply-adjustment')).toBeGreaterThan(shrunk);
+      grown = await applyProposal(page, 'apply-adjustment');
+      expect(grown).toBeGreaterThan(shrunk);
       await expect(streak).toHaveText('21');
-      await live('3323232');
+    });
+
+    await test.step('a forgotten tap is counted from Today, and an insight follows', async () => {
+      await live('332.');
+      await expect(page.getByText('Streak 0 · Longest 24')).toBeVisible();
+      await expect(shown('start-smaller')).toHaveCount(0);
+      await tap(page, 'count-for-yesterday', 'difficulty-3', 'save-check-in');
+      await expect(streak).toHaveText('25');
+      await tap(page, 'done', 'difficulty-2', 'save-check-in');
+      await expect(shown('insight-card')).not.toContainText('Looking at your check-in');
+      await expect(shown('insight-card')).toBeInViewport({ ratio: 1 });
+      await live('.32');
     });
 
     await test.step('weeks 7 and 8: premium ends, and what the coach wrote stays', async () => {
@@ -104,7 +140,7 @@ test('twelve weeks of a first habit', async ({ page, context }) => {
       await moveTo('Asia/Tokyo');
       await live('.');
       await tap(page, 'switch-zone', 'tab-calendar');
-      const flightDay = addDays(FIRST_MONDAY, 56);
+      const flightDay = dayAfter(56);
       if (addDays(flightDay, 1).endsWith('-01')) await tap(page, 'previous-month');
       await tap(page, `day-${flightDay}`, 'backfill', 'save-check-in', 'back');
       await live('333232');
@@ -115,33 +151,74 @@ test('twelve weeks of a first habit', async ({ page, context }) => {
       await expect(streak).toHaveText('56');
     });
 
-    await test.step('weeks 11 and 12: it sticks', async () => {
+    await test.step('weeks 11 and 12: a look back at the first days', async () => {
       await live('2121121' + '1112111');
+      await tap(page, 'tab-calendar', 'open-year');
+      const firstNoteDay = dayAfter(3);
+      const year = await shown('close-year').textContent();
+      if (!year.includes(yearOf(firstNoteDay))) await tap(page, 'previous-year');
+      await tap(page, `month-${monthOf(firstNoteDay)}`);
+      await expect(shown('calendar-totals')).toContainText('80days in all');
+      await expect(shown('note-row').last()).toContainText('Slept badly');
+      await shown('note-row').last().tap();
+      await expect(shown('day-minimum')).toContainText('20 pages');
+      await tap(page, 'back', 'tab-today');
+    });
+
+    await test.step('it sticks, and the next habit comes from Later', async () => {
       await tap(page, 'today-menu', 'archive-habit');
+      await expect(shown('journey')).toContainText(/80days done70longest streak4\.3 → 1\.1/);
+      await expect(shown('difficulty-chart')).toBeVisible();
+      await expect(shown('journey-minimums')).toHaveText(
+        `20 pages → ${shrunk} pages → ${grown} pages`,
+      );
       await page.getByTestId('reflection-input').fill('Smaller was the way.');
       await tap(page, 'confirm');
-      await page.getByRole('button', { name: 'Walk', exact: true }).tap();
+      await expect(shown('later-row')).toHaveText(['Walk', 'Meditate']);
+      await button('Walk').tap();
+      await shown('minimum-input').fill('30 minutes');
       await tap(page, 'save-habit', 'tab-archive');
       await expect(page.getByTestId('archive-row')).toContainText(/80.*70/);
 
       await tap(page, 'tab-today');
-      const { habitVersions, checkIns } = await exported(page);
+      const { habitVersions, habitPlans, laterHabits, checkIns } = await exported(page);
       const sources = habitVersions.map(({ source }) => source);
-      expect(sources).toEqual(['user', 'coach_suggestion', 'coach_suggestion', 'user']);
+      expect(sources).toEqual(['user', 'user', 'coach_suggestion', 'coach_suggestion', 'user']);
       expect(new Set(checkIns.map(({ localDate }) => localDate)).size).toBe(80);
+      expect(habitPlans).toMatchObject([
+        { text: 'In bed', localDate: FIRST_MONDAY },
+        { text: 'On the train', localDate: dayAfter(14) },
+      ]);
+      expect(laterHabits).toMatchObject([{ name: 'Meditate' }]);
+    });
+
+    await test.step('a very hard first day leads to a smaller minimum', async () => {
+      await tap(page, 'done', 'difficulty-5', 'make-smaller');
+      await button('Tiny: 2 minutes').tap();
+      await tap(page, 'save-habit');
+      await expect(shown('minimum-version')).toContainText('2 minutes');
+      await expect(streak).toHaveText('1');
     });
 
     await test.step('afterwards: an idea waits, one habit is set aside and one picked up', async () => {
-      await live('4...');
+      await live('....');
       await tap(page, 'today-menu', 'new-habit');
-      await page.getByTestId('later-input').fill('Learn Spanish');
+      await shown('later-input').fill('meditate');
+      await tap(page, 'save-later');
+      await expect(shown('later-input')).toHaveAttribute('aria-invalid', 'true');
+      await shown('later-input').fill('Learn Spanish');
       await tap(page, 'save-later', 'set-aside', 'confirm');
-      await expect(page.getByTestId('later-row')).toHaveText('Learn Spanish');
+      await expect(page.getByTestId('later-row')).toHaveText(['Meditate', 'Learn Spanish']);
       await tap(page, 'back', 'tab-archive');
       await expect(page.getByTestId('archive-row')).toHaveText([/Set aside/, /It stuck/]);
       await page.getByTestId('archive-row').last().tap();
       await expect(page.getByTestId('journey')).toContainText('80days done');
-      await tap(page, 'resume-habit', 'save-habit', 'minimum-version');
+      await tap(page, 'resume-habit', 'save-habit');
+      await expect(shown('days-done')).toHaveText('80');
+      await expect(shown('habit-plan')).toHaveText('On the train');
+      await expect(shown('count-for-yesterday')).toHaveCount(0);
+      await expect(shown(`week-day-${dayAfter(87)}`)).toHaveAccessibleName(/not part of this/);
+      await tap(page, 'minimum-version');
       await expect(page.getByTestId('version-row').first()).toContainText('with a break');
     });
   } finally {
