@@ -71,6 +71,8 @@ test('with no character free, a message says so, and leaving and deleting work',
   await fillStorage(page);
   await tap(page, 'delete-all', 'confirm');
   await expect(page.getByTestId('create-habit')).toBeVisible();
+  // The browser goes back in its own time, and a reload before then would reopen Settings.
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.getByTestId('create-habit')).toBeVisible();
 });
