@@ -141,7 +141,7 @@ const USERS = {
       Reviews: ['tab-coach', 'open-reviews', 'review-row'],
       Patterns: ['tab-coach', 'open-patterns', 'patterns'],
       'What the coach knows': ['tab-coach', 'open-coach-knows', 'memory'],
-      Insight: ['done', 'difficulty-5', 'save-check-in', 'insight-card'],
+      Insight: ['done', 'difficulty-5', 'save-check-in', 'evidence'],
       Settings: ['open-settings', 'sign-out'],
     },
   },

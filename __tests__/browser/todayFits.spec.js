@@ -1,5 +1,6 @@
 import { setPlan } from '../../utils/operations/habitPlans.js';
 import { expect, expectAccessible, openWith, tap, test } from '../support/browser.js';
+import { becomePremium } from '../support/browserAccount.js';
 import { apply, recordsFrom } from '../support/records.js';
 
 const at = '2027-01-07T09:00:00.000Z';
@@ -37,6 +38,21 @@ test('an offer that is too tall folds to a line, and opens whole', async ({ page
   await expect(page.getByText('New day, fresh start.')).toBeInViewport({ ratio: 1 });
   await tap(page, 'zone-offer', 'switch-zone');
   await expect(page.getByTestId('count-for-yesterday')).toBeInViewport({ ratio: 1 });
+});
+
+test('a new habit’s first day fits every screen and text size', async ({ page }) => {
+  await openWith(page, recordsFrom({ habit: LONGEST }));
+  const firstStep = page.getByText('Do your minimum, then tap Done.');
+  await expectWholeOnEveryScreen(page, [firstStep, page.getByTestId('done')]);
+});
+
+test('an insight and its proposal are in view after a check-in', async ({ page }) => {
+  await openWith(page, recordsFrom({ days: '4545555....' }));
+  await becomePremium(page);
+  await tap(page, 'tab-today', 'done', 'difficulty-5', 'save-check-in');
+  const insight = page.getByTestId('insight-card');
+  await expect(insight.getByTestId('apply-proposal')).toBeVisible();
+  await expect(insight).toBeInViewport({ ratio: 1 });
 });
 
 for (const [words, habit, plan] of [

@@ -17,7 +17,7 @@ import { WeekStrip } from './WeekStrip';
 export function Today({ habit }) {
   const { today, plan, checkIns, checkIn, insight, freshNotes, isFreshStart, offer, actions } =
     useTodayScreen(habit);
-  const { layout, spacerKey, spacerProps } = useFit(LAYOUTS);
+  const { layout, spacerKey, spacerProps } = useFit(LAYOUTS, insight);
   const insightCard = insight && <InsightCard habit={habit} insight={insight} />;
   const isUrgent = insight?.safety === 'crisis';
   return (

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useReducer, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useReducer, useRef } from 'react';
 
 // A view that is not on screen has no width.
 const isShown = (view) => view?.offsetWidth > 0;
@@ -11,8 +11,9 @@ const nextTrial = ({ serial }, index) => ({ serial: serial + 1, index });
  * The first of `layouts` that fits the screen, or the last. It is judged by a spacer: an empty view
  * that takes the height left over. Layouts are tried before anything is drawn, and again whenever
  * the spacer changes size, so they follow the screen, the text size and the content alike.
+ * That news comes a frame late, so a change of `tallContent` is fitted at once.
  */
-export function useFit(layouts) {
+export function useFit(layouts, tallContent) {
   const spacer = useRef(null);
   const fittedSize = useRef(null);
   const [trial, tryLayout] = useReducer(nextTrial, { serial: 0, index: 0 });
@@ -23,15 +24,18 @@ export function useFit(layouts) {
     if (isSqueezed(spacer.current) && next < layouts.length) tryLayout(next);
   }, [trial, layouts]);
 
-  function onLayout() {
+  function refit() {
     const view = spacer.current;
     if (!isShown(view) || sizeOf(view) === fittedSize.current) return;
     if (trial.index > 0 || isSqueezed(view)) tryLayout(0);
   }
 
+  const refitAtOnce = useEffectEvent(refit);
+  useLayoutEffect(() => refitAtOnce(), [tallContent]);
+
   return {
     layout: layouts[trial.index],
-    spacerProps: { ref: spacer, onLayout },
+    spacerProps: { ref: spacer, onLayout: refit },
     // A new spacer always reports its size. An old one that is squeezed again at once would not.
     spacerKey: trial.serial,
   };
