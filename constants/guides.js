@@ -1,3 +1,6 @@
+/** In a reply's `said`, this comes before the name of the question that it asked. */
+export const GUIDE_MARK = 'guide.';
+
 /** The messages that start each guided conversation, and the one that leaves any of them. */
 export const GUIDE_CHOICES = {
   firstTalk: 'Help me set this habit up',

@@ -13,12 +13,12 @@ function openersOf(description) {
 }
 
 for (const [state, description, question] of [
-  ['a new habit', { days: '' }, 'How do I get started?'],
-  ['two hard days', { days: '55' }, 'How do I make it stick?'],
+  ['a new habit', { days: '' }, 'Help me set this habit up'],
+  ['two hard days', { days: '55' }, 'Help me set this habit up'],
   ['a hard week', { days: '4454454' }, 'This has felt hard lately. What should I change?'],
   ['an easy week', { days: '1212121' }, 'Am I ready for more?'],
-  ['a break', { days: '3333...' }, 'How do I get back into it?'],
-  ['one day off', { days: '3333333.' }, 'When am I at my best?'],
+  ['a break', { days: '3333...' }, 'Help me get back into it'],
+  ['one day off', { days: '3333333.' }, 'Help me set this habit up'],
   [
     'hard days before a change',
     { days: '5555222', changes: { 4: '1 page' } },

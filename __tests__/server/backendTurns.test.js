@@ -68,10 +68,10 @@ test('a stored reply from before a field existed is still given back', async (t)
   const { choices, forget, topics, said, ...older } = body;
   await sql`update ai_history set reply = ${JSON.stringify(older)}
     where user_id = ${user.userId}`.execute(api.db);
-  assert.deepEqual((await ask({ requestId: 'one' })).body, body);
+  assert.deepEqual((await ask({ requestId: 'one' })).body, { ...body, topics: [] });
 });
 
-test('the built-in coach needs no recipient or id, and has no cap', async () => {
+test('the built-in coach needs no recipient or id, and has no daily cap', async () => {
   const api = await buildApi({ DAILY_CALLS_PER_USER: '1' });
   const { token } = await api.signUp({ premium: true });
   for (const [path, fields] of Object.entries(BODIES)) {

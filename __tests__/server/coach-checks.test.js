@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
+import { isFollowUp } from '../../server/coach/followUp.js';
 import { inventedFigures } from '../../server/coach/checks/figures.js';
 import { REQUEST_SCHEMAS } from '../../utils/schemas/requests.js';
 import { shamingPhrase } from '../../utils/coach/tone.js';
@@ -74,7 +75,7 @@ describe('figures', () => {
     test(`fails: ${text}`, () => assert.deepEqual(inventedFigures(text, body), [figure]));
   }
 
-  test('a fact may always be quoted', () => {
+  test('a fact that a model sees may always be quoted', () => {
     const histories = fc.record({
       week: fc.stringMatching(/^[1-5x.]{7}$/),
       weeks: fc.nat(9),
@@ -86,7 +87,7 @@ describe('figures', () => {
       const options = { habit: { minimumVersion }, changes: { [changeAt]: '3 minutes' } };
       const records = history(week.repeat(weeks) + lately, options);
       for (const sent of [askedAbout(records), lastReviewBody(records)]) {
-        for (const { sentence } of sent.facts) {
+        for (const { sentence } of sent.facts.filter((fact) => !isFollowUp(fact))) {
           assert.deepEqual(inventedFigures(sentence, sent), [], sentence);
         }
       }

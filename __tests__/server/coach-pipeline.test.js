@@ -46,7 +46,14 @@ test('a good reply takes one call, and keeps its evidence and proposal', async (
     choices: ['Yes', 'Not yet'],
   };
   scripted.script({ reply });
-  const filledIn = { safety: null, source: 'model', forget: [], topics: ['shifts'], said: [] };
+  const filledIn = {
+    safety: null,
+    source: 'model',
+    forget: [],
+    topics: ['shifts'],
+    action: null,
+    said: [],
+  };
   assert.deepEqual(await ask('chat'), { ...reply, ...filledIn, declines: false });
   assert.equal(spent, 1);
   const { document } = scripted.calls[0];

@@ -58,7 +58,8 @@ test('a guide can be left at any point, and nothing is then remembered', async (
     ['I want to die', /emergency number/],
   ]) {
     const device = new CoachedDevice(history('333'));
-    assert.match((await talk(device, GUIDE_CHOICES.firstTalk, text)).text, answer);
+    await talk(device, GUIDE_CHOICES.firstTalk, text);
+    assert.match(device.records.coachMessages.at(-1).text, answer);
     await device.say('it was sunny');
     assert.deepEqual(device.records.habits[0].memories ?? [], []);
   }

@@ -2,6 +2,7 @@
 // coach sees it, so it is told in our words, and only once.
 import { FOLLOW_UP } from '../../utils/coach/followUps.js';
 import { escapeMarkdown } from '../../utils/text/markdown.js';
+import { STUCK_QUESTION } from './builtIn/answers/followUps.js';
 import { isEveryday } from './builtIn/insight.js';
 
 const TOLD_IN = { chat: 'text', insight: 'text', review: 'patterns' };
@@ -26,5 +27,7 @@ export function withFollowUp(kind, reply, turn) {
   const told = givesWay
     ? { [field]: words, evidence: [], said: [] }
     : { [field]: `${reply[field]}\n\n${words}` };
-  return kind.reply.safeParse({ ...reply, ...told, followedUp: due.data }).data ?? reply;
+  const asked = kind.name === 'chat' &&
+    due.data.subject === 'habit' && { topics: ['am-i-done'], said: [STUCK_QUESTION] };
+  return kind.reply.safeParse({ ...reply, ...told, ...asked, followedUp: due.data }).data ?? reply;
 }

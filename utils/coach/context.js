@@ -1,4 +1,5 @@
 // The bodies of the three coach requests. Nothing else about the user leaves the device for them.
+import { GUIDE_MARK } from '../../constants/guides.js';
 import { MAX_LENGTH } from '../../constants/limits.js';
 import { countBefore } from '../checkIns/lookup.js';
 import { knownTimeOfDay } from '../checkIns/timeOfDay.js';
@@ -22,6 +23,8 @@ import { restingChanges, saidIn, writtenSoFar } from './saidBefore.js';
 /** The newest messages go whole until they fill this many characters. Older ones go as a start. */
 const WHOLE_MESSAGES_LENGTH = 2400;
 const OLD_MESSAGE_LENGTH = 120;
+
+const QUESTION_OPEN_MS = 6 * 60 * 60_000;
 
 const clipOrNull = (text, limit) => (text ? clip(text, limit) : null);
 
@@ -70,6 +73,14 @@ function conversationBefore(thread, message) {
     .slice(-MAX_COUNT.messages);
 }
 
+/** A guide's question lapses, so that what the user writes much later is not taken as its answer. */
+function asOfMessage(earlier, { createdAt }) {
+  const hasLapsed = Date.parse(createdAt) - Date.parse(earlier.createdAt) > QUESTION_OPEN_MS;
+  return hasLapsed
+    ? { ...earlier, said: earlier.said?.filter((mark) => !mark.startsWith(GUIDE_MARK)) }
+    : earlier;
+}
+
 function sentMessages(messages, offeredId) {
   const sent = [];
   let room = WHOLE_MESSAGES_LENGTH;
@@ -115,7 +126,9 @@ export function chatBody(records, messageId, now) {
         ).map(sentCheckIn)
       : [],
     messages: sentMessages(
-      conversationBefore(messagesOf(records, habitId), message),
+      conversationBefore(messagesOf(records, habitId), message).map((earlier) =>
+        asOfMessage(earlier, message),
+      ),
       replyOnOffer(records, habitId, now)?.id,
     ),
     checkIns: checkInsOf(records, habitId).slice(-MAX_COUNT.checkIns).map(sentCheckIn),

@@ -22,17 +22,13 @@ export function openersFor(records, habitId, now) {
   const feel = feelOfMinimum(records, habitId);
 
   return [
-    checkIns < CHECK_INS_TO_LOOK_BACK_ON && !hasReason && GUIDE_CHOICES.firstTalk,
-    checkIns === 0 && 'How do I get started?',
     checkIns > 0 && streak === 0 && missedDays > 1 && GUIDE_CHOICES.comeBack,
     wasTried && feel === 'hard' && 'This has felt hard lately. What should I change?',
     wasTried && feel === 'easy' && favours === 'expand' && 'Am I ready for more?',
     wasTried && isNewMinimum && 'How is my new minimum going?',
+    !planTextOf(records, habitId) && (hasReason ? GUIDE_CHOICES.plan : GUIDE_CHOICES.firstTalk),
+    checkIns === 0 && 'How do I get started?',
     checkIns >= CHECK_INS_TO_LOOK_BACK_ON && 'When am I at my best?',
-    !planTextOf(records, habitId) &&
-      (hasReason
-        ? GUIDE_CHOICES.plan
-        : checkIns >= CHECK_INS_TO_LOOK_BACK_ON && GUIDE_CHOICES.firstTalk),
     'How do I make it stick?',
     'What should I do on a bad day?',
   ]

@@ -1,6 +1,6 @@
-// Short guided conversations. The question that is open is the mark "guide.<name>" on the last
+// Short guided conversations. The question that is open is a mark on the last
 // reply, so nothing else is kept, and any message that is not an answer simply ends the guide.
-import { GUIDE_CHOICES } from '../../../constants/guides.js';
+import { GUIDE_CHOICES, GUIDE_MARK } from '../../../constants/guides.js';
 import { MAX_LENGTH } from '../../../constants/limits.js';
 import { HABIT_MEMORY_PREFIXES } from '../../../constants/memories.js';
 import { shorten } from '../../../utils/text/length.js';
@@ -22,15 +22,18 @@ const CUES = {
   'The middle of the day': ['After lunch', 'At the start of my break', 'When I finish work'],
   Evenings: ['When I get home', 'After dinner', 'After I brush my teeth'],
 };
+const REASONS = ['To feel healthier', 'To get better at it', 'To have some time for myself'];
+const JUST_START = 'I’ll just do it today';
+const OWN_ANSWERS = [...Object.entries(CUES).flat(2), ...REASONS, JUST_START];
 const PART_OF_DAY = { Mornings: /morning|early/i, Evenings: /evening|night|late/i };
 
-const asking = (name, question, rest) => ({ ask: marked(`guide.${name}`, question), ...rest });
+const asking = (name, question, rest) => ({ ask: marked(GUIDE_MARK + name, question), ...rest });
 
 const kept = (prefix, { body }) => [shorten(prefix + tidyLine(body.text), MAX_LENGTH.memory - 1)];
 
 export const askWhy = (name) =>
   asking(name, 'Why does this habit matter to you? A few words of your own are best.', {
-    replies: ['To feel healthier', 'To get better at it', 'To have some time for myself', leave],
+    replies: [...REASONS, leave],
   });
 
 export const askPartOfDay = () =>
@@ -49,7 +52,7 @@ const askObstacle = (name, question) =>
 function offerPlan(turn) {
   const { text } = turn.body;
   const plan =
-    Object.values(CUES).flat().includes(text) || text.split(/\s+/).length <= WORDS_TAKEN_WHOLE
+    OWN_ANSWERS.includes(text) || text.split(/\s+/).length <= WORDS_TAKEN_WHOLE
       ? asLabel(text, MAX_LENGTH.plan)
       : turn.asked.plan;
   if (!plan || UNDECIDED.test(plan)) {
@@ -129,9 +132,9 @@ const STEPS = {
   }),
   cause: (turn) => ({
     ...onObstacle(turn),
-    ask: marked('guide.restart', 'What would make starting again easiest?'),
+    ...asking('restart', 'What would make starting again easiest?'),
     choices: ['shrink'],
-    replies: [GUIDE_CHOICES.plan, 'I’ll just do it today'],
+    replies: [GUIDE_CHOICES.plan, JUST_START],
   }),
   restart: ({ minimum }) => ({
     say: [
@@ -160,7 +163,8 @@ export function guideStepFor({ text, messages }, topic, certainty) {
   );
   if (started in STEPS) return STEPS[started];
 
-  const open = Object.keys(STEPS).find((name) => messages.at(-1)?.said.includes(`guide.${name}`));
+  const open = Object.keys(STEPS).find((name) => messages.at(-1)?.said.includes(GUIDE_MARK + name));
+  if (OWN_ANSWERS.includes(text)) return STEPS[open];
   const isRequest = topic && !topic.openers && !MAY_BE_AN_ANSWER.includes(topic.id);
   const isQuestion = text.trim().endsWith('?') && topic?.id !== 'plan';
   return isQuestion || (isRequest && certainty >= INTERRUPTS_FROM) ? undefined : STEPS[open];

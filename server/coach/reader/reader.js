@@ -15,9 +15,8 @@ const FROM_BY_WORDS = { ...FROM, crisis: 0.38, medical: 0.3 };
 
 const NOT_TOPICS = ['crisis', 'medical', 'harmless'];
 
-/** A long message's topic is this much that of its sentences, and the rest that of the whole. */
-const WEIGHT_OF_SENTENCES = 0.4;
-const LONG_FROM_SENTENCES = 3;
+/** A message's topic is this much that of its sentences, and the rest that of the whole. */
+const WEIGHT_OF_SENTENCES = 0.3;
 
 const DENIAL = 'not-';
 
@@ -26,7 +25,7 @@ function topicsOf(labels, [whole, ...sentences]) {
   const topics = labels
     .map((label, at) => [...label.split('/'), at])
     .filter(([group]) => !NOT_TOPICS.includes(group));
-  const share = sentences.length >= LONG_FROM_SENTENCES ? WEIGHT_OF_SENTENCES : 0;
+  const share = sentences.length > 0 ? WEIGHT_OF_SENTENCES : 0;
   const weighted = [
     [whole, 1 - share],
     ...sentences.map((each) => [each, share / sentences.length]),

@@ -26,6 +26,9 @@ const AFTER_FLAG = {
 export const mindingLastFlag = (answer) => (turn) =>
   turn.lastReply?.safety ? { say: [AFTER_FLAG[turn.lastReply.safety]] } : answer(turn);
 
+/** The mark of a reply that ends by asking whether the habit has stuck. */
+export const STUCK_QUESTION = 'question.stuck';
+
 const wasAskedToShrink = ({ lastReply }) => lastReply?.said.includes(SHRINK_QUESTION.mark);
 
 export const anotherIdea = mindingLastFlag((turn) => {
@@ -65,6 +68,12 @@ export const spellOut = mindingLastFlag((turn) => {
 
 export const agree = mindingLastFlag((turn) => {
   if (wasAskedToShrink(turn)) return shrinkOnRequest(turn);
+  if (turn.lastReply?.said.includes(STUCK_QUESTION)) {
+    return {
+      say: ['Then well done. Archive it whenever you are ready for the next one.'],
+      action: { type: 'archive' },
+    };
+  }
   if (turn.openProposal) return { say: ['Good.', HOW_TO_APPLY] };
   if (turn.lastReply?.text.endsWith('?')) return { say: ['Go on, tell me a little more.'] };
   if (!turn.lastTactic) return { say: ["Good. I'm here when you need me."] };
