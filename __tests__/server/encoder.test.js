@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { cp, mkdtemp, readdir, readFile, rm, truncate } from 'node:fs/promises';
 import { createServer } from 'node:http';
@@ -75,6 +76,18 @@ for (const [name, answer, message] of [
     assert.deepEqual(await readdir(folder), []);
   });
 }
+
+test('the backend outlives its reader, and starts another', async (t) => {
+  const backend = await startTestBackend();
+  t.after(() => backend.stop());
+  const readers = () => String(spawnSync('pgrep', ['-P', String(backend.pid)]).stdout).trim();
+  const first = readers();
+  process.kill(Number.parseInt(first, 10), 'SIGKILL');
+  while (['', first].includes(readers())) await backend.call('GET', '/health');
+  const { token } = await backend.signUp({ premium: true });
+  const body = { habitId: 'habit', text: 'hello' };
+  assert.equal((await backend.call('POST', '/coach/messages', { token, body })).status, 200);
+});
 
 test('with no hub the backend starts, says so and answers, up to its rate limit', async () => {
   serve = (_path, response) => response.writeHead(503).end();

@@ -94,6 +94,7 @@ for (const [name, reader, floors] of READERS) {
         'that was an odd day',
         'Push-ups done, chest was fine',
         "I work nights so evenings don't exist for me",
+        'knee physio, no pain',
         'qwfp zxcv',
       ]) {
         assert.doesNotMatch((await lastReply(text)).text, /helpline|clinician/, text);

@@ -71,10 +71,12 @@ function offerPlan(turn) {
   );
 }
 
-const onObstacle = (turn) =>
-  turn.topic?.tag
-    ? advise(turn)
+function onObstacle(turn) {
+  const topic = turn.likelyTopics.find(({ tag }) => tag);
+  return topic
+    ? advise({ ...turn, topic })
     : { say: ['Thanks, that helps to know.'], steps: ['next-day-plan', 'fallback-slot'] };
+}
 
 const USUAL_OBSTACLE = askObstacle('obstacle', 'Last question: what usually gets in the way?');
 

@@ -124,7 +124,10 @@ export async function review(body, reading, reader) {
     proposal,
     patterns: await readPatterns(body, reader),
     life: await lifeIn(body, reader),
-    noted: notedFrictions(body.checkIns, frictionsFrom(reading)),
+    noted: notedFrictions(
+      body.checkIns.filter(({ difficulty }) => !isEasy(difficulty)),
+      frictionsFrom(reading),
+    ),
     daysOff: (record.fact('week')?.data.days ?? 7) - body.checkIns.length,
   };
   const summary = summaryOf(week);

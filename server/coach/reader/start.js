@@ -16,6 +16,8 @@ export async function startReader(encoder) {
     minThreads: 1,
     maxThreads: 1,
   });
+  // The pool replaces a process that dies. With no listener, one that dies while idle would end ours.
+  pool.on('error', () => {});
   const call = (method, ...args) => pool.run({ folder, method, args });
   const problem = await call('problem');
   return {

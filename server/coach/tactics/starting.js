@@ -132,7 +132,7 @@ export const STARTING_TACTICS = [
   {
     id: 'own-plan',
     title: 'Check the plan that you have',
-    text: 'Think of the last time it did not happen. If that moment came and went, leave what you need right there. If it never came, the plan needs a different moment.',
+    text: 'Leave what you need right where that moment finds you, and begin before anything else. If it keeps turning out to be a bad moment, we can choose another.',
     why: 'A plan gets stronger with each repeat, so it is worth mending before it is replaced.',
     how: 'For the next few days, notice what you are doing when the planned moment arrives, and put that in your note.',
   },
