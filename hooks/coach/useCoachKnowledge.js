@@ -5,6 +5,7 @@ import { signedInAccount } from '../../utils/account/access';
 import { sendableRecords } from '../../utils/account/sendable';
 import { earlierHabitFact } from '../../utils/coach/earlierHabit';
 import { factsFor } from '../../utils/coach/facts';
+import { periodFacts } from '../../utils/coach/periodFacts';
 import { clearThread } from '../../utils/operations/coaching';
 import { forgetMemory } from '../../utils/operations/memories';
 import { habitById, messagesOf } from '../../utils/records/select';
@@ -13,7 +14,11 @@ import { useCoachReading } from './useCoachReading';
 
 function knowledgeOf(records, habitId, now) {
   const sendable = sendableRecords(records, { userId: signedInAccount(records)?.id, habitId });
-  const facts = [...factsFor(sendable, habitId, now), earlierHabitFact(sendable, habitId)];
+  const facts = [
+    ...periodFacts(sendable, habitId, '', now),
+    ...factsFor(sendable, habitId, now),
+    earlierHabitFact(sendable, habitId),
+  ];
   return { facts: facts.filter(Boolean), memories: habitById(sendable, habitId).memories };
 }
 

@@ -1,8 +1,9 @@
 // Decides what a chat message is about, from what the reader makes of it.
+import { GUIDE_CHOICES } from '../../constants/guides.js';
 import { HABIT_MEMORY_PREFIXES } from '../../constants/memories.js';
 import { mapValues } from '../../utils/objects/mapValues.js';
 import { askedIn } from './asked.js';
-import { guideStepFor } from './builtIn/guides.js';
+import { guideStepFor, OWN_ANSWERS } from './builtIn/guides.js';
 import { readRecord } from './builtIn/record.js';
 import { TOPICS } from './builtIn/topics/index.js';
 
@@ -99,9 +100,21 @@ async function lifeOf(body, { stated, denied }, reader) {
   };
 }
 
+const OWN_WORDS = new Set([
+  ...Object.values(GUIDE_CHOICES),
+  ...OWN_ANSWERS,
+  ...Object.values(TOPICS).map(({ choice }) => choice),
+]);
+
+/** A choice that we offered and the user tapped is in our words, so it can raise no alarm. */
+async function readText({ text }, reader) {
+  const read = await reader.readMessage(text);
+  return OWN_WORDS.has(text) ? { ...read, safety: null, isLow: false } : read;
+}
+
 /** The reading of a chat request. `topic` is null when the message is unclear. */
 export async function understand(body, reader) {
-  const { safety, isLow, topics, life, ...found } = await reader.readMessage(body.text);
+  const { safety, isLow, topics, life, ...found } = await readText(body, reader);
   if (safety) return { safety };
   const isShort = body.text.trim().split(/\s+/).length <= SHORT_UP_TO_WORDS;
   const asked = askedIn(body, found, isShort);

@@ -24,7 +24,7 @@ const CUES = {
 };
 const REASONS = ['To feel healthier', 'To get better at it', 'To have some time for myself'];
 const JUST_START = 'I’ll just do it today';
-const OWN_ANSWERS = [...Object.entries(CUES).flat(2), ...REASONS, JUST_START];
+export const OWN_ANSWERS = [...Object.entries(CUES).flat(2), ...REASONS, JUST_START];
 const PART_OF_DAY = { Mornings: /morning|early/i, Evenings: /evening|night|late/i };
 
 const asking = (name, question, rest) => ({ ask: marked(GUIDE_MARK + name, question), ...rest });
