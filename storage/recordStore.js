@@ -9,6 +9,7 @@ import { overflowKeys, removeOverflow, reserveRoom } from './overflow';
 import { salvage } from './salvage';
 import {
   EMPTY_SNAPSHOT,
+  isOutdated,
   lengthOf,
   locatePages,
   readSnapshot,
@@ -55,10 +56,9 @@ export function createRecordStore(environment) {
     if (room !== before) publish(state);
   }
 
-  /** Removes from the overflow all but `spared` and the pages that are nowhere else. */
   async function sweepOverflow(spared = []) {
-    const needed = new Set([...spared, ...(await locatePages()).overflowed]);
-    await removeOverflow((await overflowKeys()).filter((key) => !needed.has(key)));
+    const isSwept = (key) => isOutdated(snapshot, key) && !spared.includes(key);
+    await removeOverflow((await overflowKeys()).filter(isSwept));
   }
 
   async function settle() {

@@ -147,6 +147,15 @@ export async function writeSnapshot(current, records) {
   return { index, revision, pages, stored: records, records };
 }
 
+/**
+ * Whether a page was written before this snapshot and is no part of it. Only such a page is safe to
+ * remove from the overflow: a tab can see the overflow sooner than it sees another tab's new index.
+ */
+export function isOutdated({ revision, pages }, key) {
+  const writtenAt = Number.parseInt(key.slice(key.lastIndexOf(':') + 1), 36);
+  return writtenAt <= revision && !pageKeys(pages).includes(key);
+}
+
 /** By the stored index: the keys of pages that it does not list, and of those in the overflow. */
 export async function locatePages() {
   const index = await AsyncStorage.getItem(INDEX_KEY);

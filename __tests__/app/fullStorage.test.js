@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
+import { overflowKeys } from '../../storage/overflow';
 import { addDays } from '../../utils/days/arithmetic';
 import { addCheckIn, editCheckIn } from '../../utils/operations/checkIns';
 import { clearThread } from '../../utils/operations/coaching';
@@ -74,6 +76,23 @@ describe('with no character free, a change works, and a stop at any write loses 
       expect(await reopened()).toEqual({ status: 'ready', records: shown });
     }
   });
+});
+
+test('a tab that has not yet seen another’s check-in leaves its page in the overflow', async () => {
+  const records = sample({ days: '333' });
+  const store = await openStore(records);
+  const otherTab = await openStore();
+  const everything = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  fillDisk();
+  const before = await everything();
+  await store.run(addCheckIn, { habitId: records.habits[0].id, localDate: TODAY });
+  const pages = await overflowKeys();
+  expect(pages).not.toEqual([]);
+
+  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  await AsyncStorage.multiSet(before);
+  await otherTab.tidy();
+  expect(await overflowKeys()).toEqual(pages);
 });
 
 test('check-ins go on past full, their export restores, and Delete all leaves no text', async () => {
