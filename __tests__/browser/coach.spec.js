@@ -11,7 +11,6 @@ import {
   tap,
   test,
 } from '../support/browser.js';
-import { becomePremium } from '../support/browserAccount.js';
 import { ask, lastReply, openChat } from '../support/browserChat.js';
 import { numberedMessages, withThread } from '../support/coachThread.js';
 import { recordsFrom } from '../support/records.js';

@@ -32,7 +32,9 @@ test('a first talk makes a plan, and a week later the coach says how it went', a
   await tap(page, 'tab-coach', 'open-reviews');
   await page.getByTestId('review-row').first().waitFor();
   said.push(...(await page.getByTestId('review-row').allTextContents()));
-  expect(said.filter((text) => /After breakfast.*7/.test(text))).toHaveLength(1);
+  expect(
+    said.filter((text) => /Since you made the plan “After breakfast”/.test(text)),
+  ).toHaveLength(1);
 });
 
 test('a crisis in a note gets help on the device, offline and with no premium', async ({

@@ -79,7 +79,7 @@ const lastReply = async (marks, ...messages) =>
   (await converse({ days: marks, messages }, ask, NOW)).at(-1);
 
 test('an unclear message gets a question with choices, and a tapped choice gets its answer', async () => {
-  const topics = { busy: 0.3, boredom: 0.25, 'off-topic': 0.25, weather: 0.2 };
+  const topics = { busy: 0.27, boredom: 0.25, 'off-topic': 0.25, weather: 0.23 };
   const readMessage = async (text) => ({ ...(await wordsReader.readMessage(text)), topics });
   const unsure = createCoach({ model: null, reader: { ...wordsReader, readMessage } });
   const messages = ['hm', TOPICS.boredom.choice];

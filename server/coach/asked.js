@@ -25,7 +25,7 @@ export function asLabel(words, limit) {
 }
 
 /** The details, whether each type of action `isPossible`, and the `topic` of a clear request. */
-export function askedIn({ text, today, messages }, { requests, phrases }, isShort) {
+export function askedIn({ text, today, messages, openDays }, { requests, phrases }, isShort) {
   const details = {
     plan: asLabel(phrases.plan, MAX_LENGTH.plan),
     name: asLabel(phrases.later, MAX_LENGTH.name),
@@ -43,9 +43,14 @@ export function askedIn({ text, today, messages }, { requests, phrases }, isShor
     isShort &&
     ['reminder', 'check-in'].includes(type) &&
     messages.at(-1)?.topics.includes(TOPIC_OF[type]);
+  // Naming a day that has no check-in is itself a sign of wanting it counted.
+  const namesOpenDay = details.periods.some(
+    ({ first, last }) => first === last && first < today && openDays.includes(first),
+  );
+  const isClear = (type) =>
+    requests[type] >= (type === 'check-in' && namesOpenDay ? POSSIBLE_FROM : DECIDES_FROM);
   const given = Object.keys(TOPIC_OF).filter((type) => isGiven[type]);
-  const clear =
-    given.find(answersOurQuestion) ?? given.find((type) => requests[type] >= DECIDES_FROM);
+  const clear = given.find(answersOurQuestion) ?? given.find(isClear);
   return {
     ...details,
     topic: TOPIC_OF[clear],

@@ -8,7 +8,12 @@ import { readRecord } from './builtIn/record.js';
 import { TOPICS } from './builtIn/topics/index.js';
 
 /** A topic this likely is answered. Below that, the coach asks. */
-const CLEAR_FROM = 0.32;
+const CLEAR_FROM = 0.3;
+
+/** Cheering the wrong thing hurts, so these must be clearer. */
+const CHEERS = ['win', 'plan'];
+const CHEER_FROM = 0.45;
+
 const WORTH_OFFERING_FROM = 0.04;
 const MOST_LIKELY_TOPICS = 4;
 const SHORT_UP_TO_WORDS = 6;
@@ -67,7 +72,7 @@ function judge(read, body) {
     group.reduce((sum, id) => sum + (chances[id] ?? 0), 0),
   );
   return {
-    topic: Math.max(...support) >= CLEAR_FROM ? best : null,
+    topic: Math.max(...support) >= (CHEERS.includes(best) ? CHEER_FROM : CLEAR_FROM) ? best : null,
     certainty: chances[best],
     likelyTopics: ranked
       .filter((id) => chances[id] >= WORTH_OFFERING_FROM)

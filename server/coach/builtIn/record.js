@@ -33,7 +33,9 @@ function phaseOf({ hints, minimumFeels }, fact) {
 
 const saidNaturally = (fact) => ({
   ...fact,
-  sentence: fact.sentence.replace(/\b(\d+) of (the|your) last \1\b(?! day\b)/, 'all of $2 last $1'),
+  sentence: fact.sentence
+    .replace(/\b(\d+) of (the|your) last \1\b(?! day\b)/, 'all of $2 last $1')
+    .replace(/^all/, 'All'),
 });
 
 /**

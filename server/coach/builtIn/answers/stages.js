@@ -104,7 +104,8 @@ export function hasItStuck(turn) {
         'It has stuck when you do it without deciding to, and that usually takes a couple of steady months.',
       ];
   const say = [oneOf(turn, 'am-i-done', verdicts), turn.fact('total')];
-  if (!hasStuck(turn)) return { say, steps: ['how-long', 'ready-to-archive', 'one-habit'] };
+  if (!hasStuck(turn) && !turn.asked.isPossible('archive'))
+    return { say, steps: ['how-long', 'ready-to-archive', 'one-habit'] };
   return {
     say: [...say, 'If you now do it without debating, archive it and start the next one.'],
     action: { type: 'archive' },

@@ -60,7 +60,7 @@ export const APP_TOPICS = {
   account: {
     choice: 'It’s about my data or account',
     answer: saying(
-      'Your data, account and subscription are all in Settings, which opens from Today. Your record is kept on this device: Export saves a copy, and Restore brings it to another.',
+      'Your data, account and subscription are all in Settings, which opens from Today. Your record is kept on this device, and only what “What the coach knows” lists goes to the server, so that I can answer. Export saves a copy, and Restore brings it to another device.',
       "I can't do that from here, but Settings can: it has export, restore, sign-in, your subscription and Delete all.",
       'Look in Settings, from Today. You can export or delete your data there, and turn off sharing with the coach.',
     ),
@@ -76,7 +76,7 @@ export const APP_TOPICS = {
   'how-streaks-work': {
     choice: 'How are streaks counted?',
     answer: saying(
-      'Your streak is the number of days in a row with a check-in. A day stays open until midnight, and the minimum counts the same as the full version.',
+      'Your streak is the number of days in a row with a check-in. A day stays open until midnight, and the minimum counts the same as the full version. In Calendar, the shade of a day shows only how hard you rated it.',
       'Each day in a row with a check-in adds one to the streak. After a gap it starts again, while your longest streak and your total stay.',
       "Days turn over at midnight in your habit's time zone. A day that you add in Calendar within a week counts for the streak too.",
     ),
