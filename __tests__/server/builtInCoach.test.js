@@ -106,6 +106,13 @@ test('someone who asks for a smaller minimum gets one, even on the first day', a
   );
 });
 
+test('a bare number is an amount and no plan, and "this one" is neither', async () => {
+  const smaller = await lastReply('3333', 'i need a smaller minimum', 'make it 4');
+  assert.deepEqual([smaller.proposal?.minimumVersion, smaller.action], ['4 pages', null]);
+  const next = await lastReply('11111111', 'What would be a good habit after this one?');
+  assert.notEqual(next.proposal?.type, 'shrink');
+});
+
 test('a note is read back as text: the last, that of a day, or one with a word in it', async () => {
   const notes = { 0: 'lovely by the river', 1: '**so** [late](x)', 2: 'rushed' };
   const read = async (text) =>
@@ -128,7 +135,7 @@ test('each memory that the coach writes is read back as what it stands for', asy
 
 test('advice has its plan in bold, uses the record and is not given twice', async () => {
   const first = await lastReply('3333333', 'I keep forgetting');
-  assert.match(first.text, /: \*\*After .+\.\*\*/);
+  assert.match(first.text, /in the morning.+: \*\*After I finish breakfast.+\.\*\*/s);
   assert.deepEqual(first.evidence, ['usual-time']);
   assert.match((await lastReply('3333333', 'I keep forgetting', 'why?')).text, /If-then plans/);
   assert.doesNotMatch((await lastReply('3333333', 'I keep forgetting', 'what else?')).text, /\*\*/);

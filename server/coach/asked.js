@@ -26,10 +26,13 @@ export function asLabel(words, limit) {
 
 /** The details, whether each type of action `isPossible`, and the `topic` of a clear request. */
 export function askedIn({ text, today, messages, openDays }, { requests, phrases }, isShort) {
+  const times = clockTimesIn(text);
+  // A number that is no time of day is an amount, as in "make it 5".
+  const isAmount = /^\d/.test(phrases.plan) && times.length === 0;
   const details = {
-    plan: asLabel(phrases.plan, MAX_LENGTH.plan),
+    plan: isAmount ? null : asLabel(phrases.plan, MAX_LENGTH.plan),
     name: asLabel(phrases.later, MAX_LENGTH.name),
-    times: clockTimesIn(text),
+    times,
     periods: today ? periodsIn(text, today) : [],
   };
   const isGiven = {

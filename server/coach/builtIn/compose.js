@@ -32,11 +32,18 @@ const untried = ({ life, said, plan }, steps) =>
     )
     .filter(({ id }) => !said.includes(id));
 
+/** The tactic, with its cue for the time of day at which they usually do it, if it has one. */
+function tacticFor({ fact }, id) {
+  const tactic = tacticById(id);
+  const cue = tactic.otherCues?.get(fact('usual-time')?.data.timeOfDay);
+  return cue ? { ...tactic, cue, text: tactic.text.replace(tactic.cue, cue) } : tactic;
+}
+
 /** One next step, with the plan that it offers to save, if any. */
 function nextStep(turn, steps) {
   const [step] = untried(turn, steps);
   if (!step) return { parts: [oneOf(turn, 'out-of-ideas', OUT_OF_IDEAS)] };
-  const tactic = tacticById(step.id);
+  const tactic = tacticFor(turn, step.id);
   return {
     parts: [step.since, marked(step.id, stepOf(tactic, turn.minimumToName))],
     action: tactic.cue && turn.body.habit ? { type: 'plan', text: tactic.cue } : null,
@@ -47,7 +54,7 @@ function nextStep(turn, steps) {
 /** Beside a new minimum, the if-then plan for the obstacle that they named. */
 function planToTry(turn, steps = []) {
   const [step] = untried(turn, steps);
-  const plan = step && tacticById(step.id).text.match(PLAN)?.[1];
+  const plan = step && tacticFor(turn, step.id).text.match(PLAN)?.[1];
   return plan && marked(step.id, `Pair it with a plan: ${quoted(plan)}`);
 }
 

@@ -12,9 +12,9 @@ const NUMBER = [
   `(?:${[...NUMBER_WORDS.keys()].join('|')})\\b`,
   'an?(?= (?:hour|minute|page|mile)\\b)',
 ].join('|');
-// A number after "at" or "by" is a time of day.
+// A number after "at" or "by" is a time of day, and "this one" is no number.
 const AMOUNT = new RegExp(
-  `(?<!:|\\b(?:at|by|before|after|around|until) )\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`,
+  `(?<!:|\\b(?:at|by|before|after|around|until|this|that|which|next|another) )\\b(${NUMBER})(?![\\d:])( ?[a-z-]+(?: ups?\\b)?)?`,
   'gi',
 );
 const ENDS_REQUEST = /^\s*(|instead|please|pls|for|from|then|now|maybe|be|ok|okay)$/i;

@@ -4,6 +4,10 @@ export const STARTING_TACTICS = [
     id: 'anchor',
     title: 'Anchor it to something you already do',
     cue: 'After I clear up dinner',
+    otherCues: new Map([
+      ['morning', 'After I finish breakfast'],
+      ['afternoon', 'After I finish lunch'],
+    ]),
     text: 'Tie it to a cue that already happens every day, such as: “After I clear up dinner, I do my minimum.”',
     why: 'If-then plans are among the best-tested tools in habit research. The cue does the remembering, so you have nothing to decide.',
     how: 'List a few things that you do every day without fail. Choose one with a little free time after it, and say the plan aloud: “After that, I do my minimum.”',
