@@ -4,7 +4,7 @@
 export const DAY_MS = 86_400_000;
 
 /** Days since 1970-01-01. */
-export const dayNumber = (day) => Date.parse(day) / DAY_MS;
+const dayNumber = (day) => Date.parse(day) / DAY_MS;
 
 const dayFromNumber = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
 

@@ -36,7 +36,7 @@ export const askWhy = (name) =>
     replies: [...REASONS, leave],
   });
 
-export const askPartOfDay = () =>
+const askPartOfDay = () =>
   asking('part', 'Which part of your day is most nearly the same from one day to the next?', {
     replies: [...Object.keys(CUES), leave],
   });

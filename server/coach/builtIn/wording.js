@@ -4,7 +4,7 @@ import { MAX_COUNT } from '../../../utils/coach/limits.js';
 
 const LONGEST_ASIDE = 40;
 
-export const sentenceOf = (part) => part.sentence ?? part;
+const sentenceOf = (part) => part.sentence ?? part;
 
 export const textOf = (parts) => parts.filter(Boolean).map(sentenceOf).join(' ');
 

@@ -9,7 +9,7 @@ import { whenToDoIt } from './stages.js';
 
 const DAYS_TO_JUDGE = 3;
 
-export const NO_RECORD = { say: ['There is not enough in your record to answer that yet.'] };
+const NO_RECORD = { say: ['There is not enough in your record to answer that yet.'] };
 
 const VERDICTS = {
   new: [
