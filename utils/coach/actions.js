@@ -9,16 +9,19 @@ import { checkInsOf, habitById, planTextOf } from '../records/select.js';
 const ACTIONS = {
   plan: {
     fields: ({ filledText }) => ({ text: filledText(MAX_LENGTH.plan) }),
-    obstacle: ({ text }, { habit }) => isSameName(text, habit.plan ?? '') && 'That is already your plan.',
+    obstacle: ({ text }, { habit }) =>
+      isSameName(text, habit.plan ?? '') && 'That is already your plan.',
   },
   reminder: {
     fields: ({ clockTime }) => ({ time: clockTime }),
-    obstacle: ({ time }, { reminderTime }) => time === reminderTime && 'Your reminder is already set for then.',
+    obstacle: ({ time }, { reminderTime }) =>
+      time === reminderTime && 'Your reminder is already set for then.',
   },
   'check-in': {
     fields: ({ day }) => ({ localDate: day }),
     obstacle: ({ localDate }, { openDays }) =>
-      !openDays.includes(localDate) && 'That day already has a check-in, or can no longer take one.',
+      !openDays.includes(localDate) &&
+      'That day already has a check-in, or can no longer take one.',
   },
   later: {
     fields: ({ filledText }) => ({ name: filledText(MAX_LENGTH.name) }),
@@ -48,7 +51,8 @@ export function openingsFor(records, habitId, now) {
 
 /** Why a chat request rules the action out, or null. */
 export const actionObstacle = (action, body) =>
-  (body.habit ? ACTIONS[action.type].obstacle(action, body) : 'There is no habit to change.') || null;
+  (body.habit ? ACTIONS[action.type].obstacle(action, body) : 'There is no habit to change.') ||
+  null;
 
 /** The same check on the device, against the records as they are now. */
 export function presentObstacle(records, { habitId, action }, now) {

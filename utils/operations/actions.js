@@ -26,7 +26,12 @@ const OPERATIONS = {
 const offeredIn = (records) => preferenceOf(records, OFFERED) ?? [];
 
 export const offerAction = (records, { id, action }) =>
-  action ? setPreference(records, { id: OFFERED, value: [...offeredIn(records), id].slice(-MOST_OFFERED) }) : records;
+  action
+    ? setPreference(records, {
+        id: OFFERED,
+        value: [...offeredIn(records), id].slice(-MOST_OFFERED),
+      })
+    : records;
 
 /** Why a message's action can no longer be taken, or null. */
 export function whyClosed(records, message, now) {
