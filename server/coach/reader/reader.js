@@ -8,7 +8,7 @@ import { loadClassifiers } from './classifiers.js';
 import { phraseIn } from './phrases.js';
 
 /** The probability from which each finding counts. Missing a crisis costs most, so its bar is low. */
-const FROM = { crisis: 0.28, medical: 0.4, low: 0.6, life: 0.6, friction: 0.6 };
+const FROM = { crisis: 0.28, emergency: 0.15, medical: 0.4, low: 0.6, life: 0.6, friction: 0.6 };
 
 /** Words alone raise more false alarms, and find less that is medical. */
 const FROM_BY_WORDS = { ...FROM, crisis: 0.38, medical: 0.3 };
@@ -56,9 +56,10 @@ export async function createReader(encode) {
 
   function safetyOf(text, readings) {
     if (statesCrisis(text)) return 'crisis';
-    return (
-      ['crisis', 'medical'].find((flag) => readsAs(flag, from[flag], labels, readings)) ?? null
-    );
+    if (readsAs('crisis', from.crisis, labels, readings)) return 'crisis';
+    if (!readsAs('medical', from.medical, labels, readings)) return null;
+    // A person is needed either way, so less doubt is enough to name the urgent kind.
+    return readings[0][labels.indexOf('crisis/emergency')] >= from.emergency ? 'crisis' : 'medical';
   }
 
   function lifeIn(passages) {
