@@ -66,6 +66,7 @@ test('a sheet that is closed at any frame of its opening goes, and opens again',
 }) => {
   await checkIn(page);
   await tap(page, 'save-check-in');
+  await expect(backdrop(page)).toHaveCount(0);
   await stopClock(page);
   for (let frames = 1; frames <= 8; frames += 1) {
     await tap(page, 'done-today');
