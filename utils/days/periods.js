@@ -26,7 +26,7 @@ const YEAR = '(?:,? (20\\d\\d))?';
 const WEEKDAY = `(${WEEKDAYS.join('|').toLowerCase()}|mon|tues?|weds?|thu(?:rs)?|fri|(?<=on |last )(?:sat|sun))`;
 
 const oneDay = (day) => day && { first: day, last: day };
-const daysFrom = (first, length) => ({ first, last: addDays(first, length - 1) });
+const spanFrom = (first, length) => ({ first, last: addDays(first, length - 1) });
 const wholeMonth = (month) => ({
   first: `${month}-01`,
   last: addDays(`${addMonths(month, 1)}-01`, -1),
@@ -38,7 +38,7 @@ const countIn = (word) => NUMBER_WORDS.get(word) ?? (word === 'a' ? 1 : Number(w
 /** The day, week, month or year that lies `count` of them before the present one. */
 function unitsBack(today, count, unit) {
   if (unit === 'day') return oneDay(addDays(today, -count));
-  if (unit === 'week') return daysFrom(addDays(mondayOf(today), -7 * count), 7);
+  if (unit === 'week') return spanFrom(addDays(mondayOf(today), -7 * count), 7);
   if (unit === 'month') return wholeMonth(addMonths(monthOf(today), -count));
   return wholeYear(yearOf(today) - count);
 }
@@ -48,7 +48,7 @@ function latestUnits(today, count, unit) {
     count * { day: 1, week: 7, fortnight: 14, month: 30, year: 365 }[unit],
     LONGEST_REACH_DAYS,
   );
-  return days > 0 && daysFrom(addDays(today, 1 - days), days);
+  return days > 0 && spanFrom(addDays(today, 1 - days), days);
 }
 
 function latestWeekday(today, index, isBeforeToday) {
@@ -98,7 +98,7 @@ const FORMS = [
   ],
   [
     '(last|this|the) weekend',
-    (today, which) => daysFrom(latestWeekday(which === 'last' ? mondayOf(today) : today, 5), 2),
+    (today, which) => spanFrom(latestWeekday(which === 'last' ? mondayOf(today) : today, 5), 2),
   ],
   [
     '(last|previous|this) (week|month|year)s?',
@@ -108,7 +108,7 @@ const FORMS = [
     `(last )?${WEEKDAY}`,
     (today, last, name) => oneDay(latestWeekday(today, indexIn(WEEKDAYS, name), last)),
   ],
-  // So is "may".
+  // "May" is an everyday word too, so it needs a word before it.
   [
     `(?:(?<=(?:in|of|was|did|about|last) )|(?!may\\b))${MONTH}${YEAR}`,
     (today, month, year) => wholeMonth(monthOf(dateIn(today, month, 1, year))),
